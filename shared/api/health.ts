@@ -1,0 +1,5 @@
+import { get } from './endpoint';
+
+export const healthApi = {
+  check: get('/health').returns<{ status: 'ok' }>(),
+};
