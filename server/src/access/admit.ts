@@ -1,0 +1,33 @@
+import type { AccessRule, Caller, ShopCaller, ShopNeed } from '../common/http/access';
+import { fullRights, staffRights } from '../shops/shop-rights';
+import type { Standing } from './standing.service';
+
+/** The whole access policy: the caller as a route sees them, or undefined if they are refused. */
+export function admit(rule: AccessRule, standing: Standing): Caller | undefined {
+  const { caller } = standing;
+  switch (rule.who) {
+    case 'anyone':
+    case 'signedIn':
+      return caller;
+    case 'accountHolder':
+      return caller.proxy ? undefined : caller;
+    case 'agencyUser':
+      return caller.proxy || !caller.agencyId ? undefined : caller;
+    case 'shop':
+      return admitToShop(rule.need, standing);
+  }
+}
+
+function admitToShop(need: ShopNeed, standing: Standing): ShopCaller | undefined {
+  const { caller, shopId, grant } = standing;
+  if (!shopId) return undefined;
+  if (caller.proxy && !(caller.proxy.shopId === shopId && standing.overseesShop)) return undefined;
+  if (caller.proxy || standing.ownsShop) return { ...caller, shopId, ...fullRights };
+  return meetsNeed(need, standing) ? { ...caller, shopId, ...staffRights(grant ?? []) } : undefined;
+}
+
+function meetsNeed(need: ShopNeed, { grant, overseesShop }: Standing): boolean {
+  if (need === 'administer') return overseesShop;
+  if (need === 'manage' || !grant) return false;
+  return need === 'member' || grant.includes(need);
+}

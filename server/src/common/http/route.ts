@@ -1,0 +1,60 @@
+import {
+  applyDecorators,
+  createParamDecorator,
+  HttpCode,
+  RequestMapping,
+  RequestMethod,
+  SetMetadata,
+  type ExecutionContext,
+} from '@nestjs/common';
+import type { FastifyRequest } from 'fastify';
+import type { Endpoint } from '@shopbell/shared/api/endpoint';
+import type { AccessRule } from './access';
+import { readInput } from './read-input';
+
+/** `ai` calls a model, `credentials` checks a password or code, and `mail` writes to an address. */
+export type RateTier = 'ai' | 'credentials' | 'mail';
+
+export interface RouteDeclaration {
+  endpoint: Endpoint;
+  access: AccessRule;
+  rate?: RateTier;
+}
+
+const DECLARATION = Symbol('route');
+
+type HandlerDecorator<Output> = <Handler extends (...args: never[]) => Output | Promise<Output>>(
+  target: object,
+  method: string,
+  descriptor: TypedPropertyDescriptor<Handler>,
+) => void;
+
+/** Serves an endpoint of the shared contract. A handler without this is refused to everyone. */
+export function Route<Output>(
+  endpoint: Endpoint<string, unknown, Output>,
+  access: AccessRule,
+  { rate }: { rate?: RateTier } = {},
+): HandlerDecorator<Output> {
+  return applyDecorators(
+    RequestMapping({ method: RequestMethod[endpoint.method], path: endpoint.path }),
+    HttpCode(endpoint.status),
+    SetMetadata<symbol, RouteDeclaration>(DECLARATION, { endpoint, access, rate }),
+  );
+}
+
+export const declarationOf = (handler: object) =>
+  Reflect.getOwnMetadata(DECLARATION, handler) as RouteDeclaration | undefined;
+
+export const requestOf = (context: ExecutionContext) => context.getArgByIndex<FastifyRequest>(0);
+
+export function inputOf(context: ExecutionContext): unknown {
+  const shape = declarationOf(context.getHandler())?.endpoint.input;
+  const request = requestOf(context);
+  return shape && readInput(shape, request.method === 'GET' ? request.query : (request.body ?? {}));
+}
+
+/** The endpoint's input, tidied and checked. */
+export const Input = createParamDecorator((_, context) => inputOf(context));
+
+/** The `Caller`, or the `ShopCaller` on a route with a shop rule. */
+export const CalledBy = createParamDecorator((_, context) => requestOf(context).caller);
