@@ -1,4 +1,8 @@
 import { Module } from '@nestjs/common';
+import { ReviewFlagsService } from './review-flags.service';
 
-@Module({})
+@Module({
+  providers: [ReviewFlagsService],
+  exports: [ReviewFlagsService],
+})
 export class ReviewsModule {}
