@@ -3,6 +3,7 @@ CREATE TABLE reply_drafts (
   lang text NOT NULL,
   text text NOT NULL,
   version integer NOT NULL,
+  "reviewVersion" integer NOT NULL DEFAULT 1,
   edited boolean NOT NULL,
   repetitive boolean NOT NULL DEFAULT false,
   "writtenIn" text,
