@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { DraftStore } from './draft-store';
 
-@Module({})
+@Module({ providers: [DraftStore], exports: [DraftStore] })
 export class DraftsModule {}

@@ -18,6 +18,15 @@ export interface TextOptions {
   onText?: (piece: string) => void;
 }
 
+/** A server that ignores the schema may let the model wrap its JSON in a code fence. */
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text.replace(/^```(json)?|```$/g, ''));
+  } catch {
+    return undefined;
+  }
+}
+
 /** The one way to the model. Call it outside any transaction. It fails with one of `aiErrors`. */
 @Injectable()
 export class AiClient {
