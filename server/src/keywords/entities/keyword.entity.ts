@@ -6,9 +6,13 @@ import type { TextLanguage } from '@shopbell/shared/languages';
 export class KeywordEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @Column('uuid') shopId!: string;
+  /** Counted up by the database, so that keywords added in one instant keep their order. */
+  @Column({ type: 'bigint', insert: false, update: false }) position!: number;
   @Column('text') text!: string;
   @Column('text') lang!: TextLanguage;
   @Column('jsonb', { default: [] }) spellings!: Spelling[];
+  /** When to ask the model for the missing spellings. Null once it has answered. */
+  @Column('timestamptz', { nullable: true }) spellingsDueAt!: Date | null;
   @Column('boolean', { default: true }) usedInReplies!: boolean;
   @Column('timestamptz') createdAt!: Date;
 }

@@ -1,0 +1,33 @@
+import { Spelling } from '@shopbell/shared/api/keywords';
+import { checkInput } from '@shopbell/shared/input/check-input';
+import type { TextLanguage } from '@shopbell/shared/languages';
+import { countCharacters } from '@shopbell/shared/text';
+
+/** The writing systems that Unicode knows under other names. */
+const unicodeScripts: Record<string, string[]> = {
+  Jpan: ['Hani', 'Hira', 'Kana'],
+  Kore: ['Hang'],
+  Hans: ['Hani'],
+  Hant: ['Hani'],
+};
+
+/** Latin letters pass in any language, for brands and the likes of "Wi-Fi". */
+function isInItsScript({ lang, text }: Spelling): boolean {
+  const { script = 'Latn' } = new Intl.Locale(lang).maximize();
+  const allowed = ['Latn', ...(unicodeScripts[script] ?? [script])].map(name => `\\p{scx=${name}}`);
+  return new RegExp(`^[\\P{L}${allowed.join('')}]*$`, 'u').test(text);
+}
+
+/** Keeps what a person could have entered, tidied alike, and drops what was left untranslated. */
+export function wellWritten(proposals: { lang: TextLanguage; text?: string }[]): Spelling[] {
+  return proposals.flatMap(proposal => {
+    const checked = checkInput(Spelling, proposal);
+    return checked.ok && isInItsScript(checked.value) ? [checked.value] : [];
+  });
+}
+
+/** More than one word. A lone character is none, so `ラーメン屋` and `京都市` are no phrases. */
+export function isPhrase({ lang, text }: Spelling): boolean {
+  const segments = [...new Intl.Segmenter(lang, { granularity: 'word' }).segment(text)];
+  return segments.filter(each => each.isWordLike && countCharacters(each.segment) > 1).length > 1;
+}
