@@ -1,4 +1,31 @@
 import { Module } from '@nestjs/common';
+import { GoogleModule } from '../integrations/google/google.module';
+import { ShopsModule } from '../shops/shops.module';
+import { ConsentService } from './consent.service';
+import { LinkAccessService } from './link-access.service';
+import { LinkHealthService } from './link-health.service';
+import { LinkTicketsService } from './link-tickets.service';
+import { LinkTokensService } from './link-tokens.service';
+import { LinkController } from './link.controller';
+import { LinkJobs } from './link.jobs';
+import { LinkingService } from './linking.service';
+import { TokenVault } from './token-vault';
+import { UnlinkingService } from './unlinking.service';
 
-@Module({})
+@Module({
+  imports: [GoogleModule, ShopsModule],
+  controllers: [LinkController],
+  providers: [
+    ConsentService,
+    LinkAccessService,
+    LinkHealthService,
+    LinkingService,
+    LinkJobs,
+    LinkTicketsService,
+    LinkTokensService,
+    TokenVault,
+    UnlinkingService,
+  ],
+  exports: [LinkAccessService, LinkHealthService, UnlinkingService],
+})
 export class LinkModule {}

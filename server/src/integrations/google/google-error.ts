@@ -1,0 +1,37 @@
+import { googleErrors } from '@shopbell/shared/api/link';
+import { AppError } from '../../common/app-error';
+
+const errorKinds = {
+  /** Google understood and said no. Asking again changes nothing. */
+  refused: googleErrors.google_refused,
+  not_found: googleErrors.google_not_found,
+  needs_relink: googleErrors.link_broken,
+  /** The server's settings or its Cloud project are at fault, so relinking would not help. */
+  operator: googleErrors.google_not_configured,
+  unavailable: googleErrors.google_unavailable,
+};
+
+export type GoogleProblem = keyof typeof errorKinds;
+
+interface Circumstances {
+  outcomeUnknown?: boolean;
+  cause?: unknown;
+}
+
+export class GoogleError extends AppError {
+  /** The write may have taken effect. Read before writing again. */
+  readonly outcomeUnknown: boolean;
+
+  /** `summary` is logged, so it holds statuses and reason codes, never a token or anyone's text. */
+  constructor(
+    readonly problem: GoogleProblem,
+    summary: string,
+    { outcomeUnknown = false, cause }: Circumstances = {},
+  ) {
+    super(errorKinds[problem], { cause: new Error(summary, { cause }) });
+    this.outcomeUnknown = outcomeUnknown;
+  }
+}
+
+export const isGoogleProblem = (error: unknown, problem: GoogleProblem): boolean =>
+  error instanceof GoogleError && error.problem === problem;
