@@ -22,9 +22,10 @@ const japanese = repertoire('shift_jis', [0x88, 0xea], [0x40, 0xfc]);
 const simplified = repertoire('gb2312', [0xb0, 0xf7], [0xa1, 0xfe]);
 const traditional = repertoire('big5', [0xa4, 0xc6], [0x40, 0xfe]);
 
-// Japan's standard holds these too: everyday Chinese words, then forms that Japanese has replaced.
+// Japan's standard holds these too: words of Chinese, then forms that Japanese has replaced.
 const unusedInJapanese =
-  /[很吃喝們這麼沒个嘛呀哦嗯挺來會對點價氣樣實覺讚廳體關與當從發經邊區處號裡讓錯]/u;
+  /[很吃喝們這麼沒个之也嘛呀哦挺]|[來會對點價氣樣實覺讚廳體關與當從發經邊區處號讓續滿雙輕亂舊壞惡樂歡數總應擇據爲兩單國學賣聽變靜隨顯驗鹽麥]/u;
+const chineseWords = /可以|服務|口味|便宜|好食|不好|非常好/u;
 
 const marksChinese = (character: string) =>
   unusedInJapanese.test(character) ||
@@ -37,7 +38,8 @@ function chineseVariant(han: string[], likely?: TextLanguage): TextLanguage | un
     0,
   );
   if (lead !== 0) return lead > 0 ? 'zh-Hans' : 'zh-Hant';
-  return likely && (likely === 'zh-Hant' ? likely : 'zh-Hans');
+  // Google Maps is closed to mainland China, so most of its Chinese is Traditional.
+  return likely && (likely === 'zh-Hans' ? likely : 'zh-Hant');
 }
 
 /** The language of text in Han characters and kana. `likely` settles what its script leaves open. */
@@ -48,6 +50,7 @@ export function hanLanguage(text: string, likely?: TextLanguage): TextLanguage |
   // A Chinese review may quote a dish in kana, or borrow の.
   const quotesKana = chinese.length > 1 && kana.length * 2 < han.length;
   if (kana.length > 0 && !quotesKana) return 'ja';
-  if (chinese.length === 0 && han.length <= LONGEST_KANJI_ONLY) return undefined;
-  return chineseVariant(han, likely);
+  const isChinese =
+    chinese.length > 0 || chineseWords.test(text) || han.length > LONGEST_KANJI_ONLY;
+  return isChinese ? chineseVariant(han, likely) : undefined;
 }

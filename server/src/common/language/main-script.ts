@@ -16,7 +16,7 @@ function script(names: string, weight: number, reading: Script['reading']): Scri
 // Latin weighs least, because writers of every other script borrow names and phrases in it.
 const scripts = [
   script('Latin', 1, 'statistical'),
-  script('Han Hiragana Katakana', 3, 'han'),
+  script('Han Hiragana Katakana', 4, 'han'),
   script('Hangul', 4, 'ko'),
   script('Cyrillic Arabic Devanagari', 2, 'statistical'),
   script('Armenian', 2, 'hy'),
@@ -39,16 +39,18 @@ const scripts = [
   script('Thai', 2, 'th'),
 ];
 
-export interface Passage {
+const notProse = /(https?:\/\/|www\.|@)[!-~]+|\(.\)|(.)_\2/gu;
+
+interface Passage {
   words: string[];
   /** How much it says, in Latin letters. */
   size: number;
   reading: Script['reading'];
 }
 
-/** The words in the script that carries most of a text, without its addresses and handles. */
+/** The words in the script that carries most of a text, without addresses, handles and faces. */
 export function mainPassage(text: string): Passage {
-  const prose = text.normalize('NFKC').replace(/(https?:\/\/|www\.|@)[!-~]+/g, ' ');
+  const prose = text.normalize('NFKC').replace(notProse, ' ');
   return scripts
     .map(({ words: pattern, weight, reading }) => {
       const words = prose.match(pattern) ?? [];
