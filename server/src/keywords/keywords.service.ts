@@ -12,9 +12,9 @@ import { AppError } from '../common/app-error';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
 import { Jobs } from '../common/jobs/jobs';
-import { detectLanguage } from '../common/language/detect-language';
 import { ShopsService } from '../shops/shops.service';
 import { KeywordEntity } from './entities/keyword.entity';
+import { presumeLanguage } from './keyword-language';
 import { keywordAdded, keywordsChanged } from './keywords.events';
 import { assertDistinct } from './twins';
 
@@ -55,7 +55,7 @@ export class KeywordsService {
   add(shopId: string, input: NewKeywordInput): Promise<KeywordEntity> {
     return this.whileLocked(shopId, async others => {
       const { language } = await this.shops.get(shopId);
-      const keyword = { spellings: [], ...input, lang: detectLanguage(input.text, language) };
+      const keyword = { spellings: [], ...input, lang: presumeLanguage(input.text, language) };
       assertDistinct(keyword, others);
       if (others.length >= MAX_KEYWORDS) {
         throw AppError.onField('text', keywordErrors.too_many_keywords);

@@ -1,6 +1,6 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { LessThanOrEqual } from 'typeorm';
-import { MAX_SPELLINGS, type Spelling } from '@shopbell/shared/api/keywords';
+import type { Spelling } from '@shopbell/shared/api/keywords';
 import type { TextLanguage } from '@shopbell/shared/languages';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
@@ -9,11 +9,11 @@ import { Jobs } from '../common/jobs/jobs';
 import { AiClient } from '../integrations/ai/ai-client';
 import { ShopsService } from '../shops/shops.service';
 import { KeywordEntity } from './entities/keyword.entity';
-import { keywordAdded, type AboutKeyword } from './keywords.events';
+import { keywordAdded, keywordsChanged, type AboutKeyword } from './keywords.events';
 import { spellingsPrompt, spellingsShape } from './keywords.prompts';
 import { KeywordsService } from './keywords.service';
+import { mergeSpellings } from './merge-spellings';
 import { nextAttemptAt } from './next-attempt';
-import { twinOfAny } from './twins';
 import { wellWritten } from './vetting';
 
 // prettier-ignore
@@ -57,27 +57,23 @@ export class SpellingsJobs {
     await this.jobs.enqueue(spellJob, ...due.map(({ id }) => ({ keywordId: id })));
   }
 
-  private async propose({ shopId, text, lang }: KeywordEntity): Promise<Spelling[]> {
+  private async propose({ shopId, text }: KeywordEntity): Promise<Spelling[]> {
     const { name, industry, language } = await this.shops.get(shopId);
-    const languages = [...new Set([language, ...visitorLanguages])].filter(each => each !== lang);
+    const languages = [...new Set([language, ...visitorLanguages])];
     const prompt = spellingsPrompt({ shop: { name, industry }, keyword: text, languages });
     const { value } = await this.ai.structured(prompt, spellingsShape(languages));
-    return wellWritten(languages.map(each => ({ lang: each, text: value[each] })));
+    return wellWritten(languages.map(lang => ({ lang, text: value[lang] })));
   }
 
   /** Reads the keyword again, since a person may have spelled it while the model was thinking. */
   private fillGaps({ id, shopId }: KeywordEntity, proposals: Spelling[]): Promise<void> {
     return this.keywords.whileLocked(shopId, async keywords => {
-      const theirs = keywords.find(each => each.id === id)?.spellings;
-      if (!theirs) return;
-      const isTwin = twinOfAny(keywords.filter(each => each.id !== id));
-      const added = proposals
-        .filter(({ lang, text }) => !theirs.some(each => each.lang === lang) && !isTwin(text))
-        .slice(0, MAX_SPELLINGS - theirs.length);
-      if (added.length > 0) {
-        await this.keywords.update(shopId, id, { spellings: [...theirs, ...added] });
-      }
-      await this.rows().update({ id }, { spellingsDueAt: null });
+      const keyword = keywords.find(each => each.id === id);
+      if (!keyword) return;
+      const others = keywords.filter(each => each !== keyword);
+      const merged = mergeSpellings(keyword, proposals, others);
+      await this.rows().update({ id }, { ...merged, spellingsDueAt: null });
+      await this.jobs.publish(keywordsChanged, { shopId });
     });
   }
 

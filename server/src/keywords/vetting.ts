@@ -2,21 +2,7 @@ import { Spelling } from '@shopbell/shared/api/keywords';
 import { checkInput } from '@shopbell/shared/input/check-input';
 import type { TextLanguage } from '@shopbell/shared/languages';
 import { countCharacters } from '@shopbell/shared/text';
-
-/** The writing systems that Unicode knows under other names. */
-const unicodeScripts: Record<string, string[]> = {
-  Jpan: ['Hani', 'Hira', 'Kana'],
-  Kore: ['Hang'],
-  Hans: ['Hani'],
-  Hant: ['Hani'],
-};
-
-/** Latin letters pass in any language, for brands and the likes of "Wi-Fi". */
-function isInItsScript({ lang, text }: Spelling): boolean {
-  const { script = 'Latn' } = new Intl.Locale(lang).maximize();
-  const allowed = ['Latn', ...(unicodeScripts[script] ?? [script])].map(name => `\\p{scx=${name}}`);
-  return new RegExp(`^[\\P{L}${allowed.join('')}]*$`, 'u').test(text);
-}
+import { isInItsScript } from './keyword-language';
 
 /** Keeps what a person could have entered, tidied alike, and drops what was left untranslated. */
 export function wellWritten(proposals: { lang: TextLanguage; text?: string }[]): Spelling[] {
