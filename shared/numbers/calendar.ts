@@ -12,6 +12,22 @@ export interface Span {
 
 const dayAt = (time: number): Day => new Date(time).toISOString().slice(0, 10);
 
+/** January is 1. */
+export interface DateParts {
+  year: number;
+  month: number;
+  day: number;
+}
+
+export const dateParts = (day: Day): DateParts => ({
+  year: Number(day.slice(0, 4)),
+  month: Number(day.slice(5, 7)),
+  day: Number(day.slice(8)),
+});
+
+export const fromDateParts = ({ year, month, day }: DateParts): Day =>
+  dayAt(Date.UTC(year, month - 1, day));
+
 export const addDays = (day: Day, days: number): Day => dayAt(Date.parse(day) + days * DAY);
 
 /** A date that the other month lacks becomes that month's last. */
@@ -20,8 +36,10 @@ export const addMonths = (day: Day, months: number): Day =>
 
 export const startOfMonth = (day: Day): Day => `${day.slice(0, 8)}01`;
 
-export const endOfMonth = (day: Day): Day =>
-  dayAt(Date.UTC(Number(day.slice(0, 4)), Number(day.slice(5, 7)), 0));
+export function endOfMonth(day: Day): Day {
+  const { year, month } = dateParts(day);
+  return fromDateParts({ year, month: month + 1, day: 0 });
+}
 
 /** 1 is Monday and 7 is Sunday. */
 export const weekdayOf = (day: Day): number => new Date(day).getUTCDay() || 7;

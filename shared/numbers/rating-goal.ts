@@ -9,6 +9,9 @@ const TOP_GOAL = 50;
 /** A goal is set at most this far above the mean, so its bar starts here. */
 const RUN_UP = 2;
 
+export const meanOf = ({ count, starSum }: Ratings): number | null =>
+  count === 0 ? null : starSum / count;
+
 const meanTenths = ({ count, starSum }: Ratings) => (starSum * 10) / count;
 
 /** The highest goal that the mean has reached. */

@@ -15,7 +15,6 @@ const currencySigns: [sign: RegExp, currencies: RegExp][] = [
   [/^(€|euros?|ユーロ)$/, /EUR/],
   [/^(\$|dollars?|d[oó]lar(es)?|ドル)$/, /USD|CAD|AUD|NZD|SGD|HKD|TWD/],
   [/^(\$|pesos?)$/, /MXN|ARS|CLP|COP|UYU|DOP|CUP/],
-  [/^us\$$/, /USD/],
   [/^r\$$/, /BRL/],
   [/^(nt\$|元)$/, /TWD/],
   [/^£$/, /GBP/],
@@ -65,6 +64,9 @@ export function parseMoney(typed: string | number, rules: MoneyRules): Parsed {
 
 /** Gives 0 to 100 with at most one decimal. */
 export function parsePercent(typed: string | number, language: DisplayLanguage): Parsed {
+  if (typeof typed === 'number' && Math.round(typed * 10) / 10 !== typed) {
+    return refuse(numberProblems.decimals(1));
+  }
   const tenths = readTidied(String(typed), text =>
     parseScaled(text.replace(/ ?(%|パーセント)$/, ''), 1, language),
   );
@@ -87,8 +89,9 @@ function readTidied(typed: string, read: (text: string) => Parsed): Parsed {
   return /^\D*[-−]\D*\d/.test(text) ? refuse(numberProblems.negative) : read(text);
 }
 
+/** Dollars are also told apart by their country's letters, as in `US$` and `A$`. */
 const standsFor = (sign: string, currency: string) =>
-  sign.toUpperCase() === currency ||
+  [currency, `${currency.slice(0, 2)}$`, `${currency.slice(0, 1)}$`].includes(sign.toUpperCase()) ||
   currencySigns.some(([known, currencies]) => known.test(sign) && currencies.test(currency));
 
 const isCurrency = (sign: string) =>

@@ -1,0 +1,70 @@
+import { Injectable } from '@nestjs/common';
+import type { Metrics, WeekdayAverages } from '@shopbell/shared/api/analytics';
+import { countDays, later, weekdayOf, type Span } from '@shopbell/shared/numbers/calendar';
+import {
+  bucketUnits,
+  cutIntoBuckets,
+  rangeEnding,
+  type RangeMonths,
+} from '@shopbell/shared/numbers/ranges';
+import { percentOf } from '@shopbell/shared/numbers/shares';
+import { comparableStretches, isPartial, isPending } from '../coverage';
+import { ShopBasisService } from '../shop-basis.service';
+import { eachMetric, MetricSums, type WeekdaySums } from './metric-sums';
+
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+@Injectable()
+export class MetricsService {
+  constructor(
+    private readonly basis: ShopBasisService,
+    private readonly sums: MetricSums,
+  ) {}
+
+  async read(shopId: string, months: RangeMonths): Promise<Metrics> {
+    const { today, data, freshness } = await this.basis.of(shopId);
+    const { dataThrough } = freshness;
+    const range = rangeEnding(today, months);
+    const buckets = cutIntoBuckets(range, bucketUnits[months]);
+    const { previous, lastYear } = comparableStretches(range, data);
+    const [sumOf, weekdays] = await Promise.all([
+      this.sums.over(shopId, [...buckets, previous, lastYear]),
+      this.sums.byWeekday(shopId, range),
+    ]);
+
+    const total = (name: keyof WeekdaySums) => weekdays.reduce((sum, day) => sum + day[name], 0);
+    const totals = eachMetric(total);
+    const reportedDays = dataThrough ? countDays({ from: range.from, to: dataThrough }) : 0;
+    return {
+      range,
+      pendingDays: countDays(range) - reportedDays,
+      totals,
+      unit: bucketUnits[months],
+      buckets: buckets.map(bucket => ({
+        from: bucket.from,
+        to: bucket.to,
+        partial: isPartial(bucket, dataThrough),
+        pending: isPending(bucket, dataThrough),
+        ...sumOf(bucket),
+      })),
+      previous: previous && { ...previous, ...sumOf(previous) },
+      lastYear: lastYear && { ...lastYear, ...sumOf(lastYear) },
+      viewSources: { maps: total('mapsViews'), search: totals.views - total('mapsViews') },
+      actionsPer100Views: percentOf(totals.calls + totals.routes + totals.web, totals.views),
+      weekdays: data ? average(weekdays, { from: later(range.from, data.from), to: data.to }) : [],
+      ...freshness,
+    };
+  }
+}
+
+/** Means, not sums: a month has five of some weekdays and four of the others. */
+function average(sums: WeekdaySums[], reported: Span): WeekdayAverages[] {
+  if (sums.length === 0) return [];
+  const days = countDays(reported);
+  const firstWeekday = weekdayOf(reported.from);
+  return WEEKDAYS.map(weekday => {
+    const occurrences = Math.ceil((days - ((weekday - firstWeekday + 7) % 7)) / 7);
+    const found = sums.find(row => row.weekday === weekday);
+    return { weekday, ...eachMetric(name => (found ? found[name] / occurrences : 0)) };
+  });
+}
