@@ -1,8 +1,8 @@
 import type { NewShopInput } from '@shopbell/shared/api/shops';
 import { matchDisplayLanguage, type DisplayLanguage } from '@shopbell/shared/languages';
 import { AgencyEntity } from '../../server/src/accounts/entities/agency.entity';
-import { detectLanguage } from '../../server/src/common/language/detect-language';
 import { KeywordEntity } from '../../server/src/keywords/entities/keyword.entity';
+import { presumeLanguage } from '../../server/src/keywords/keyword-language';
 import { ShopEntity } from '../../server/src/shops/entities/shop.entity';
 import { ShopsService } from '../../server/src/shops/shops.service';
 import type { TestShop } from './client';
@@ -71,7 +71,7 @@ async function addKeywords(
       .map(keyword => (typeof keyword === 'string' ? { text: keyword } : keyword))
       .map((keyword, index) => ({
         shopId: shop.id,
-        lang: detectLanguage(keyword.text, shop.language),
+        lang: presumeLanguage(keyword.text, shop.language),
         createdAt: clock.before(keywords.length - index),
         ...keyword,
       })),

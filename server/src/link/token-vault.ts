@@ -44,7 +44,7 @@ export class TokenVault {
       const body = decipher.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES));
       return Buffer.concat([body, decipher.final()]).toString();
     } catch (cause) {
-      throw new GoogleError('needs_relink', 'ENCRYPTION_SECRET does not open the tokens', {
+      throw new GoogleError('operator', 'ENCRYPTION_SECRET does not open the tokens', {
         cause,
       });
     }
