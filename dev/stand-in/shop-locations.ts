@@ -1,21 +1,23 @@
+import { isUUID } from 'class-validator';
+import { commonErrors } from '@shopbell/shared/api/errors';
+import { AppError } from '../../server/src/common/app-error';
 import { fingerprint } from '../../server/src/common/security/tokens';
 import { ConsentService } from '../../server/src/link/consent.service';
 import { ConsentRequestEntity } from '../../server/src/link/entities/consent-request.entity';
 import { LinkingService } from '../../server/src/link/linking.service';
-import { ShopsService } from '../../server/src/shops/shops.service';
+import { ShopEntity } from '../../server/src/shops/entities/shop.entity';
 import type { FakeLocation, FakeUser } from '../fakes/google/directory';
 import { finishJobs } from './settle';
 import type { StandIn } from './stand-in';
 
 /** The shop's location at the fake Google. One that is not there yet starts with `firstState`. */
 export async function locationOf(
-  { app, google }: StandIn,
+  standIn: StandIn,
   shopId: string,
   firstState: (location: FakeLocation) => object = () => ({}),
 ): Promise<FakeLocation> {
-  const { gbpLocationId, name, industry, language, timeZone } = await app
-    .get(ShopsService)
-    .get(shopId);
+  const { google } = standIn;
+  const { gbpLocationId, name, industry, language, timeZone } = await findShop(standIn, shopId);
   // Not a counter: a database can outlive the fake, and its shops keep their locations' ids.
   const id = gbpLocationId ?? String(parseInt(shopId.slice(-12), 16));
   const known = google.directory.locations.get(id);
@@ -30,7 +32,7 @@ export async function locationOf(
 export async function linkShop(standIn: StandIn, shopId: string): Promise<void> {
   const { app, google } = standIn;
   const location = await locationOf(standIn, shopId);
-  const linker = { shopId, userId: (await app.get(ShopsService).get(shopId)).ownerId };
+  const linker = { shopId, userId: (await findShop(standIn, shopId)).ownerId };
 
   const asked = new URL(await app.get(ConsentService).begin(linker));
   const answered = google.grants.answerConsent(
@@ -53,4 +55,10 @@ export async function ownerBehind(standIn: StandIn, state: string): Promise<Fake
     .findOneBy({ stateHash: fingerprint(state) });
   if (!request) return google.directory.user('0');
   return (await locationOf(standIn, request.shopId, google.freshState)).owner;
+}
+
+async function findShop({ database }: StandIn, id: string): Promise<ShopEntity> {
+  const shop = isUUID(id) && (await database.repository(ShopEntity).findOneBy({ id }));
+  if (!shop) throw new AppError(commonErrors.not_found);
+  return shop;
 }

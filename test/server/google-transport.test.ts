@@ -70,14 +70,14 @@ describe('requests', () => {
   });
 
   test.each([
-    ['a 500', failure(500), true],
-    ['a dropped connection', HANG_UP, true],
-    ['a cut-off answer', [200, '{"comm'], true],
-    ['a 429', failure(429), false],
-    ['a 400', failure(400), false],
-  ])('a write is not repeated after %s', async (_, answer, outcomeUnknown) => {
+    ['a 500', failure(500), { outcomeUnknown: true, unanswered: false }],
+    ['a dropped connection', HANG_UP, { outcomeUnknown: true, unanswered: true }],
+    ['a cut-off answer', [200, '{"comm'], { outcomeUnknown: true, unanswered: true }],
+    ['a 429', failure(429), { outcomeUnknown: false }],
+    ['a 400', failure(400), { outcomeUnknown: false }],
+  ])('a write is not repeated after %s', async (_, answer, outcome) => {
     googleAnswers(answer);
-    await expect(write()).rejects.toMatchObject({ outcomeUnknown });
+    await expect(write()).rejects.toMatchObject(outcome);
     expect(received).toHaveLength(1);
   });
 

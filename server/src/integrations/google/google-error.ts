@@ -15,21 +15,25 @@ export type GoogleProblem = keyof typeof errorKinds;
 
 interface Circumstances {
   outcomeUnknown?: boolean;
+  unanswered?: boolean;
   cause?: unknown;
 }
 
 export class GoogleError extends AppError {
   /** The write may have taken effect. Read before writing again. */
   readonly outcomeUnknown: boolean;
+  /** The request timed out or was cut off, so Google may still be working on it. */
+  readonly unanswered: boolean;
 
   /** `summary` is logged, so it holds statuses and reason codes, never a token or anyone's text. */
   constructor(
     readonly problem: GoogleProblem,
     summary: string,
-    { outcomeUnknown = false, cause }: Circumstances = {},
+    { outcomeUnknown = false, unanswered = false, cause }: Circumstances = {},
   ) {
     super(errorKinds[problem], { cause: new Error(summary, { cause }) });
     this.outcomeUnknown = outcomeUnknown;
+    this.unanswered = unanswered;
   }
 }
 

@@ -86,6 +86,7 @@ const isWrite = ({ method }: GoogleRequest): boolean => method !== 'GET';
 const noAnswerTo = (request: GoogleRequest) => (cause: unknown) => {
   throw new GoogleError('unavailable', 'Google gave no usable answer', {
     outcomeUnknown: isWrite(request),
+    unanswered: true,
     cause,
   });
 };
