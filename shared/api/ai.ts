@@ -1,4 +1,5 @@
-import { defineErrors } from './errors';
+import type { Localized } from '../languages';
+import { defineErrors, type ErrorKind } from './errors';
 
 export const aiErrors = defineErrors({
   ai_unavailable: {
@@ -36,5 +37,16 @@ export const aiErrors = defineErrors({
     ja: 'AIの応答に時間がかかりすぎました。もう一度お試しください。',
     en: 'The AI took too long to answer. Please try again.',
     es: 'La IA ha tardado demasiado en responder. Vuelve a intentarlo.',
+  },
+});
+
+/** The AI's text kept failing a check, which `details.check` names. */
+export const checksFailed = (reason: Localized): ErrorKind => ({
+  code: 'ai_checks_failed',
+  status: 502,
+  message: {
+    ja: `AIの文章は、${reason.ja}ため使用しませんでした。もう一度お試しください。`,
+    en: `The AI’s text was not used, because ${reason.en}. Please try again.`,
+    es: `No se ha usado el texto de la IA porque ${reason.es}. Vuelve a intentarlo.`,
   },
 });

@@ -84,4 +84,10 @@ export const draftErrors = defineErrors({
     en: 'This draft was changed somewhere else.',
     es: 'Este borrador se ha modificado en otro sitio.',
   },
+  draft_overtaken: {
+    status: 409,
+    ja: 'この口コミは編集・削除されたか、すでに返信されています。最新の内容をご確認ください。',
+    en: 'This review has been changed, removed or answered in the meantime. Take another look at it.',
+    es: 'Entretanto, esta reseña se ha modificado, eliminado o respondido. Vuelve a mirarla.',
+  },
 });

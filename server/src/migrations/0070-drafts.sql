@@ -12,3 +12,20 @@ CREATE TABLE reply_drafts (
   "translatedFrom" text,
   "updatedAt" timestamptz NOT NULL
 );
+
+CREATE TABLE voices (
+  "shopId" uuid PRIMARY KEY REFERENCES shops ON DELETE CASCADE,
+  tone text NOT NULL,
+  length text NOT NULL,
+  signature text NOT NULL,
+  "useReviewerName" boolean NOT NULL,
+  facts text[] NOT NULL,
+  "avoidWords" text[] NOT NULL
+);
+
+CREATE TABLE preparation_retries (
+  "reviewId" uuid PRIMARY KEY REFERENCES reviews ON DELETE CASCADE,
+  failures integer NOT NULL,
+  "retryAt" timestamptz NOT NULL
+);
+CREATE INDEX ON preparation_retries ("retryAt");

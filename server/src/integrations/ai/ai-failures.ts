@@ -14,6 +14,10 @@ export class UnusableAnswer extends AppError {
   }
 }
 
+/** The model gave no answer at all, so the same call may well succeed later. */
+export const isOutage = (error: unknown): boolean =>
+  error instanceof AppError && error.kind.code in aiErrors && !(error instanceof UnusableAnswer);
+
 const isApiError = (error: unknown): error is APIError => error instanceof APIError;
 
 /** A wrong key, model or setting, or an empty account: asking again would change nothing. */

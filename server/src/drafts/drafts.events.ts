@@ -1,0 +1,7 @@
+import type { EventKind } from '../common/jobs/declarations';
+import type { AboutReview } from '../reviews/reviews.events';
+import type { AboutShop } from '../shops/shops.events';
+
+export const voiceChanged: EventKind<AboutShop> = { event: 'voice-changed' };
+/** A draft that nobody has touched no longer keeps to the shop's settings. */
+export const draftOutdated: EventKind<AboutReview> = { event: 'draft-outdated' };

@@ -1,0 +1,9 @@
+export function unsigned(text: string, signature: string): string {
+  const whole = text.trim();
+  const signOff = `\n${signature}`;
+  return whole.endsWith(signOff) ? whole.slice(0, -signOff.length).trimEnd() : whole;
+}
+
+/** Code signs, so that the signature is always there, once, and exactly as the owner typed it. */
+export const signed = (text: string, signature: string): string =>
+  `${unsigned(text, signature)}\n\n${signature}`.trimEnd();

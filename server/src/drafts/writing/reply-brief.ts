@@ -1,0 +1,113 @@
+import type { Rewrite } from '@shopbell/shared/api/drafts';
+import type { Industry } from '@shopbell/shared/api/shops';
+import type { Voice } from '@shopbell/shared/api/voice';
+import { DAY } from '@shopbell/shared/durations';
+import type { TextLanguage } from '@shopbell/shared/languages';
+import { isBlank } from '@shopbell/shared/text';
+import { detectLanguage } from '../../common/language/detect-language';
+import { sentencesOf, type TextRules } from '../checks/text-rules';
+import type { PastReplies } from '../voice/reply-history';
+import { unsigned } from '../voice/signature';
+import { chooseKeywords } from './keyword-choice';
+import { isFitToPublish, type ReplyRequest, type ReviewToAnswer } from './reply-rules';
+import { hideName, hideWholeName } from './reviewer-name';
+import type { ShopContext } from './shop-context';
+
+export type Approach = 'thanks' | 'mixed' | 'apology' | 'thanksForRating' | 'regretForRating';
+
+/** All that the model is told about one reply. No reviewer's name is in it. */
+export interface ReplyBrief {
+  shop: { name: string; industry: Industry };
+  language: TextLanguage;
+  approach: Approach;
+  tone: Voice['tone'];
+  length: Voice['length'];
+  mayUseName: boolean;
+  isLate: boolean;
+  isSample: boolean;
+  keywords: string[];
+  keywordLimit: number;
+  doNotUse: string[];
+  facts: string[];
+  ownersReplies: string[];
+  recentOpenings: string[];
+  review: { stars: number; text: string };
+  draft?: string;
+  rewrite?: Rewrite;
+  ownerRequest?: string;
+}
+
+interface Situation extends ShopContext {
+  review: ReviewToAnswer;
+  request: ReplyRequest;
+  rules: TextRules;
+  past: PastReplies;
+  now: Date;
+}
+
+const LATE_AFTER = 30 * DAY;
+const EXAMPLES = { count: 3, length: 500 };
+const OPENINGS = { count: 8, length: 60 };
+
+function approachTo({ stars, text, isComplaint }: ReviewToAnswer): Approach {
+  if (isBlank(text)) return stars >= 4 ? 'thanksForRating' : 'regretForRating';
+  if (stars <= 2) return 'apology';
+  return stars === 3 || isComplaint ? 'mixed' : 'thanks';
+}
+
+const excerpts = (texts: string[], { count, length }: typeof EXAMPLES) =>
+  [...new Set(texts.map(text => [...text].slice(0, length).join('')))].slice(0, count);
+
+/** The first sentence, past a greeting such as "Hello," on a line of its own. */
+const openingOf = (reply: string) =>
+  sentencesOf(reply).find(sentence => !/[,、，:]$/.test(sentence)) ?? reply;
+
+function lessonsFrom({ sent, waiting, ownersOwn }: PastReplies, lang: TextLanguage) {
+  const inLanguage = (text: string) => detectLanguage(text, lang) === lang;
+  return {
+    ownersReplies: excerpts([...ownersOwn.filter(inLanguage), ...ownersOwn], EXAMPLES),
+    recentOpenings: excerpts([...waiting, ...sent].filter(inLanguage).map(openingOf), OPENINGS),
+  };
+}
+
+function changesAskedFor({ request, review, voice }: Situation) {
+  const draft = unsigned(request.baseText ?? '', voice.signature);
+  return {
+    draft: isBlank(draft) ? undefined : hideName(draft, review.author),
+    rewrite: request.rewrite,
+    ownerRequest: request.instruction && hideWholeName(request.instruction, review.author),
+  };
+}
+
+export function briefFor(situation: Situation): ReplyBrief {
+  const { shop, voice, keywords, review, request, rules, past, now } = situation;
+  const approach = approachTo(review);
+  const changes = changesAskedFor(situation);
+  const apologises = review.isComplaint || ['apology', 'regretForRating'].includes(approach);
+  // A revision keeps the keywords that the owner has seen or asked for, and adds none.
+  const ownersText = changes.draft && `${changes.draft}\n${changes.ownerRequest ?? ''}`;
+  const wanted = ownersText ? rules.findKeywords(ownersText).length : apologises ? 0 : Infinity;
+  return {
+    shop: { name: shop.name, industry: shop.industry },
+    language: rules.lang,
+    approach,
+    tone: voice.tone,
+    length: voice.length,
+    mayUseName: changes.draft
+      ? changes.draft.includes('{{name')
+      : voice.useReviewerName && isFitToPublish(review.author, rules),
+    isLate: now.getTime() - review.createdAt.getTime() > LATE_AFTER,
+    isSample: request.sampleOf !== undefined,
+    ...chooseKeywords(
+      keywords,
+      { ...rules, keywordCap: Math.min(wanted, rules.keywordCap) },
+      ownersText ?? review.text,
+      [...past.waiting, ...past.sent],
+    ),
+    facts: voice.facts,
+    ...lessonsFrom(past, rules.lang),
+    ...(changes.draft && { recentOpenings: [] }),
+    review: { stars: review.stars, text: hideWholeName(review.text, review.author) },
+    ...changes,
+  };
+}
