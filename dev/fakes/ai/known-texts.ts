@@ -13,6 +13,11 @@ export interface KnownText {
   complaint?: Localized;
 }
 
+interface TextPart {
+  wording: string;
+  known?: KnownText;
+}
+
 export class KnownTexts {
   private readonly byWording = new Map<string, KnownText>();
 
@@ -24,15 +29,21 @@ export class KnownTexts {
     }
   }
 
+  find(wording: string): KnownText | undefined {
+    return this.byWording.get(wording);
+  }
+
   /** Cuts a text into its known parts, the longest first, and the unknown stretches between. */
-  split(text: string): (KnownText | string)[] {
-    const [longest] = [...this.byWording]
-      .filter(([wording]) => text.includes(wording))
-      .sort(([a], [b]) => b.length - a.length);
-    if (!longest) return text ? [text] : [];
-    const [wording, known] = longest;
+  split(text: string): TextPart[] {
+    const [wording] = [...this.byWording.keys()]
+      .filter(candidate => text.includes(candidate))
+      .sort((one, other) => other.length - one.length);
+    if (!wording) return text ? [{ wording: text }] : [];
     const start = text.indexOf(wording);
-    const after = text.slice(start + wording.length);
-    return [...this.split(text.slice(0, start)), known, ...this.split(after)];
+    return [
+      ...this.split(text.slice(0, start)),
+      { wording, known: this.find(wording) },
+      ...this.split(text.slice(start + wording.length)),
+    ];
   }
 }

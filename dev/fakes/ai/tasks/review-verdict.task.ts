@@ -1,0 +1,12 @@
+import type { VerdictData } from '../../../../server/src/drafts/prompts/verdict-prompt';
+import type { FakeTask } from '../fake-task';
+import { readReview } from '../read-review';
+
+export const task: FakeTask<VerdictData> = {
+  name: 'review_verdict',
+  answer({ data }, ai) {
+    const { praised, criticised, complaint } = readReview(data.review, ai.known);
+    const reason = complaint?.[data.ownerLanguage] ?? '';
+    return { praised, criticised, reason, verdict: complaint ? 'complaint' : 'clear' };
+  },
+};
