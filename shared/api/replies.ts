@@ -27,6 +27,8 @@ export interface ReviewDetail extends Review {
   /** Google's reason for rejecting the reply, such as `REPETITIVE`. The set is open-ended. */
   replyViolation: string | null;
   sendFailure: SendFailure | null;
+  /** A write to Google is under way or unconfirmed, and no other may start. */
+  sending: boolean;
 }
 
 export class ReplyInput {
@@ -45,11 +47,21 @@ export class ReplyInput {
   @Optional() @VersionField() reviewVersion?: number;
 }
 
+export class ReplyEditInput extends ReplyInput {
+  /** The published reply that was on screen. No other is overwritten. */
+  @Optional() @AnyText() shownReply?: string;
+}
+
+export class ReplyRemovalInput {
+  /** The published reply that was on screen. No other is deleted. */
+  @Optional() @AnyText() shownReply?: string;
+}
+
 export const repliesApi = {
   detail: get('/reviews/:reviewId').returns<ReviewDetail>(),
   send: post('/reviews/:reviewId/send', ReplyInput).returns<ReviewDetail>(),
-  edit: put('/reviews/:reviewId/reply', ReplyInput).returns<ReviewDetail>(),
-  remove: remove('/reviews/:reviewId/reply').returns<ReviewDetail>(),
+  edit: put('/reviews/:reviewId/reply', ReplyEditInput).returns<ReviewDetail>(),
+  remove: remove('/reviews/:reviewId/reply', ReplyRemovalInput).returns<ReviewDetail>(),
 };
 
 /** Each of these carries the review as it now stands in `details`, as a ReviewDetail. */
@@ -71,6 +83,18 @@ export const replyErrors = defineErrors({
     ja: 'この口コミはGoogleから削除されました。何も送信していません。',
     en: 'This review was removed from Google. Nothing was sent.',
     es: 'Esta reseña se ha eliminado de Google. No se ha enviado nada.',
+  },
+  reply_changed: {
+    status: 409,
+    ja: 'Google上の返信が変更または削除されています。最新の内容を確認してください。',
+    en: 'The reply on Google has been changed or removed. Check it before going on.',
+    es: 'La respuesta se ha modificado o eliminado en Google. Revísala antes de continuar.',
+  },
+  send_unconfirmed: {
+    status: 504,
+    ja: 'Googleからまだ応答がありません。結果を確認していますので、数分お待ちください。',
+    en: 'Google has not confirmed this yet. We are checking, and will know in a couple of minutes.',
+    es: 'Google aún no lo ha confirmado. Lo estamos comprobando y lo sabremos en un par de minutos.',
   },
   send_in_progress: {
     status: 409,

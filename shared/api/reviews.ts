@@ -1,4 +1,13 @@
-import { ChoiceField, LanguageField, Optional, TextField, WholeNumberField } from '../input/fields';
+import { isISO8601 } from 'class-validator';
+import {
+  ChoiceField,
+  LanguageField,
+  Optional,
+  Rule,
+  TextField,
+  WholeNumberField,
+} from '../input/fields';
+import { problems } from '../input/problems';
 import type { TextLanguage } from '../languages';
 import { get, post } from './endpoint';
 import { PageQuery, type Page } from './page';
@@ -68,6 +77,8 @@ export interface ReviewQueue {
   total: number;
 }
 
+const isInstant = (text: string) => isISO8601(text, { strict: true }) && Date.parse(text) >= 0;
+
 export class ReviewListQuery extends PageQuery {
   @Optional() @ChoiceField(reviewFilters) filter?: ReviewFilter;
   @Optional() @TextField({ max: 100, mayBeEmpty: true }) search?: string;
@@ -75,6 +86,8 @@ export class ReviewListQuery extends PageQuery {
   @Optional() @LanguageField() lang?: TextLanguage;
   @Optional() @ChoiceField(reviewTopics) praised?: ReviewTopic;
   @Optional() @ChoiceField(reviewTopics) criticised?: ReviewTopic;
+  /** Only reviews written at or after this instant. */
+  @Optional() @Rule('isInstant', isInstant, problems.invalid) since?: string;
 }
 
 export class ReviewQueueQuery {

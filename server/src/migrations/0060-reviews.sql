@@ -1,3 +1,6 @@
+-- Orders reads of Google and changes to our copy across processes, which clocks cannot.
+CREATE SEQUENCE review_readings;
+
 CREATE TABLE reviews (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   "shopId" uuid NOT NULL REFERENCES shops ON DELETE CASCADE,
@@ -12,6 +15,8 @@ CREATE TABLE reviews (
   "arrivedAt" timestamptz NOT NULL,
   "fetchedAt" timestamptz NOT NULL,
   "deletedAt" timestamptz,
+  reading bigint NOT NULL DEFAULT 0,
+  "blankedDigest" text,
 
   verdict text,
   "isComplaint" boolean NOT NULL DEFAULT false,
@@ -28,6 +33,7 @@ CREATE TABLE reviews (
   "repliedByUserId" uuid REFERENCES users ON DELETE SET NULL,
   "replyModeration" text,
   "replyViolation" text,
+  "moderationCheckAt" timestamptz,
   "sendFailure" text,
   answered boolean NOT NULL GENERATED ALWAYS AS (
     "replyText" IS NOT NULL AND "replyModeration" IS DISTINCT FROM 'rejected'
@@ -37,4 +43,25 @@ CREATE TABLE reviews (
 );
 CREATE INDEX reviews_newest ON reviews ("shopId", "createdAt", id) INCLUDE (stars) WHERE "deletedAt" IS NULL;
 CREATE INDEX reviews_unanswered ON reviews ("shopId", "createdAt", id) WHERE "deletedAt" IS NULL AND NOT answered;
+CREATE INDEX reviews_flagged ON reviews ("shopId", "createdAt", id)
+  WHERE "deletedAt" IS NULL AND NOT answered AND "flagReason" IS NOT NULL;
+CREATE INDEX reviews_in_moderation ON reviews ("moderationCheckAt")
+  WHERE "deletedAt" IS NULL AND "replyModeration" = 'pending';
 CREATE INDEX ON reviews ("repliedByUserId") WHERE "repliedByUserId" IS NOT NULL;
+
+CREATE TABLE review_imports (
+  "shopId" uuid PRIMARY KEY REFERENCES shops ON DELETE CASCADE,
+  total integer,
+  "polledAt" timestamptz NOT NULL,
+  "succeededAt" timestamptz NOT NULL,
+  "firstEndedAt" timestamptz,
+
+  "fullDueAt" timestamptz NOT NULL,
+  phase text NOT NULL DEFAULT 'idle',
+  "firstReading" bigint NOT NULL DEFAULT 0,
+  "pageToken" text,
+  attempts integer NOT NULL DEFAULT 0,
+  "resumeAt" timestamptz
+);
+CREATE INDEX ON review_imports ("polledAt");
+CREATE INDEX ON review_imports (COALESCE("resumeAt", "fullDueAt"));

@@ -13,7 +13,6 @@ const sentences = Object.entries({
   fi: 'Ruoka oli todella hyvää ja palvelu ystävällistä.',
   fr: 'Le bouillon était délicieux et nous reviendrons avec plaisir.',
   he: 'האוכל היה מצוין והשירות אדיב',
-  hi: 'खाना बहुत स्वादिष्ट था और हम फिर से आना चाहते हैं',
   id: 'Makanannya enak sekali dan pelayanannya sangat ramah.',
   ja: 'Tonkotsu ramen がとても美味しかったです。',
   km: 'ម្ហូបឆ្ងាញ់ណាស់ សេវាកម្មល្អ',
@@ -49,6 +48,7 @@ describe('detectLanguage', () => {
     ['Delicious', 'en'],
     ['Ｇｒｅａｔ　ｆｏｏｄ', 'en'],
     ['Très bon', 'fr'],
+    ['खाना बहुत स्वादिष्ट था', 'hi'],
   ])('at a Japanese shop, "%s" is %s', (text, language) => {
     expect(detectLanguage(text, 'ja')).toBe(language);
   });

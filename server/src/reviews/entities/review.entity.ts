@@ -23,6 +23,10 @@ export class ReviewEntity {
   /** Google's content may be kept for 30 days from here. */
   @Column('timestamptz') fetchedAt!: Date;
   @Column('timestamptz', { nullable: true }) deletedAt!: Date | null;
+  /** A reading of Google that began before this one is too old to change the row. */
+  @Column('bigint', { default: 0 }) reading!: number;
+  /** Set while the text is blanked, to tell its return from an edit. */
+  @Column('text', { nullable: true }) blankedDigest!: string | null;
 
   /** Null until the model has judged this version. */
   @Column('text', { nullable: true }) verdict!: Verdict | null;
@@ -41,6 +45,7 @@ export class ReviewEntity {
   @Column('uuid', { nullable: true }) repliedByUserId!: string | null;
   @Column('text', { nullable: true }) replyModeration!: Moderation | null;
   @Column('text', { nullable: true }) replyViolation!: string | null;
+  @Column('timestamptz', { nullable: true }) moderationCheckAt!: Date | null;
   @Column('text', { nullable: true }) sendFailure!: SendFailure | null;
   /** Computed by the database: Google holds a reply that it has not rejected. */
   @Column({ type: 'boolean', insert: false, update: false }) answered!: boolean;

@@ -1,0 +1,54 @@
+import { Controller, Param } from '@nestjs/common';
+import {
+  repliesApi,
+  ReplyEditInput,
+  ReplyInput,
+  ReplyRemovalInput,
+} from '@shopbell/shared/api/replies';
+import { Access, type Caller } from '../common/http/access';
+import { CalledBy, Input, Route } from '../common/http/route';
+import { ReviewEntity } from '../reviews/entities/review.entity';
+import { RepliesService } from './replies.service';
+import { ReviewDetailService } from './review-detail.service';
+
+const mayAnswer = Access.shopOf(ReviewEntity, 'reviews');
+
+@Controller()
+export class RepliesController {
+  constructor(
+    private readonly details: ReviewDetailService,
+    private readonly replies: RepliesService,
+  ) {}
+
+  @Route(repliesApi.detail, mayAnswer)
+  detail(@Param('reviewId') reviewId: string) {
+    return this.details.get(reviewId);
+  }
+
+  @Route(repliesApi.send, mayAnswer)
+  send(
+    @CalledBy() caller: Caller,
+    @Param('reviewId') reviewId: string,
+    @Input() input: ReplyInput,
+  ) {
+    return this.replies.carryOutFor(caller, { ...input, reviewId, action: 'send' });
+  }
+
+  @Route(repliesApi.edit, mayAnswer)
+  edit(
+    @CalledBy() caller: Caller,
+    @Param('reviewId') reviewId: string,
+    @Input() input: ReplyEditInput,
+  ) {
+    return this.replies.carryOutFor(caller, { ...input, reviewId, action: 'edit' });
+  }
+
+  @Route(repliesApi.remove, mayAnswer)
+  remove(
+    @CalledBy() caller: Caller,
+    @Param('reviewId') reviewId: string,
+    @Input() input: ReplyRemovalInput,
+  ) {
+    return this.replies.carryOutFor(caller, { ...input, reviewId, action: 'delete', text: null });
+  }
+}

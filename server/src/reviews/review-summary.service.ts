@@ -1,0 +1,50 @@
+import { Injectable } from '@nestjs/common';
+import { commonErrors } from '@shopbell/shared/api/errors';
+import type { QueueScope, ReviewQueue, ReviewSummary } from '@shopbell/shared/api/reviews';
+import { AppError } from '../common/app-error';
+import { Clock } from '../common/clock';
+import { Database, prepared } from '../common/database/database';
+import { filterConditions } from './review-sql';
+import { backlogCutoff, scopeConditions, waitingCountsSql } from './waiting-reviews';
+
+const QUEUE_LENGTH = 100;
+
+const summaryQuery = prepared(`
+  SELECT unanswered.*,
+    json_build_object('unanswered', waiting + "olderBacklog", 'all', stored.count, 'flagged', flagged.count) AS counts,
+    CASE WHEN shop."linkState" <> 'unlinked' AND progress."firstEndedAt" IS NULL
+      THEN json_build_object('imported', stored.count, 'total', progress.total)
+    END AS importing
+  FROM shops shop
+  LEFT JOIN review_imports progress ON progress."shopId" = shop.id,
+    (${waitingCountsSql}) unanswered,
+    (SELECT count(*) FROM reviews r WHERE ${filterConditions.all}) stored,
+    (SELECT count(*) FROM reviews r WHERE ${filterConditions.flagged}) flagged
+  WHERE shop.id = $1`);
+
+@Injectable()
+export class ReviewSummaryService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  async summary(shopId: string): Promise<ReviewSummary> {
+    const [summary] = await this.database.rows<ReviewSummary>(summaryQuery, [
+      shopId,
+      backlogCutoff(this.clock),
+    ]);
+    if (!summary) throw new AppError(commonErrors.not_permitted);
+    return summary;
+  }
+
+  async queue(shopId: string, scope: QueueScope): Promise<ReviewQueue> {
+    const rows = await this.database.rows<{ id: string; total: number }>(
+      `SELECT r.id, count(*) OVER () AS total FROM reviews r
+       WHERE ${filterConditions.unanswered} AND ${scopeConditions[scope]}
+       ORDER BY r."createdAt" DESC, r.id DESC LIMIT ${QUEUE_LENGTH}`,
+      [shopId, backlogCutoff(this.clock)],
+    );
+    return { ids: rows.map(row => row.id), total: rows[0]?.total ?? 0 };
+  }
+}

@@ -1,0 +1,39 @@
+import { Controller } from '@nestjs/common';
+import { ReviewListQuery, ReviewQueueQuery, reviewsApi } from '@shopbell/shared/api/reviews';
+import { Access, type ShopCaller } from '../common/http/access';
+import { CalledBy, Input, Route } from '../common/http/route';
+import { LinkAccessService } from '../link/link-access.service';
+import { PollService } from './import/poll.service';
+import { ReviewListService } from './review-list.service';
+import { ReviewSummaryService } from './review-summary.service';
+
+@Controller()
+export class ReviewsController {
+  constructor(
+    private readonly reviews: ReviewListService,
+    private readonly summaries: ReviewSummaryService,
+    private readonly links: LinkAccessService,
+    private readonly polls: PollService,
+  ) {}
+
+  @Route(reviewsApi.list, Access.shop('reviews'))
+  list(@CalledBy() { shopId }: ShopCaller, @Input() query: ReviewListQuery) {
+    return this.reviews.list(shopId, query);
+  }
+
+  @Route(reviewsApi.summary, Access.shop('reviews'))
+  summary(@CalledBy() { shopId }: ShopCaller) {
+    return this.summaries.summary(shopId);
+  }
+
+  @Route(reviewsApi.queue, Access.shop('reviews'))
+  queue(@CalledBy() { shopId }: ShopCaller, @Input() { scope }: ReviewQueueQuery) {
+    return this.summaries.queue(shopId, scope);
+  }
+
+  @Route(reviewsApi.refresh, Access.shop('reviews'))
+  async refresh(@CalledBy() { shopId }: ShopCaller) {
+    await this.polls.poll(await this.links.forPerson(shopId), shopId);
+    return this.summaries.summary(shopId);
+  }
+}

@@ -1,0 +1,22 @@
+import type { QueueScope } from '@shopbell/shared/api/reviews';
+import { DAY } from '@shopbell/shared/durations';
+import type { Clock } from '../common/clock';
+import { filterConditions, hasDraft, reviewsWithDrafts } from './review-sql';
+
+// In the SQL here, $1 is the shop's id and $2 is `backlogCutoff`.
+
+/** Backlog written before this no longer counts as waiting. */
+export const backlogCutoff = (clock: Clock): Date => clock.before(30 * DAY);
+
+export const scopeConditions: Record<QueueScope, string> = {
+  waiting: `NOT (r."isBacklog" AND r."createdAt" < $2)`,
+  olderBacklog: `r."isBacklog" AND r."createdAt" < $2`,
+};
+
+/** Selects one row: `waiting`, `draftsReady` and `olderBacklog`. */
+export const waitingCountsSql = `
+  SELECT count(*) FILTER (WHERE ${scopeConditions.waiting}) AS waiting,
+    count(*) FILTER (WHERE ${scopeConditions.waiting} AND ${hasDraft}) AS "draftsReady",
+    count(*) FILTER (WHERE ${scopeConditions.olderBacklog}) AS "olderBacklog"
+  FROM ${reviewsWithDrafts}
+  WHERE ${filterConditions.unanswered}`;
