@@ -2,3 +2,5 @@
 declare class TextEncoder {
   encode(text: string): Uint8Array;
 }
+
+declare module '*.css';

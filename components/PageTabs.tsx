@@ -1,0 +1,59 @@
+import { clsx } from 'clsx';
+import { useEffect, useRef, useState, type ComponentRef } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { ChoiceProps } from './choices';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+// Enough of the tab before stays in view to show that the row scrolls.
+const LEAD_IN = 96;
+
+/** Underlined tabs that divide one screen. */
+export function PageTabs<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>) {
+  const row = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [offsets, setOffsets] = useState<Partial<Record<Value, number>>>({});
+  const selectedOffset = (value && offsets[value]) || 0;
+  useEffect(() => {
+    row.current?.scrollTo({ x: Math.max(0, selectedOffset - LEAD_IN) });
+  }, [selectedOffset]);
+
+  return (
+    <ScrollView
+      ref={row}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="-mx-gutter shrink-0 grow-0"
+      contentContainerClassName="grow px-gutter"
+    >
+      <View role="tablist" aria-label={label} className="grow flex-row gap-5 border-b border-rule">
+        {options.map(option => {
+          const selected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => onChange(option.value)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setOffsets(known => ({ ...known, [option.value]: layout.x }))
+              }
+              className={clsx(
+                '-mb-px min-h-11 min-w-11 items-center justify-center border-b-2',
+                selected ? 'border-brand' : 'border-transparent',
+              )}
+            >
+              <Text variant="small" weight="semibold" tone={selected ? 'brand' : 'muted'}>
+                {option.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}

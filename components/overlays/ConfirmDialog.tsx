@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { Button } from '../Button';
+import { Text } from '../Text';
+import { Overlay, type OverlayProps } from './Overlay';
+
+interface Props extends OverlayProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  /** Called after `onClose`. */
+  onConfirm: () => void;
+  destructive?: boolean;
+  children?: ReactNode;
+}
+
+export function ConfirmDialog({
+  open,
+  onClose,
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  destructive,
+  children,
+}: Props) {
+  const { t } = useTranslation();
+
+  function confirm() {
+    // The dialog is still on screen as it fades, where a second tap must not act again.
+    if (!open) return;
+    onClose();
+    onConfirm();
+  }
+
+  return (
+    <Overlay open={open} onClose={onClose} title={title} placement="center">
+      <ScrollView className="rounded-[28px] bg-surface" contentContainerClassName="gap-3 p-gutter">
+        <Text role="heading" variant="section">
+          {title}
+        </Text>
+        <Text tone="muted">{message}</Text>
+        {children}
+        <View className="mt-2 gap-2">
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'danger' : 'primary'}
+            onPress={confirm}
+          />
+          <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
+        </View>
+      </ScrollView>
+    </Overlay>
+  );
+}

@@ -1,0 +1,50 @@
+import { clsx } from 'clsx';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useEffect, useSyncExternalStore } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shownToast } from '../../services/toast';
+import { elevation } from '../../theme/elevation';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+const kinds = {
+  done: { ground: 'bg-strong', icon: Check, lasts: 2500 },
+  failed: { ground: 'bg-danger', icon: CircleAlert, lasts: 6000 },
+};
+
+export function ToastHost() {
+  const { top } = useSafeAreaInsets();
+  const toast = useSyncExternalStore(shownToast.subscribe, shownToast.get);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => shownToast.set(null), kinds[toast.kind].lasts);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { ground, icon } = kinds[toast.kind];
+  return (
+    <View className="absolute inset-x-gutter" style={{ top: top + 10, pointerEvents: 'none' }}>
+      <Animated.View entering={FadeIn.duration(150)}>
+        <View
+          role="alert"
+          className={clsx(
+            'max-w-full flex-row items-center gap-2 self-center rounded-card px-4 py-3',
+            ground,
+          )}
+          style={elevation.raised}
+        >
+          <Icon glyph={icon} tone="inverse" size={18} />
+          <Text variant="small" weight="semibold" tone="inverse" className="shrink">
+            {toast.message}
+          </Text>
+        </View>
+      </Animated.View>
+    </View>
+  );
+}

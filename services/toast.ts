@@ -1,0 +1,9 @@
+import { createStore } from './store';
+
+export const shownToast = createStore<{ kind: 'done' | 'failed'; message: string } | null>(null);
+
+/** Brief feedback after an action. A toast lies under an open sheet, so a sheet shows its own errors. */
+export const toast = {
+  done: (message: string) => shownToast.set({ kind: 'done', message }),
+  failed: (message: string) => shownToast.set({ kind: 'failed', message }),
+};
