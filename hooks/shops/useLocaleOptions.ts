@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+import { shopsApi } from '@shopbell/shared/api/shops';
+import { useEndpoint } from '../api/useEndpoint';
+
+export function useLocaleOptions() {
+  const { data } = useEndpoint(shopsApi.localeChoices, {});
+  return useMemo(
+    () => ({
+      timeZones: (data?.timeZones ?? []).map(zone => ({
+        value: zone,
+        label: zone.replaceAll('_', ' ').replaceAll('/', ' / '),
+      })),
+      currencies: (data?.currencies ?? []).map(({ code, name }) => ({
+        value: code,
+        label: `${name} (${code})`,
+      })),
+    }),
+    [data],
+  );
+}

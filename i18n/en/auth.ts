@@ -1,0 +1,35 @@
+export const auth = {
+  tagline: 'Answer every review in the guest’s own language, and see what it earns you.',
+  password: 'Password',
+  passwordRule: 'At least {{min}} characters.',
+  logIn: 'Log in',
+  forgot: 'Forgot your password?',
+  createAccount: 'Create an account',
+  signUp: 'Sign up',
+  signUpIntro: 'We’ll e-mail you a code to confirm your address. Then you can set up your shop.',
+  code: {
+    label: '{{digits}}-digit code',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way',
+  },
+  confirm: {
+    title: 'Check your e-mail',
+    intro: 'We sent a message to {{email}}. Enter the code from it.',
+    submit: 'Confirm',
+  },
+  reset: {
+    title: 'Reset your password',
+    intro: 'Enter your account’s address and we’ll e-mail you a code.',
+    sendCode: 'Send the code',
+    codeSent: 'If {{email}} has an account, a code is on its way.',
+    newPassword: 'New password',
+    submit: 'Save and log in',
+  },
+  logOut: {
+    action: 'Log out',
+    title: 'Log out of this phone?',
+    message: 'Your shops and drafts stay in your account.',
+    unsynced_one: '{{count}} draft is saved only on this phone, and will be lost.',
+    unsynced_other: '{{count}} drafts are saved only on this phone, and will be lost.',
+  },
+};

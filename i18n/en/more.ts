@@ -1,0 +1,8 @@
+export const more = {
+  keywords: 'Keywords',
+  settings: 'Settings',
+  settingsTabs: {
+    reply: 'Reply settings',
+    language: 'Language',
+  },
+};

@@ -1,0 +1,8 @@
+export const more = {
+  keywords: 'Palabras clave',
+  settings: 'Ajustes',
+  settingsTabs: {
+    reply: 'Respuestas',
+    language: 'Idioma',
+  },
+};

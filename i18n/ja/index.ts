@@ -1,0 +1,13 @@
+export { analytics } from './analytics';
+export { auth } from './auth';
+export { common } from './common';
+export { home } from './home';
+export { keywords } from './keywords';
+export { languages } from './languages';
+export { more } from './more';
+export { reply } from './reply';
+export { reviews } from './reviews';
+export { setup } from './setup';
+export { shops } from './shops';
+export { simulation } from './simulation';
+export { voice } from './voice';

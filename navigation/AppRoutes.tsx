@@ -1,0 +1,55 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useSyncExternalStore, type ReactNode } from 'react';
+import { AccountProvider, useAccount } from '../contexts/AccountContext';
+import { ShopsProvider, useShops } from '../contexts/ShopsContext';
+import { useLanguageSync } from '../hooks/session/useLanguageSync';
+import { useLinkReturn } from '../hooks/setup/useGoogleLink';
+import { SetupWizard } from '../screens/setup/SetupWizard';
+import { NoShopPage } from '../screens/shops/NoShopPage';
+import { session } from '../services/session';
+import { usePalette } from '../theme/PaletteScope';
+import { EntryStack } from './EntryStack';
+import { ShopTabs } from './ShopTabs';
+
+export function AppRoutes() {
+  const user = useSyncExternalStore(session.subscribe, session.get)?.user;
+  if (!user) {
+    return (
+      <Navigation>
+        <EntryStack />
+      </Navigation>
+    );
+  }
+  return (
+    <AccountProvider key={user.id} user={user}>
+      <ShopsProvider fallback={query => <NoShopPage unloaded={query} />}>
+        <SignedInRoutes />
+      </ShopsProvider>
+    </AccountProvider>
+  );
+}
+
+function SignedInRoutes() {
+  const { user } = useAccount();
+  const shop = useShops().current;
+  const backFromGoogle = useLinkReturn();
+  useLanguageSync();
+
+  if (!shop) return user.role === 'owner' ? <SetupWizard /> : <NoShopPage />;
+  if (shop.canManage && (backFromGoogle || !shop.setupComplete)) return <SetupWizard />;
+  // Keyed, so that no screen of one shop stays open under another.
+  return (
+    <Navigation key={shop.id}>
+      <ShopTabs />
+    </Navigation>
+  );
+}
+
+function Navigation({ children }: { children: ReactNode }) {
+  const colors = { ...DefaultTheme.colors, background: usePalette().canvas };
+  return (
+    <NavigationContainer theme={{ ...DefaultTheme, colors }} documentTitle={{ enabled: false }}>
+      {children}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,7 @@
+import type { StackParams, TabParams } from './types';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams, TabParams {}
+  }
+}

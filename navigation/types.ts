@@ -1,0 +1,48 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AddressInput, CredentialsInput } from '@shopbell/shared/api/accounts';
+import type { QueueScope, ReviewFilter, ReviewListQuery } from '@shopbell/shared/api/reviews';
+
+/** The screens for someone who is not logged in. */
+export type EntryParams = {
+  Welcome: undefined;
+  CreateAccount: undefined;
+  ConfirmAddress: CredentialsInput;
+  RequestReset: AddressInput;
+  NewPassword: AddressInput;
+};
+
+export type SettingsTab = 'reply' | 'language';
+
+/** Every tab has its own stack of these, so an inner screen opens in whichever tab asked for it. */
+export type StackParams = {
+  Home: undefined;
+  Reviews: { filter?: ReviewFilter } | undefined;
+  ReviewSelection: { title: string } & Pick<
+    ReviewListQuery,
+    'stars' | 'lang' | 'praised' | 'criticised'
+  >;
+  /** Without a review, it starts at the first one of the queue. */
+  Reply: { reviewId?: string; scope?: QueueScope };
+  Analytics: { metric?: 'views' | 'routes' | 'calls' | 'web' | 'reviews' } | undefined;
+  Simulation: { months?: 1 | 3 | 12 } | undefined;
+  More: undefined;
+  Keywords: undefined;
+  Keyword: { keywordId: string };
+  ShopDetails: undefined;
+  Settings: { tab?: SettingsTab } | undefined;
+};
+
+export type TabRoot = 'Home' | 'Reviews' | 'Analytics' | 'More';
+
+export type TabParams = Record<`${TabRoot}Tab`, NavigatorScreenParams<StackParams> | undefined>;
+
+export type EntryScreenProps<Name extends keyof EntryParams> = NativeStackScreenProps<
+  EntryParams,
+  Name
+>;
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
+  StackParams & TabParams,
+  Name
+>;

@@ -1,0 +1,34 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useTranslation } from 'react-i18next';
+import { Button, type ButtonProps } from '../../components/Button';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
+import { useLogOut } from '../../hooks/session/useLogOut';
+
+export function LogOutButton(look: Pick<ButtonProps, 'variant' | 'size' | 'className'>) {
+  const { t } = useTranslation();
+  const { stage, unsyncedDrafts, ask, cancel, confirm } = useLogOut();
+  return (
+    <>
+      <Button
+        {...look}
+        icon={LogOut}
+        label={t('auth.logOut.action')}
+        busy={stage === 'leaving'}
+        onPress={ask}
+      />
+      <ConfirmDialog
+        open={stage === 'asking'}
+        onClose={cancel}
+        title={t('auth.logOut.title')}
+        message={
+          unsyncedDrafts > 0
+            ? t('auth.logOut.unsynced', { count: unsyncedDrafts })
+            : t('auth.logOut.message')
+        }
+        confirmLabel={t('auth.logOut.action')}
+        destructive={unsyncedDrafts > 0}
+        onConfirm={confirm}
+      />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { displayName } from '../../app.json';
+import { BrandMark } from '../../components/BrandMark';
+import { Button } from '../../components/Button';
+import { AddressField } from '../../components/fields/AddressField';
+import { SecretField } from '../../components/fields/SecretField';
+import { Page } from '../../components/layout/Page';
+import { Scroll } from '../../components/layout/Scroll';
+import { Text } from '../../components/Text';
+import { useLogInForm } from '../../hooks/session/useEntryForms';
+import type { EntryScreenProps } from '../../navigation/types';
+import { LanguageChip } from '../common/LanguageChoice';
+import { SubmitButton } from '../common/SubmitButton';
+
+export function WelcomeScreen({ navigation }: EntryScreenProps<'Welcome'>) {
+  const { t } = useTranslation();
+  const form = useLogInForm(credentials => navigation.navigate('ConfirmAddress', credentials));
+  return (
+    <Page>
+      <Scroll>
+        <View className="items-end pt-1">
+          <LanguageChip />
+        </View>
+        <View className="grow justify-end gap-1 pb-3">
+          <BrandMark size={64} />
+          <Text role="heading" variant="hero" className="mt-3">
+            {displayName}
+          </Text>
+          <Text tone="muted">{t('auth.tagline')}</Text>
+        </View>
+        <AddressField {...form.field('email')} />
+        <SecretField
+          label={t('auth.password')}
+          autoComplete="current-password"
+          onSubmitEditing={form.submit}
+          {...form.field('password')}
+        />
+        <View className="mt-1 gap-2">
+          <SubmitButton form={form} label={t('auth.logIn')} />
+          <Button
+            variant="quiet"
+            size="small"
+            label={t('auth.forgot')}
+            onPress={() => navigation.navigate('RequestReset', { email: form.values.email })}
+          />
+        </View>
+        <View className="grow justify-end">
+          <Button
+            variant="secondary"
+            label={t('auth.createAccount')}
+            onPress={() => navigation.navigate('CreateAccount')}
+          />
+        </View>
+      </Scroll>
+    </Page>
+  );
+}

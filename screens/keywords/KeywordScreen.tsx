@@ -1,0 +1,3 @@
+export function KeywordScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReplyScreen() {
+  return null;
+}

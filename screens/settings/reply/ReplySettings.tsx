@@ -1,0 +1,3 @@
+export function ReplySettings() {
+  return null;
+}

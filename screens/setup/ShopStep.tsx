@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { useShopForm } from '../../hooks/shops/useShopForm';
+import { SubmitButton } from '../common/SubmitButton';
+import { ShopFields } from '../shops/ShopFields';
+import { StepPage } from './StepPage';
+
+export function ShopStep() {
+  const { t } = useTranslation();
+  const form = useShopForm();
+  return (
+    <StepPage step="shop" footer={<SubmitButton form={form} label={t('common.continue')} />}>
+      <ShopFields form={form} />
+    </StepPage>
+  );
+}

@@ -1,0 +1,70 @@
+import { clsx } from 'clsx';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '../../components/IconButton';
+import { Page } from '../../components/layout/Page';
+import { Scroll } from '../../components/layout/Scroll';
+import { TitleBar } from '../../components/layout/TitleBar';
+import { Text } from '../../components/Text';
+import { useShops } from '../../contexts/ShopsContext';
+import { dismissLinkReturn } from '../../hooks/setup/useGoogleLink';
+import { LogOutButton } from '../auth/LogOutButton';
+
+const steps = ['language', 'shop', 'connect', 'location', 'keywords'] as const;
+
+interface Props {
+  step: (typeof steps)[number];
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+export function StepPage({ step, footer, children }: Props) {
+  const { t } = useTranslation();
+  const relinking = useShops().current?.setupComplete;
+  const number = steps.indexOf(step) + 1;
+
+  const progress = (
+    <View className="max-w-40 gap-1.5">
+      <Text variant="caption" weight="semibold" tone="muted">
+        {t('setup.progress', { number, total: steps.length })}
+      </Text>
+      <View className="flex-row gap-1">
+        {steps.map((name, place) => (
+          <View
+            key={name}
+            className={clsx('h-1 flex-1 rounded-full', place < number ? 'bg-brand' : 'bg-rule')}
+          />
+        ))}
+      </View>
+    </View>
+  );
+
+  return (
+    <Page header={<TitleBar title={!relinking && progress} actions={<WayOut />} />} footer={footer}>
+      <Scroll>
+        <View className="gap-1.5 pb-1">
+          <Text role="heading" variant="title">
+            {t(`setup.${step}.title`)}
+          </Text>
+          <Text tone="muted">{t(`setup.${step}.intro`)}</Text>
+        </View>
+        {children}
+      </Scroll>
+    </Page>
+  );
+}
+
+function WayOut() {
+  const { t } = useTranslation();
+  const { shops, current, switchTo } = useShops();
+  const readyShop = [current, ...shops].find(shop => shop?.setupComplete);
+  if (!readyShop) return <LogOutButton variant="quiet" size="small" className="-mr-4" />;
+
+  const leave = () => {
+    dismissLinkReturn();
+    switchTo(readyShop.id);
+  };
+  return <IconButton raised icon={X} label={t('common.close')} onPress={leave} />;
+}

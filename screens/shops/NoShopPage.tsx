@@ -1,0 +1,33 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useTranslation } from 'react-i18next';
+import { shopsApi } from '@shopbell/shared/api/shops';
+import { Page } from '../../components/layout/Page';
+import { Scroll } from '../../components/layout/Scroll';
+import { Placard } from '../../components/Placard';
+import { useRefresh } from '../../hooks/api/useRefresh';
+import { LogOutButton } from '../auth/LogOutButton';
+import { OnlineButton } from '../common/OnlineButton';
+import { Unloaded, type Reading } from '../common/Unloaded';
+
+/** For someone with no shop to open: their list has not loaded, or they are staff without a grant. */
+export function NoShopPage({ unloaded }: { unloaded?: Reading }) {
+  const { t } = useTranslation();
+  const refresh = useRefresh();
+  return (
+    <Page footer={!unloaded?.isFetching && <LogOutButton variant="quiet" />}>
+      <Scroll>
+        {unloaded ? (
+          <Unloaded query={unloaded} />
+        ) : (
+          <Placard icon={KeyRound} title={t('shops.none.title')} message={t('shops.none.message')}>
+            <OnlineButton
+              variant="secondary"
+              label={t('shops.none.checkAgain')}
+              onPress={() => void refresh(shopsApi.list)}
+            />
+          </Placard>
+        )}
+      </Scroll>
+    </Page>
+  );
+}

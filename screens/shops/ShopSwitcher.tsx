@@ -1,0 +1,38 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '../../components/Icon';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useShop } from '../../contexts/ShopsContext';
+import { ShopSheet } from './ShopSheet';
+
+/** The shop's name as a page title, under an optional caption. A tap lists the other shops. */
+export function ShopSwitcher({ caption }: { caption?: string }) {
+  const { t } = useTranslation();
+  const { name } = useShop();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Touchable
+        accessibilityHint={t('shops.switch')}
+        onPress={() => setOpen(true)}
+        className="min-h-11 justify-center"
+      >
+        {caption ? (
+          <Text variant="caption" tone="muted">
+            {caption}
+          </Text>
+        ) : null}
+        <View className="flex-row items-center gap-1.5">
+          <Text variant="title" numberOfLines={2} className="shrink">
+            {name}
+          </Text>
+          <Icon glyph={ChevronDown} />
+        </View>
+      </Touchable>
+      <ShopSheet open={open} onClose={() => setOpen(false)} />
+    </>
+  );
+}

@@ -1,0 +1,103 @@
+import axios, { isAxiosError, isCancel } from 'axios';
+import { accountsApi, type SignedIn } from '@shopbell/shared/api/accounts';
+import {
+  fillPath,
+  type ArgumentsOf,
+  type Endpoint,
+  type OutputOf,
+} from '@shopbell/shared/api/endpoint';
+import { commonErrors, type ErrorBody } from '@shopbell/shared/api/errors';
+import { SECOND } from '@shopbell/shared/durations';
+import { serverUrl } from '../config';
+import { currentLanguage } from '../i18n';
+import { ApiError } from './apiError';
+import { noteUnreachable } from './connectivity';
+import { dropSession, keepSession, session } from './session';
+
+export const CALL_TIMEOUT = 20 * SECOND;
+
+/** Calls an endpoint as the person who is logged in. Rejects with an `ApiError`. */
+export function callApi<E extends Endpoint>(
+  endpoint: E,
+  args: ArgumentsOf<E>,
+  signal?: AbortSignal,
+): Promise<OutputOf<E>> {
+  return withSession(token => exchange(endpoint, args, token, signal));
+}
+
+/** Makes an attempt with the access token, and once more with a renewed one if that was refused. */
+export async function withSession<Result>(
+  attempt: (token?: string) => Promise<Result>,
+): Promise<Result> {
+  const used = session.get();
+  try {
+    return await attempt(used?.accessToken);
+  } catch (error) {
+    if (!used || !isDeadToken(error)) throw error;
+    if (session.get()?.accessToken === used.accessToken) await renewOnce(used);
+    const renewed = session.get();
+    // One person's request is never repeated in another's name.
+    if (renewed?.user.id !== used.user.id) throw error;
+    return attempt(renewed.accessToken).catch(endSessionIfDead(renewed));
+  }
+}
+
+export const headersFor = (token?: string): Record<string, string> => ({
+  'Accept-Language': currentLanguage(),
+  ...(token && { Authorization: `Bearer ${token}` }),
+});
+
+/** An answer without our error shape came from something in between, or from nothing at all. */
+export function failureOf(status: number, body: unknown): ApiError {
+  if (typeof (body as Partial<ErrorBody> | undefined)?.code === 'string')
+    return new ApiError(status, body as ErrorBody);
+  noteUnreachable();
+  return ApiError.unanswered('unreachable');
+}
+
+let renewal: Promise<void> | undefined;
+
+function renewOnce(stale: SignedIn): Promise<void> {
+  renewal ??= exchange(accountsApi.refresh, { refreshToken: stale.refreshToken })
+    .then(async tokens => {
+      if (session.get() === stale) await keepSession({ ...stale, ...tokens });
+    }, endSessionIfDead(stale))
+    .finally(() => (renewal = undefined));
+  return renewal;
+}
+
+const isDeadToken = (error: unknown) =>
+  error instanceof ApiError && error.is(commonErrors.unauthenticated);
+
+const endSessionIfDead = (tried: SignedIn) => async (error: unknown) => {
+  if (isDeadToken(error) && session.get() === tried) await dropSession();
+  throw error;
+};
+
+async function exchange<E extends Endpoint>(
+  { method, path }: E,
+  args: ArgumentsOf<E>,
+  token?: string,
+  signal?: AbortSignal,
+): Promise<OutputOf<E>> {
+  const { url, input } = fillPath(path, args);
+  try {
+    const { data } = await axios.request<OutputOf<E>>({
+      method,
+      url: serverUrl + url,
+      [method === 'GET' ? 'params' : 'data']: input,
+      headers: headersFor(token),
+      timeout: CALL_TIMEOUT,
+      transitional: { clarifyTimeoutError: true },
+      signal,
+    });
+    return data;
+  } catch (error) {
+    if (!isAxiosError(error)) throw error;
+    const { code, response } = error;
+    if (isCancel(error)) throw ApiError.unanswered('cancelled');
+    throw code === 'ETIMEDOUT'
+      ? ApiError.unanswered('timeout')
+      : failureOf(response?.status ?? 0, response?.data);
+  }
+}

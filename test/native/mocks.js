@@ -1,0 +1,25 @@
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-device-info', () =>
+  require('react-native-device-info/jest/react-native-device-info-mock'),
+);
+jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-bootsplash', () => ({ hide: jest.fn() }));
+
+jest.mock('react-native-keychain', () => {
+  let entry = false;
+  return {
+    ACCESSIBLE: {},
+    getGenericPassword: async () => entry,
+    setGenericPassword: async (username, password) => (entry = { username, password }),
+    resetGenericPassword: async () => (entry = false),
+  };
+});
