@@ -1,5 +1,4 @@
 import 'reflect-metadata';
-import cors from '@fastify/cors';
 import { commonErrors } from '@shopbell/shared/api/errors';
 import { AppError } from '../../server/src/common/app-error';
 import { loadSettings } from '../../server/src/common/config/load-settings';
@@ -62,11 +61,6 @@ export async function startStandIn(
   const http = app.getHttpAdapter().getInstance();
   const standIn: StandIn = { app, http, database: app.get(Database), clock, faults, ...fakes };
 
-  await http.register(cors, {
-    origin: /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/,
-    methods: 'GET,POST,PUT,PATCH,DELETE',
-    maxAge: 3600,
-  });
   faults.applyTo(http, 'api', apiErrorBody);
   for (const addControls of Object.values(controls)) addControls(standIn);
 

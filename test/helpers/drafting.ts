@@ -24,7 +24,12 @@ export async function draftingStandIn() {
 
   /** Its reviews are backlog, so nothing is drafted until a test asks. */
   async function shopWith(reviews: object[] = [{}], options = {}) {
-    const complete = (review, index) => ({ externalId: `r${index}`, stars: 5, comment: PRAISE, ...review });
+    const complete = (review, index) => ({
+      externalId: `r${index}`,
+      stars: 5,
+      comment: PRAISE,
+      ...review,
+    });
     const { shopId, owner } = await api.addShop({ reviews: reviews.map(complete), ...options });
     await finishJobs(standIn);
 

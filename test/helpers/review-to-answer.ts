@@ -22,16 +22,14 @@ export async function reviewToAnswer({ standIn, shopWith }, fields = {}) {
     edit: calling(repliesApi.edit),
     remove: calling(repliesApi.remove),
     sendAsAutopilot: (order = {}) =>
-      standIn.app
-        .get(ReplySender)
-        .carryOut({
-          reviewId,
-          action: 'send',
-          text: 'Merci de votre visite.',
-          repliedBy: 'autopilot',
-          repliedByUserId: null,
-          ...order,
-        }),
+      standIn.app.get(ReplySender).carryOut({
+        reviewId,
+        action: 'send',
+        text: 'Merci de votre visite.',
+        repliedBy: 'autopilot',
+        repliedByUserId: null,
+        ...order,
+      }),
     logged: () =>
       standIn.database
         .repository(ReplyWriteEntity)

@@ -1,7 +1,7 @@
 import { afterAll, afterEach } from 'vitest';
 import { StandInClient } from '../../dev/stand-in/client';
 import { startStandIn } from '../../dev/stand-in/start-stand-in';
-import { createScratchDatabase } from './scratch-database';
+import { createScratchDatabase } from '../../dev/stand-in/scratch-database';
 
 /** This test file's own stand-in. Await it at the top of the file. */
 export async function ownStandIn(settings: Record<string, string> = {}) {

@@ -20,7 +20,10 @@ function completeRequest(input: DraftRequestInput, { draft }: Standing): DraftRe
   return { lang: draft?.lang, baseText: draft?.text, ...input };
 }
 
-function carriesOwnersWords({ instruction, baseText = '' }: DraftRequestInput, { draft }: Standing) {
+function carriesOwnersWords(
+  { instruction, baseText = '' }: DraftRequestInput,
+  { draft }: Standing,
+) {
   const isUntouched = isBlank(baseText) || (baseText === draft?.text && !draft.edited);
   return instruction !== undefined || !isUntouched;
 }

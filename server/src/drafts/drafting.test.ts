@@ -96,13 +96,20 @@ describe('drafting', () => {
     const { review } = await shopWith();
     const draft = await review.draft();
     await api.addFault({ target: 'ai', status: 503 });
-    expect(await review.tryDraft()).toMatchObject({ status: 502, body: { code: 'ai_unavailable' } });
+    expect(await review.tryDraft()).toMatchObject({
+      status: 502,
+      body: { code: 'ai_unavailable' },
+    });
     expect((await review.detail()).draft).toEqual(draft);
   });
 });
 
 describe('a disobedient model', async () => {
-  const keywords = ['miso ramen', '自家製餃子', { text: 'late lunch', lang: 'en', usedInReplies: false }];
+  const keywords = [
+    'miso ramen',
+    '自家製餃子',
+    { text: 'late lunch', lang: 'en', usedInReplies: false },
+  ];
   const strict = await shopWith([{}], { keywords });
   await strict.setVoice({ avoidWords: ['cheap'] });
 
@@ -159,7 +166,9 @@ describe('a disobedient model', async () => {
 
     const discount = 'Thank you! Enjoy a 10% discount next time.';
     expect(await outcomeOf(discount, { instruction: '次回は1割引と伝えて' })).toBe(200);
-    expect(await outcomeOf(discount, { rewrite: 'warmer', baseText: '10% off next time' })).toBe(200);
+    expect(await outcomeOf(discount, { rewrite: 'warmer', baseText: '10% off next time' })).toBe(
+      200,
+    );
     expect(await outcomeOf(discount)).toBe(502);
   });
 });
@@ -235,7 +244,10 @@ describe('a late answer', () => {
     const { review } = await shopWith();
     const finish = await slowDraft(review);
     await review.save('My own words', 0);
-    expect(await finish()).toMatchObject({ status: 409, body: { details: { text: 'My own words' } } });
+    expect(await finish()).toMatchObject({
+      status: 409,
+      body: { details: { text: 'My own words' } },
+    });
     expect((await review.detail()).draft.text).toBe('My own words');
   });
 
@@ -280,9 +292,17 @@ describe('translating', () => {
     const [mine, theirs] = [await shopWith([FRENCH]), await shopWith([FRENCH])];
     ai.script('translation', ['Un caldo delicioso.']);
     const translate = ({ review: { reviewId } }) =>
-      mine.owner.attempt(draftsApi.translate, { shopId: mine.shopId, reviewId, text: FRENCH.comment, to: 'es' });
+      mine.owner.attempt(draftsApi.translate, {
+        shopId: mine.shopId,
+        reviewId,
+        text: FRENCH.comment,
+        to: 'es',
+      });
     await translate(mine);
-    expect(await mine.review.detail()).toMatchObject({ translation: 'Un caldo delicioso.', translationLang: 'es' });
+    expect(await mine.review.detail()).toMatchObject({
+      translation: 'Un caldo delicioso.',
+      translationLang: 'es',
+    });
     expect((await translate(theirs)).status).toBe(403);
     expect((await theirs.review.detail()).translation).toBeNull();
   });

@@ -43,6 +43,9 @@ export class OutdatedDrafts {
   async queueForRedrafting(scope: Scope): Promise<void> {
     const { shopId } = scope;
     const outdated = await this.find(scope);
-    await this.jobs.publish(draftOutdated, ...outdated.map(({ reviewId }) => ({ shopId, reviewId })));
+    await this.jobs.publish(
+      draftOutdated,
+      ...outdated.map(({ reviewId }) => ({ shopId, reviewId })),
+    );
   }
 }

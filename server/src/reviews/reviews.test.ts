@@ -31,13 +31,11 @@ async function mixedShop() {
   ]);
   const reviewId = await shop.idOf('drafted');
   await shop.owner.call(draftsApi.save, { reviewId, text: 'Merci !', version: 0 });
-  await standIn.database
-    .repository(ReviewEntity)
-    .update(reviewId, {
-      translation: 'とても美味しいコーヒー',
-      praised: ['quality'],
-      criticised: ['price'],
-    });
+  await standIn.database.repository(ReviewEntity).update(reviewId, {
+    translation: 'とても美味しいコーヒー',
+    praised: ['quality'],
+    criticised: ['price'],
+  });
   return shop;
 }
 

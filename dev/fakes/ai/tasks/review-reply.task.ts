@@ -82,9 +82,13 @@ function takeApart(draft: string, known: KnownTexts): string[] {
 /** The fake can repeat a request that is in the reply's language, and translate only one. */
 function obey(request: string, brief: Brief, known: KnownTexts): string {
   if (/terra[csz]|テラス/i.test(request)) return utter({ kind: 'terrace' }, brief, known);
-  if (detectLanguage(request, 'en') !== brief.language) return utter({ kind: 'warm' }, brief, known);
+  if (detectLanguage(request, 'en') !== brief.language)
+    return utter({ kind: 'warm' }, brief, known);
   const words = request
-    .replace(/^(say|add|mention|di|añade|menciona) (that |que )?|(こと)?[とを](伝え|書い|加え).*$/i, '')
+    .replace(
+      /^(say|add|mention|di|añade|menciona) (that |que )?|(こと)?[とを](伝え|書い|加え).*$/i,
+      '',
+    )
     .replace(/[.。]$/, '');
   return words.charAt(0).toUpperCase() + words.slice(1) + (brief.language === 'ja' ? '。' : '.');
 }
@@ -93,7 +97,10 @@ function rewrite(sentences: string[], brief: Brief, known: KnownTexts): string[]
   const allButLast = sentences.slice(0, Math.max(1, sentences.length - 1));
   switch (brief.rewrite) {
     case 'shorter':
-      return sentences.slice(0, Math.max(brief.mayUseName ? 2 : 1, Math.ceil(sentences.length / 2)));
+      return sentences.slice(
+        0,
+        Math.max(brief.mayUseName ? 2 : 1, Math.ceil(sentences.length / 2)),
+      );
     case 'warmer':
       return [...sentences, utter({ kind: 'warm' }, brief, known)];
     case 'formal':

@@ -18,8 +18,10 @@ interface Opinion {
   usage: Usage;
 }
 
-export interface Assessment
-  extends Pick<ReviewEntity, 'isComplaint' | 'complaintReason' | 'praised' | 'criticised'> {
+export interface Assessment extends Pick<
+  ReviewEntity,
+  'isComplaint' | 'complaintReason' | 'praised' | 'criticised'
+> {
   verdict: Verdict;
   usage: Usage;
 }

@@ -8,7 +8,8 @@ const corrections: Record<CheckName, string> = {
   phoneNumber: 'It had a phone number that the owner did not supply. Leave it out.',
   price: 'It had a price that the owner did not supply. Name no amount of money.',
   percentage: 'It had a percentage that the owner did not supply. Leave it out.',
-  tooManyKeywords: 'It used keywords more often than allowed. Refer to those things in other words.',
+  tooManyKeywords:
+    'It used keywords more often than allowed. Refer to those things in other words.',
   switchedOffKeyword: 'It used a phrase that is not allowed. Leave it out.',
   foreignKeyword: 'It used a keyword in another language’s spelling. Leave it out.',
   avoidedWord: 'It used a word that the owner never wants. Say it differently.',

@@ -33,7 +33,10 @@ export function revealName(text: string, author: string): string {
 }
 
 const ADDRESS = `(?:(?:Dear|Ch[eè]re?|Estimad[oa]|Querid[oa]|Liebe[r]?|Gentile|Beste) |คุณ ?)?(?:${TITLE})?${TOKENS.source}(?: ?${HONORIFIC})?`;
-const OPENING_ADDRESS = new RegExp(`(?<=^|[\\n。！]|[.!?] )${ADDRESS}[,、，!！:：\\s]*(?<next>.?)`, 'giu');
+const OPENING_ADDRESS = new RegExp(
+  `(?<=^|[\\n。！]|[.!?] )${ADDRESS}[,、，!！:：\\s]*(?<next>.?)`,
+  'giu',
+);
 const INNER_ADDRESS = new RegExp(`[,、，]? ?${ADDRESS}`, 'giu');
 
 /** Takes the name's token out, with the title and the comma that belong to it. */
@@ -51,7 +54,10 @@ export function putInName(text: string, name: string, lang: TextLanguage): strin
   const bare = new RegExp(`${TOKENS.source}(?! ?${HONORIFIC})`, 'gi');
   const polite = text.replace(bare, `$&${honorifics[lang] ?? ''}`);
   // The full stop of "Camille D." also ends its sentence.
-  return revealName(name.endsWith('.') ? polite.replace(`${NAME_TOKEN}.`, NAME_TOKEN) : polite, name);
+  return revealName(
+    name.endsWith('.') ? polite.replace(`${NAME_TOKEN}.`, NAME_TOKEN) : polite,
+    name,
+  );
 }
 
 const GREETING =

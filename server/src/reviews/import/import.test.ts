@@ -180,13 +180,11 @@ describe('polling', () => {
 describe('changes at Google', () => {
   test('an edit raises the version, clears what was made from the old text, and may flag', async () => {
     const shop = await shopWith([french]);
-    await standIn.database
-      .repository(ReviewEntity)
-      .update(await shop.idOf('fr'), {
-        verdict: 'clear',
-        praised: ['quality'],
-        translation: 'とても美味しい',
-      });
+    await standIn.database.repository(ReviewEntity).update(await shop.idOf('fr'), {
+      verdict: 'clear',
+      praised: ['quality'],
+      translation: 'とても美味しい',
+    });
     await api.addFault({ target: 'ai', status: 400 });
     await shop.changeAtGoogle({
       externalId: 'fr',
