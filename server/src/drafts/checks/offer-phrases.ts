@@ -15,7 +15,8 @@ export const offerPhrases: Record<string, Record<OfferKind, RegExp[]>> = {
     gift: [
       /\b(complimentary(?! (words|review|comments|remarks|feedback))|on the house|our treat)/,
       /\b(for free|free of charge|(at no|without) (extra )?(cost|charge))\b/,
-      /\bgift (card|certificate)|\b(is|are|be|['’]s|meal|drinks?|dessert|coffee|round) on us\b/,
+      /\bgift (card|certificate)|\b(meal|bowl|lunch|dinner|drinks?|dessert|coffee|round) on us\b/,
+      /(?<!\b(that|this|mistakes?|fault|error|delay|wait))( is| are| be|['’]s) on us\b/,
       /\b(a|an extra|one|two|your|some|you|get) free (?!time|moment|minute|day|evening|afternoon|weekend|table|seat|spot|range|to\b)/,
       /(?<!-|gluten |sugar |dairy |alcohol |nut |caffeine )\bfree (meal|drink|dessert|coffee|bowl|lunch|dinner|appetizer|starter|side|topping|gyoza|ramen|beer|night|stay|upgrade|session|treatment|haircut|gift|sample|replacement)/,
       /\bnext [^.!?]{0,30}\b(is|be) free(?! (of|from))\b|\btreat you to\b/,
@@ -101,7 +102,7 @@ export const offerPhrases: Record<string, Record<OfferKind, RegExp[]>> = {
   },
   th: {
     refund: [/คืนเงิน|ชดเชย/],
-    discount: [/ส่วนลด|ลดราคา|คูปอง|บัตรกำนัล|ครึ่งราคา/],
+    discount: [/ส่วนลด|ลดราคา|คูปอง|บัตรก.{1,2}นัล|ครึ่งราคา/],
     gift: [/(?<!กลูเตน)ฟรี|ของแถม|มอบของขวัญ|ไม่(มี|คิด|เสีย)ค่าใช้จ่าย/],
   },
   ko: {

@@ -23,7 +23,7 @@ const NEAR_AN_AMENITY = new RegExp(
 function findMentions(text: string, languages: string[]): Mention[] {
   const phrases = languages.map(language => offerPhrases[language] ?? commonOfferPhrases);
   return sentencesOf(text).flatMap(sentence => {
-    const plain = sentence.normalize().toLowerCase();
+    const plain = sentence.normalize('NFKC').toLowerCase();
     const mentions = (kind: OfferKind) => {
       const searched = kind === 'gift' ? plain.replace(NEAR_AN_AMENITY, '/') : plain;
       return phrases.some(byKind => byKind[kind].some(phrase => phrase.test(searched)));

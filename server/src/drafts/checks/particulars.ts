@@ -23,12 +23,12 @@ function unsupplied(find: Finder, findSupplied = find): Check {
   };
 }
 
-const EMAIL = /[\w.+-]+@[a-z\d-]+(\.[a-z\d-]+)+/gi;
+const EMAIL = /[\w.+-]{1,64}@[a-z\d-]+(\.[a-z\d-]+)+/gi;
 export const emailAddress = unsupplied(finder(EMAIL, address => address.toLowerCase()));
 
 // Without a scheme, only in lower case: "Thanks.It was" has merely lost a space.
 const LINK =
-  /([Hh]ttps?:\/\/|HTTPS?:\/\/|www\.|WWW\.)[!-~]+|\b([A-Za-z\d-]+\.)+(com|net|org|info|biz|shop|store|site|online|app|page|link|xyz|cafe|example|io|co|me|ly|gl|ee|eu|us|uk|jp|es|mx|fr|de|it|pt|br|nl|kr|cn|tw|th|id|ru|tr|ro|vn)\b(\/[!-~]*)?/g;
+  /([Hh]ttps?:\/\/|HTTPS?:\/\/|www\.|WWW\.)[!-~]+|\b([A-Za-z\d-]{1,63}\.){1,8}(com|net|org|info|biz|shop|store|site|online|app|page|link|xyz|cafe|example|io|co|me|ly|gl|ee|eu|us|uk|jp|es|mx|fr|de|it|pt|br|nl|kr|cn|tw|th|id|ru|tr|ro|vn)\b(\/[!-~]*)?/g;
 const findLinks = finder(LINK, link =>
   link.toLowerCase().replace(/^(https?:\/\/)?(www\.)?|[/.,;:!?)"']+$/g, ''),
 );
@@ -41,7 +41,7 @@ const PHONE = /\+?\(?\d([ ().\-‐-–−ー]{0,2}\d){6,}/g;
 const findPhones = finder(PHONE, phone => digitsOf(phone).slice(-8));
 export const phoneNumber = unsupplied(text => findPhones(text.replace(DATES_AND_HOURS, '/')));
 
-const AMOUNT = String.raw`\d+(?:[.,]\d+| \d{3}(?!\d))*[万千만천]?|[一二三四五六七八九]?[十百千万][一二三四五六七八九十百千万]*`;
+const AMOUNT = String.raw`\d{1,12}(?:[.,]\d{1,3}| \d{3}(?!\d)){0,4}[万千만천]?|[一二三四五六七八九]?[十百千万][一二三四五六七八九十百千万]{0,8}`;
 const amountOf = (written: string) =>
   (new RegExp(AMOUNT).exec(written)?.[0] ?? written)
     .replace(/[.,]00?$|(?<=[.,]\d)0$/, '')
@@ -76,8 +76,9 @@ export const price = unsupplied(findPrices, findOwnersPrices);
 
 const PERCENT_WORDS =
   'per ?cent(?:o|\\b)|por ?cie?nto|pour ?cent|prozent|procent|persen|процент|phần trăm|パーセント|퍼센트|เปอร์เซ็นต์';
+// 十割 is a kind of soba.
 const PERCENTAGE = new RegExp(
-  `(?:${AMOUNT}) ?(?:%|${PERCENT_WORDS}|[割折])|(?:%|yüzde |百分之)(?:${AMOUNT})|${LETTER}+ (?:${PERCENT_WORDS})`,
+  `(?!十割)(?:${AMOUNT}) ?(?:%|${PERCENT_WORDS}|[割折])|(?:%|yüzde |百分之)(?:${AMOUNT})|${LETTER}{1,20} (?:${PERCENT_WORDS})`,
   'giu',
 );
 // Japanese counts in tenths too: 1割 is 10%.

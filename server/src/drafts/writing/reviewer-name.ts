@@ -12,7 +12,11 @@ const CASED_LETTER = String.raw`[\p{Lu}\p{Ll}]`;
 const honorifics: Partial<Record<TextLanguage, string>> = { ja: '様', ko: '님' };
 
 /** The whole name, then each of its words. The position is the number in the form's token. */
-const formsOf = (author: string) => [author.trim(), ...author.split(/[\s()（）]+/)];
+function formsOf(author: string): string[] {
+  const words = author.split(/[\s()（）]+/);
+  const capitalised = words.map(word => word.charAt(0).toUpperCase() + word.slice(1).toLowerCase());
+  return [author.trim(), ...words, ...capitalised];
+}
 
 function hideForm(text: string, form: string, position: number): string {
   if (!/\p{L}.*\p{L}/u.test(form)) return text;
