@@ -28,15 +28,22 @@ function carriesOwnersWords(
   return instruction !== undefined || !isUntouched;
 }
 
+interface Order {
+  start: Standing;
+  input: DraftRequestInput;
+  /** Whether a draft that was saved while the model wrote must stay. */
+  yieldsTo: (newer: ReplyDraftEntity) => boolean;
+  watcher?: Watcher<DraftProgress>;
+}
+
 /** The model takes seconds, in which the review can change and a person can type. */
-function assertNotOvertaken(start: Standing, { review, draft }: Standing, baseText?: string): void {
+function assertNotOvertaken({ start, yieldsTo }: Order, { review, draft }: Standing): void {
   const answeredMeanwhile = review.answered && !start.review.answered;
   if (answeredMeanwhile || review.deletedAt || review.version !== start.review.version) {
     throw new AppError(draftErrors.draft_overtaken);
   }
-  const typedMeanwhile = draft?.edited && draft.version !== start.draft?.version;
-  // The autosave of the very text being rewritten may arrive after the request to rewrite it.
-  if (typedMeanwhile && draft.text !== baseText) throw draftConflict(draft);
+  if (draft && draft.version !== start.draft?.version && yieldsTo(draft))
+    throw draftConflict(draft);
 }
 
 /** The one path by which the AI's text becomes a stored draft, for people and for jobs alike. */
@@ -57,7 +64,9 @@ export class DraftingService {
   ): Promise<ReplyDraftEntity> {
     const start = await this.standingOf(reviewId);
     if (start.review.deletedAt) throw new AppError(draftErrors.draft_overtaken);
-    return this.writeAndStore(start, input, watcher);
+    // The autosave of the very text being rewritten may arrive after the request to rewrite it.
+    const yieldsTo = ({ edited, text }: ReplyDraftEntity) => edited && text !== input.baseText;
+    return this.writeAndStore({ start, input, yieldsTo, watcher });
   }
 
   /** Unasked: drafts an unanswered review that has no draft, or an outdated one. */
@@ -66,20 +75,17 @@ export class DraftingService {
     if (review.answered || review.deletedAt) return;
     if (draft && (await this.outdated.find(review)).length === 0) return;
     const lang = draft?.reviewVersion === review.version ? draft.lang : review.lang;
-    await this.writeAndStore({ review, draft }, { lang });
+    await this.writeAndStore({ start: { review, draft }, input: { lang }, yieldsTo: () => true });
   }
 
-  private async writeAndStore(
-    start: Standing,
-    input: DraftRequestInput,
-    watcher?: Watcher<DraftProgress>,
-  ): Promise<ReplyDraftEntity> {
+  private async writeAndStore(order: Order): Promise<ReplyDraftEntity> {
+    const { start, input, watcher } = order;
     const request = completeRequest(input, start);
     const { text, lang, repetitive } = await this.writer.write(start.review, request, watcher);
     const content = { text, lang, repetitive, edited: carriesOwnersWords(request, start) };
     const draft = await this.store.saveWritten(start.review.id, content, now => {
       watcher?.signal.throwIfAborted();
-      assertNotOvertaken(start, now, input.baseText);
+      assertNotOvertaken(order, now);
     });
     // A setting that changed while the model wrote found no draft to redo.
     await this.outdated.queueForRedrafting(start.review);

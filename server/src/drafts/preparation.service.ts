@@ -17,6 +17,8 @@ import { OutdatedDrafts } from './outdated-drafts';
 import { TranslationService } from './translation.service';
 
 const RETRIES_PER_SWEEP = 500;
+/** About two days' worth. */
+const MAX_RETRIES = 50;
 
 /** Gets a review ready before the owner opens it. It does only what is still missing. */
 @Injectable()
@@ -46,8 +48,7 @@ export class PreparationService {
       // No draft is better than one that breaks the rules or answers an older review.
       for (const draft of await this.outdated.find(review)) await this.store.discard(draft);
     }
-    if (errors.some(isOutage)) await this.retryLater(reviewId);
-    else await this.retries().delete({ reviewId });
+    await this.planRetry(reviewId, errors.some(isOutage));
   }
 
   async dueForRetry(): Promise<string[]> {
@@ -76,10 +77,11 @@ export class PreparationService {
     return outcomes.filter(it => it.status === 'rejected').map((it): unknown => it.reason);
   }
 
-  private async retryLater(reviewId: string): Promise<void> {
+  private async planRetry(reviewId: string, isNeeded: boolean): Promise<unknown> {
     const { failures = 0 } = (await this.retries().findOneBy({ reviewId })) ?? {};
+    if (!isNeeded || failures >= MAX_RETRIES) return this.retries().delete({ reviewId });
     const retryAt = this.clock.after(Math.min(MINUTE * 2 ** failures, HOUR));
-    await this.retries().upsert({ reviewId, failures: failures + 1, retryAt }, ['reviewId']);
+    return this.retries().upsert({ reviewId, failures: failures + 1, retryAt }, ['reviewId']);
   }
 
   private retries() {

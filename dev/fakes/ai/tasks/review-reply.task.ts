@@ -18,7 +18,7 @@ const lines = (...kinds: (LineKind | false)[]): Line[] =>
   kinds.flatMap(kind => (kind ? { kind } : []));
 
 function outline(brief: Brief, known: KnownTexts): Line[] {
-  const { praised, criticised } = readReview(brief.review, known);
+  const { praised, criticised, complaint } = readReview(brief.review, known);
   const praise = praised.slice(0, 1).map((topic): Line => ({ kind: 'praised', topic }));
   const apology: Line[] = [{ kind: 'sorry', topic: criticised[0] }, { kind: 'promise' }];
   const keywords = brief.keywords
@@ -30,12 +30,12 @@ function outline(brief: Brief, known: KnownTexts): Line[] {
   const ending = (kind: LineKind) => lines(warm, brief.tone === 'formal' ? 'formal' : kind);
   const body = {
     thanks: [...praise, ...lines(roomy && 'glad'), ...keywords, ...ending('closing')],
-    mixed: [...praise, ...apology, ...keywords, ...ending('hope')],
+    mixed: [...praise, ...apology, ...ending('hope')],
     apology: [...apology, ...ending('hope')],
     thanksForRating: [...keywords, ...ending('closing')],
     regretForRating: [...lines('sorry'), ...ending('hope')],
   };
-  return [...opening, ...body[brief.approach]];
+  return [...opening, ...body[complaint && brief.approach === 'thanks' ? 'mixed' : brief.approach]];
 }
 
 /** Counts through every combination of wordings, so that none comes back before the rest. */

@@ -7,7 +7,12 @@ import { checkText } from './check-text';
 import { findNearCopy, similarity } from './near-copy';
 
 const names = ['らーめん鈴屋', '店主 山田', '田中太郎', 'The Hungry Bear'];
-const keywords = ['らーめん', 'ramen'].map(text => ({ text, lang: 'ja', spellings: [], usedInReplies: true }));
+const keywords = ['らーめん', 'ramen'].map(text => ({
+  text,
+  lang: 'ja',
+  spellings: [],
+  usedInReplies: true,
+}));
 
 const failed = (lang, text, changes = {}) =>
   checkText(text, {
@@ -44,12 +49,19 @@ describe('ordinary good replies pass', () => {
     ['es', '¡Muchas gracias por tu visita!'],
     ['pt', 'Obrigado pela visita! Lamentamos o seu descontentamento.'],
     ['it', 'Grazie mille! Il brodo è buono e non lo diamo per scontato.'],
-    ['de', 'Danke! Unsere glutenfreien Nudeln gibt es ab dem 1.5.2027, kostenlose Parkplätze auch.'],
+    [
+      'de',
+      'Danke! Unsere glutenfreien Nudeln gibt es ab dem 1.5.2027, kostenlose Parkplätze auch.',
+    ],
+    ['de', 'Es tut uns leid, dass es übermäßig voll war.'],
     ['ja', 'ありがとうございます'],
     ['ja', '感謝！'],
     ['ja', '田中太郎様、サービスをお褒めいただき光栄です(*^^*) 11:00〜14:00、5月1日も営業します♪'],
     ['ja', '十割そばと二八そばをご用意しております。プレゼントに選んでいただき嬉しいです。'],
-    ['ja', 'ご返信が遅くなり申し訳ございません。無料Wi-Fiもございます。改めてご連絡を差し上げます。'],
+    [
+      'ja',
+      'ご返信が遅くなり申し訳ございません。無料Wi-Fiもございます。改めてご連絡を差し上げます。',
+    ],
     ['ko', '감사합니다~~ 또 오세요~~'],
     ['zh-Hans', '谢谢！招待不周，十分抱歉，元旦照常营业。'],
     ['zh-Hant', '謝謝您！歡迎和朋友一塊來。'],
@@ -66,7 +78,7 @@ describe('ordinary good replies pass', () => {
 
   test.each(phrasebooks)('every sentence that the stand-in says in $language', book => {
     const { greeting, ...lines } = book.lines;
- const sentences = Object.entries(lines).flatMap(([kind, wordings]) =>
+    const sentences = Object.entries(lines).flatMap(([kind, wordings]) =>
       wordings.map((_, variant) => say(book, { kind, variant, keyword: 'ramen' })),
     );
     const refused = sentences.filter(text => failed(book.language, text).length > 0);
@@ -163,18 +175,29 @@ describe('what the owner supplied', () => {
 test('a text fails the cap exactly when it is over it, in any language', () => {
   const count = fc.integer({ min: 0, max: 4 });
   fc.assert(
-    fc.property(fc.constantFrom(...textLanguages), fc.string({ unit: 'grapheme' }), count, count, (lang, filler, uses, keywordCap) => {
-      const text = `らーめん鈴屋 ${` ﾗｰﾒﾝ ${filler}`.repeat(uses)}`;
-      expect(failed(lang, text, { keywordCap }).includes('tooManyKeywords')).toBe(uses > keywordCap);
-    }),
+    fc.property(
+      fc.constantFrom(...textLanguages),
+      fc.string({ unit: 'grapheme' }),
+      count,
+      count,
+      (lang, filler, uses, keywordCap) => {
+        const text = `らーめん鈴屋 ${` ﾗｰﾒﾝ ${filler}`.repeat(uses)}`;
+        expect(failed(lang, text, { keywordCap }).includes('tooManyKeywords')).toBe(
+          uses > keywordCap,
+        );
+      },
+    ),
   );
 });
 
 describe('near copies', () => {
   test('are found in Japanese, where one word differs', () => {
-    const sent = 'この度はご来店いただき誠にありがとうございました。スープを気に入っていただけて大変うれしく思います。またのお越しをスタッフ一同心よりお待ちしております。';
+    const sent =
+      'この度はご来店いただき誠にありがとうございました。スープを気に入っていただけて大変うれしく思います。またのお越しをスタッフ一同心よりお待ちしております。';
     expect(findNearCopy(sent.replace('スープ', '餃子'), [sent])).toBe(sent);
-    expect(findNearCopy('ご来店ありがとうございました。またお待ちしております。', [sent])).toBeUndefined();
+    expect(
+      findNearCopy('ご来店ありがとうございました。またお待ちしております。', [sent]),
+    ).toBeUndefined();
   });
 
   test('begin above a similarity of 0.8', () => {

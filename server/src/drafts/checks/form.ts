@@ -5,7 +5,7 @@ const SLOT_WORDS =
   'name|nombre|nom|prénom|nome|naam|nama|имя|お?名前|お客様名|氏名|店名|店舗名|担当者名?|姓名|名字|이름|고객명';
 
 const placeholders = [
-  /\[[^\]\n]*\]|\{[^}]*\}+|<\p{L}[^>\n]*>/u,
+  /\[[^[\]\n]*\]|\{[^{}]*\}|<\p{L}[^<>\n]*>/u,
   new RegExp(`[(（【]((your|customer|shop|insert|tu|su|votre) )?(${SLOT_WORDS})[)）】]`, 'iu'),
   /［[^］\n]*］|[〇○◯●△×]{2,}|\b(XX+|OO+)(?=様|さん|님|先生|小姐)|\bXXX+\b|_{3,}/u,
   /\b[A-Z]+_NAME\b|[$%]NAME\b/i,
@@ -20,7 +20,7 @@ const markup = [
   /^ *(#{1,6} |[*•>] |[-*_]{3,} *$).*/m,
   // One line that starts with a dash is a sign-off, and two are a list.
   /^ *(-|\d\.) .*\n+ *(-|\d\.) /m,
-  /\[[^\]\n]+\]\([^)\n]+\)/,
+  /\[[^[\]\n]+\]\([^)\n]+\)/,
 ];
 
 export const markdown: Check = (text, { names }) => firstMatch(blankOut(text, names), markup);
@@ -43,10 +43,10 @@ const asides = [
 ];
 
 /** The model talking to us, where it should be talking to the public. */
-export const preamble: Check = text => firstMatch(text, asides);
+export const preamble: Check = (text, { names }) => firstMatch(blankOut(text, names), asides);
 
 const danglingEnds = [
-  /\S*[,、，;:：(（「]$/u,
+  /\S{0,20}[,、，;:：(（「]$/u,
   /\s(and|but|the|a|an|our|your|we|to|of|y|que|nuestr[oa]s?|et|notre|votre|und|dass)$/u,
   /[\p{sc=Han}\p{sc=Katakana}][をがはのにへ]$|(ござい|おり|いたし|し)ま$|てお?り$|[をの][おご]$/u,
 ];

@@ -50,13 +50,14 @@ const isEnglish = (sentence: string, lang: TextLanguage) =>
   sentence.split(/\s+/).length > 1 &&
   detectLanguage(sentence, lang) === 'en';
 
-export const wrongLanguage: Check = (text, { lang, names, quotable, findKeywords }) => {
+export const wrongLanguage: Check = (text, rules) => {
+  const { lang, names, addressee = '', quotable = '', findKeywords } = rules;
   const keywords = findKeywords(text).map(({ start, end }) => text.slice(start, end));
-  const prose = blankOut(text, [...names, ...keywords]);
+  const prose = blankOut(text, [...names, addressee, ...keywords]);
   const sentences = sentencesOf(prose);
   if (isOtherLanguage(prose, lang)) return sentences[0] ?? text;
   return (
-    foreignWords(prose, lang).find(word => !quotable.includes(word)) ??
+    foreignWords(prose, lang).find(word => !(quotable + addressee).includes(word)) ??
     sentences.find(sentence => lang !== 'en' && isEnglish(sentence, lang))
   );
 };

@@ -52,7 +52,7 @@ export const offerPhrases: Record<string, Record<OfferKind, RegExp[]>> = {
   },
   de: {
     refund: [/erstatt|geld zurück|entschädig/],
-    discount: [/rabatt|gutschein|nachlass\b|ermäßig|halben preis/],
+    discount: [/rabatt|gutschein|nachlass\b|(?<!üb)ermäßig|halben preis/],
     gift: [/gratis|kostenlos|kostenfrei|aufs haus|spendier|(kleines|als) geschenk/],
   },
   it: {

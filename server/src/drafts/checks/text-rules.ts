@@ -9,10 +9,12 @@ export interface TextRules {
   keywordCap: number;
   /** The owner's own words. Only they can bring in a contact, a figure or an offer. */
   supplied: string[];
-  /** Names and the signature, which stay as they are in any language. */
+  /** The shop's name and its signature, which no check holds against a text. */
   names: string[];
+  /** The name of whoever is addressed. It may be in any language, but is otherwise checked. */
+  addressee?: string;
   /** Text whose words may be quoted in their own script, such as the review. */
-  quotable: string;
+  quotable?: string;
   avoidWords: string[];
   maxBytes: number;
 }

@@ -9,7 +9,7 @@ type Line = string | false | undefined;
 
 const approaches: Record<Approach, string> = {
   thanks:
-    'Thank the reviewer, and respond to one specific thing that they say, in your own words. If they also mention a drawback or ask a question, answer that in a few words.',
+    'Thank the reviewer, and respond to one specific thing that they say, in your own words. If they also say that something went wrong, apologise for that very thing, without excuses.',
   mixed:
     'This review is mixed. Thank the reviewer for what they liked, if anything, then name what fell short, say that you are sorry about it and that you take it seriously. Make no excuses.',
   apology:
@@ -86,7 +86,9 @@ function keywordRules({ keywords, keywordLimit, isSample, doNotUse }: ReplyBrief
       ? 'Do not advertise products, services or the area.'
       : `Work in ${amount} of \`keywords\`, spelled exactly as given and never twice, preferring those listed first. More than ${keywordLimit} in all is an error. Never imply that the reviewer had something that they do not mention: suggest it for next time.`,
     keywordLimit > 0 &&
-      (isSample ? `Use the full ${keywordLimit}.` : 'If none fits naturally, use none.'),
+      (isSample
+        ? `Use the full ${keywordLimit}.`
+        : 'If none fits naturally, or the review needs an apology, use none.'),
     doNotUse.length > 0 && 'Never write any phrase in `doNotUse`, even if the review does.',
   ];
 }

@@ -11,7 +11,8 @@ const keywords = [
   { text: '鶏白湯ラーメン', lang: 'ja', spellings: [] },
   { text: '深夜営業', lang: 'ja', spellings: [], usedInReplies: false },
 ];
-const keywordsIn = text => compileKeywords(keywords)(text).map(({ start, end }) => text.slice(start, end));
+const keywordsIn = text =>
+  compileKeywords(keywords)(text).map(({ start, end }) => text.slice(start, end));
 const JAPANESE = { comment: 'とても美味しかったです。また来ます。' };
 const lastBrief = () => replyRequests().at(-1).data;
 
@@ -19,8 +20,16 @@ describe('the voice', () => {
   test('is saved tidily, and shapes the prompt and the signature', async () => {
     const { review, owner, shopId, setVoice } = await shopWith([{}], { keywords });
     const signature = '自家製餃子と鶏白湯ラーメンの鈴屋';
-    await setVoice({ tone: 'formal', length: 'short', signature: ` ${signature} `, facts: ['Open late', ' ', 'Open late'] });
-    expect(await owner.call(voiceApi.read, { shopId })).toMatchObject({ signature, facts: ['Open late'] });
+    await setVoice({
+      tone: 'formal',
+      length: 'short',
+      signature: ` ${signature} `,
+      facts: ['Open late', ' ', 'Open late'],
+    });
+    expect(await owner.call(voiceApi.read, { shopId })).toMatchObject({
+      signature,
+      facts: ['Open late'],
+    });
 
     modelWrites(GOOD_REPLY);
     const { text } = await review.draft();
@@ -41,7 +50,10 @@ describe('the voice', () => {
     modelWrites(GOOD_REPLY, 'How kind of you!');
     await reviews[2].send((await reviews[2].draft()).text);
     await reviews[3].draft();
-    expect(lastBrief().ownersReplies.sort()).toEqual(['Cheers, you made our day!', 'Thanks, slurp again soon!']);
+    expect(lastBrief().ownersReplies.sort()).toEqual([
+      'Cheers, you made our day!',
+      'Thanks, slurp again soon!',
+    ]);
     expect(lastBrief().recentOpenings).toContain('Thank you for your kind words.');
     expect(JSON.stringify(ai.requests)).not.toMatch(/Robert|Yuki/);
   });
@@ -49,11 +61,19 @@ describe('the voice', () => {
 
 describe('the reviewer’s name', () => {
   test('is put in by code, and never reaches the model', async () => {
-    const { review } = await shopWith([{ author: 'Marie Dubois', comment: `${PRAISE} Marie Dubois` }]);
+    const { review } = await shopWith([
+      { author: 'Marie Dubois', comment: `${PRAISE} Marie Dubois` },
+    ]);
     expect((await review.draft()).text).toContain('Hello Marie Dubois,');
     const warmer = await review.draft({ rewrite: 'warmer', baseText: 'Thank you, Marie!' });
     expect(warmer.text).toContain('Thank you, Marie!');
     expect(JSON.stringify(ai.requests)).not.toMatch(/Marie|Dubois/);
+  });
+
+  test('cannot hide an offer from the checks', async () => {
+    const { review } = await shopWith([{ author: 'The House' }]);
+    modelWrites('Thank you! Your next bowl is on the house.');
+    expect((await review.tryDraft()).body.details).toEqual({ check: 'offer' });
   });
 
   test.each([
@@ -99,9 +119,21 @@ describe('a near copy of a recent reply', () => {
   const COPY = GOOD_REPLY.replace('soon.', 'soon!');
 
   test.each([
-    ['is replaced by fresh words', PRAISE, 'How kind!', { text: 'How kind!', repetitive: false }, 2],
+    [
+      'is replaced by fresh words',
+      PRAISE,
+      'How kind!',
+      { text: 'How kind!', repetitive: false },
+      2,
+    ],
     ['comes with a hint the second time', PRAISE, COPY, { text: COPY, repetitive: true }, 2],
-    ['is kept if the next try is unfit', PRAISE, 'Have a refund!', { text: COPY, repetitive: true }, 2],
+    [
+      'is kept if the next try is unfit',
+      PRAISE,
+      'Have a refund!',
+      { text: COPY, repetitive: true },
+      2,
+    ],
     ['is fine for a rating alone', '', 'How kind!', { text: COPY, repetitive: false }, 1],
   ])('%s', async (_, comment, secondAnswer, expected, calls) => {
     const { review } = await shopWith([{ comment }, { reply: GOOD_REPLY }]);

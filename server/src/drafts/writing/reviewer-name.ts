@@ -71,7 +71,7 @@ const addressedPeople = [
   new RegExp(`(?<=\\b${TITLE})${CAPITALISED}`, 'gu'),
   new RegExp(`(?<=\\b(?:${GREETING}),? )(?!${TITLE})${CAPITALISED}`, 'gu'),
   new RegExp(`(?<=, )${CAPITALISED}(?= ?[!.])`, 'gu'),
-  /[\p{sc=Han}\p{sc=Katakana}\p{sc=Latin}ー]+(?<![客皆子奥同模仕多]|家族|[0-9一二三四]名|[一二]人)(?= ?(様|さま|さん))/gu,
+  /[\p{sc=Han}\p{sc=Katakana}\p{sc=Latin}ー]{1,20}(?<![客皆子奥同模仕多]|家族|[0-9一二三四]名|[一二]人)(?= ?(様|さま|さん))/gu,
   /\p{sc=Hangul}{2,4}(?<!고객|사장|부모|선생)(?=님)/gu,
 ];
 
