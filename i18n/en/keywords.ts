@@ -1,1 +1,62 @@
-export const keywords = {};
+export const keywords = {
+  title: 'Keywords',
+  intro: 'Phrases that customers search for. AI replies mention them where they fit.',
+  levels: { low: 'Low', medium: 'Medium', high: 'High' },
+  editor: {
+    count: 'Keywords: {{found}}',
+    countOfCap: 'Keywords {{found}} of {{cap}} · {{level}}',
+    opensSettings: 'Opens the keyword amount in Reply settings',
+    overCap: 'That is more keywords than your setting. You can still send it as it is.',
+  },
+  add: {
+    label: 'New keyword',
+    example: 'e.g. homemade gyoza',
+    done: 'Keyword added',
+  },
+  list: {
+    title: 'Your keywords',
+    countOfMost: '{{found}} of {{most}}',
+    emptyTitle: 'No keywords yet',
+    emptyMessage: 'Type one above, or get recommendations below.',
+    notInReplies: 'Not in replies',
+  },
+  usage: {
+    none: 'In no reply yet',
+    replies_one: 'In {{count}} reply',
+    replies_other: 'In {{count}} replies',
+    ofRead_one: 'Found in {{found}} of {{count}} published reply',
+    ofRead_other: 'Found in {{found}} of your last {{count}} published replies',
+  },
+  recommendations: {
+    title: 'AI recommendations',
+    intro: 'Add only what is true of your shop.',
+    ask: 'Recommend keywords',
+    askAgain: 'Recommend others',
+    none: 'The AI has nothing new to recommend right now.',
+    add: 'Add {{keyword}}',
+  },
+  usedInReplies: {
+    label: 'Use in replies',
+    on: 'AI replies may mention it.',
+    off: 'AI replies never mention it.',
+  },
+  spellings: {
+    title: 'Spellings by language',
+    intro: 'A reply uses the spelling in its own language. They all count as this keyword.',
+    languages_one: '{{count}} language',
+    languages_other: '{{count}} languages',
+    original: 'Original',
+    pending: 'Translating…',
+    add: 'Add a language',
+    text: 'Spelling',
+    hint: 'How “{{keyword}}” is written in the middle of a sentence.',
+  },
+  remove: {
+    action: 'Remove keyword',
+    title: 'Remove “{{keyword}}”?',
+    message: 'Its spellings go with it. Replies that are already published stay as they are.',
+    confirm: 'Remove',
+    done: 'Keyword removed',
+  },
+  gone: { title: 'This keyword was removed', back: 'Back to keywords' },
+};

@@ -1,1 +1,51 @@
-export const voice = {};
+export const voice = {
+  amount: {
+    title: 'Keyword amount',
+    upTo: 'Up to {{cap}}',
+    none: '0 keywords',
+    meanings: {
+      low: 'AI replies hold no keywords.',
+      medium: 'An AI reply holds at most 1 keyword.',
+      high: 'An AI reply holds at most 2 keywords.',
+    },
+    inUse_one: '{{count}} in use for replies',
+    inUse_other: '{{count}} in use for replies',
+    noneInUse: 'Add one to see it in replies',
+  },
+  sample: {
+    title: 'Sample reply',
+    notSent: 'Never sent',
+    writing: 'Writing a sample…',
+    offline: 'The sample appears once you are back online.',
+  },
+  style: {
+    title: 'Your voice',
+    intro: 'Drafts also learn from the replies that you write or edit.',
+    tone: 'Tone',
+    tones: { friendly: 'Friendly', polite: 'Polite', formal: 'Formal' },
+    length: 'Length',
+    lengths: { short: 'Short', medium: 'Standard', long: 'Long' },
+    useReviewerName: 'Use the reviewer’s name',
+  },
+  signature: {
+    title: 'Signature',
+    none: 'None',
+    hint: 'Ends every draft, in any language. Keywords in it don’t count.',
+    example: 'e.g. Aki, owner',
+  },
+  facts: {
+    title: 'Facts to mention',
+    intro: 'A draft gives a price, a phone number or a link only if it comes from you.',
+    add: 'Add a fact',
+    entry: 'Fact',
+    example: 'e.g. The terrace opens in May',
+  },
+  avoidWords: {
+    title: 'Words to avoid',
+    intro: 'AI replies leave these out.',
+    add: 'Add a word',
+    entry: 'Word or phrase',
+    example: 'e.g. cheap',
+  },
+  listFull: 'The list is full at {{most}}. Delete one to add another.',
+};

@@ -1,1 +1,62 @@
-export const keywords = {};
+export const keywords = {
+  title: 'Palabras clave',
+  intro: 'Lo que buscan tus clientes. La IA las menciona en las respuestas cuando encajan.',
+  levels: { low: 'Baja', medium: 'Media', high: 'Alta' },
+  editor: {
+    count: 'Palabras clave: {{found}}',
+    countOfCap: 'Palabras clave {{found}}/{{cap}} · {{level}}',
+    opensSettings: 'Abre la cantidad de palabras clave en los ajustes de respuesta',
+    overCap: 'Hay más palabras clave de las que has fijado. Puedes enviarla igualmente.',
+  },
+  add: {
+    label: 'Nueva palabra clave',
+    example: 'P. ej., menú del día',
+    done: 'Palabra clave añadida',
+  },
+  list: {
+    title: 'Tus palabras clave',
+    countOfMost: '{{found}} de {{most}}',
+    emptyTitle: 'Aún no hay palabras clave',
+    emptyMessage: 'Escribe una arriba o pide recomendaciones abajo.',
+    notInReplies: 'Fuera de las respuestas',
+  },
+  usage: {
+    none: 'Aún sin usar',
+    replies_one: 'En {{count}} respuesta',
+    replies_other: 'En {{count}} respuestas',
+    ofRead_one: 'Aparece en {{found}} de {{count}} respuesta publicada',
+    ofRead_other: 'Aparece en {{found}} de tus últimas {{count}} respuestas publicadas',
+  },
+  recommendations: {
+    title: 'Recomendaciones de la IA',
+    intro: 'Añade solo las que describan tu negocio.',
+    ask: 'Ver recomendaciones',
+    askAgain: 'Recomendar otras',
+    none: 'Por ahora, la IA no tiene nada nuevo que recomendar.',
+    add: 'Añadir {{keyword}}',
+  },
+  usedInReplies: {
+    label: 'Usar en las respuestas',
+    on: 'La IA puede mencionarla.',
+    off: 'La IA nunca la menciona.',
+  },
+  spellings: {
+    title: 'En cada idioma',
+    intro: 'Cada respuesta usa la forma de su idioma. Todas cuentan como esta palabra clave.',
+    languages_one: '{{count}} idioma',
+    languages_other: '{{count}} idiomas',
+    original: 'Original',
+    pending: 'Traduciendo…',
+    add: 'Añadir un idioma',
+    text: 'Cómo se escribe',
+    hint: 'La forma de «{{keyword}}» en mitad de una frase.',
+  },
+  remove: {
+    action: 'Eliminar palabra clave',
+    title: '¿Eliminar «{{keyword}}»?',
+    message: 'También se eliminan sus traducciones. Las respuestas ya publicadas no cambian.',
+    confirm: 'Eliminar',
+    done: 'Palabra clave eliminada',
+  },
+  gone: { title: 'Esta palabra clave se ha eliminado', back: 'Volver a la lista' },
+};

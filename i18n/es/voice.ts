@@ -1,1 +1,51 @@
-export const voice = {};
+export const voice = {
+  amount: {
+    title: 'Cantidad de palabras clave',
+    upTo: 'Hasta {{cap}}',
+    none: 'Ninguna',
+    meanings: {
+      low: 'Las respuestas de la IA llevan 0 palabras clave.',
+      medium: 'Como máximo 1 en cada respuesta de la IA.',
+      high: 'Como máximo 2 en cada respuesta de la IA.',
+    },
+    inUse_one: '{{count}} activa en las respuestas',
+    inUse_other: '{{count}} activas en las respuestas',
+    noneInUse: 'Añade una para verla en las respuestas',
+  },
+  sample: {
+    title: 'Ejemplo',
+    notSent: 'No se envía',
+    writing: 'Escribiendo un ejemplo…',
+    offline: 'El ejemplo aparecerá cuando vuelva la conexión.',
+  },
+  style: {
+    title: 'Tu estilo',
+    intro: 'Los borradores también aprenden de las respuestas que escribes o editas.',
+    tone: 'Tono',
+    tones: { friendly: 'Cercano', polite: 'Cortés', formal: 'Formal' },
+    length: 'Extensión',
+    lengths: { short: 'Corta', medium: 'Normal', long: 'Larga' },
+    useReviewerName: 'Usar el nombre del cliente',
+  },
+  signature: {
+    title: 'Firma',
+    none: 'Sin firma',
+    hint: 'Cierra cada borrador, en cualquier idioma. Sus palabras clave no cuentan.',
+    example: 'P. ej., Ana, propietaria',
+  },
+  facts: {
+    title: 'Datos que mencionar',
+    intro: 'Un borrador solo incluye precios, teléfonos o enlaces que hayas dado tú.',
+    add: 'Añadir un dato',
+    entry: 'Dato',
+    example: 'P. ej., la terraza abre en mayo',
+  },
+  avoidWords: {
+    title: 'Palabras que evitar',
+    intro: 'La IA no las usa en las respuestas.',
+    add: 'Añadir una palabra',
+    entry: 'Palabra o expresión',
+    example: 'P. ej., barato',
+  },
+  listFull: 'La lista admite {{most}}. Elimina algo para añadir más.',
+};

@@ -1,1 +1,59 @@
-export const keywords = {};
+export const keywords = {
+  title: 'キーワード',
+  intro: 'お客様が検索に使う言葉です。AIが返信に自然に盛り込みます。',
+  levels: { low: '少なめ', medium: 'ふつう', high: '多め' },
+  editor: {
+    count: 'キーワード {{found}}個',
+    countOfCap: 'キーワード {{found}}/{{cap}}・{{level}}',
+    opensSettings: '返信設定のキーワード量を開きます',
+    overCap: 'キーワードが設定より多くなっています。このままでも送信できます。',
+  },
+  add: {
+    label: '新しいキーワード',
+    example: '例：自家製餃子',
+    done: 'キーワードを追加しました',
+  },
+  list: {
+    title: '登録済み',
+    countOfMost: '{{found}}/{{most}}件',
+    emptyTitle: 'キーワードは未登録です',
+    emptyMessage: '上の欄に入力するか、AIのおすすめから選んでください。',
+    notInReplies: '返信に使わない',
+  },
+  usage: {
+    none: '返信では未使用',
+    replies_other: '{{count}}件の返信で使用',
+    ofRead_other: '公開済みの返信（直近{{count}}件）のうち{{found}}件で使用',
+  },
+  recommendations: {
+    title: 'AIのおすすめ',
+    intro: 'お店に当てはまるものだけ追加してください。',
+    ask: 'おすすめを見る',
+    askAgain: 'ほかのおすすめを見る',
+    none: '今は新しいおすすめがありません。',
+    add: '{{keyword}}を追加',
+  },
+  usedInReplies: {
+    label: '返信に使う',
+    on: 'AIの返信に入ることがあります。',
+    off: 'AIの返信には入りません。',
+  },
+  spellings: {
+    title: '言語ごとの表記',
+    intro: '返信の言語に合った表記を使います。どの表記も同じキーワードとして数えます。',
+    languages_other: '{{count}}言語',
+    original: '元の表記',
+    pending: '翻訳中…',
+    add: '言語を追加',
+    text: '表記',
+    hint: '「{{keyword}}」を文中で使うときの書き方です。',
+  },
+  remove: {
+    action: 'キーワードを削除',
+    title: '「{{keyword}}」を削除しますか？',
+    message: '各言語の表記も削除されます。公開済みの返信は変わりません。',
+    confirm: '削除する',
+    done: 'キーワードを削除しました',
+  },
+  gone: { title: 'このキーワードは削除されました', back: 'キーワード一覧に戻る' },
+};

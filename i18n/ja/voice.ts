@@ -1,1 +1,50 @@
-export const voice = {};
+export const voice = {
+  amount: {
+    title: 'キーワード量',
+    upTo: '{{cap}}個まで',
+    none: '0個',
+    meanings: {
+      low: 'AIの返信にキーワードを入れません。',
+      medium: 'AIの返信1件につき、最大1個入れます。',
+      high: 'AIの返信1件につき、最大2個入れます。',
+    },
+    inUse_other: '{{count}}件を返信に使用中',
+    noneInUse: '追加すると返信に入ります',
+  },
+  sample: {
+    title: '返信の例',
+    notSent: '送信されません',
+    writing: '返信の例を作成中…',
+    offline: 'オンラインに戻ると返信の例を表示します。',
+  },
+  style: {
+    title: '返信の文体',
+    intro: 'ご自身で書いた返信や手直しした返信も、下書きの参考にします。',
+    tone: '口調',
+    tones: { friendly: '親しげ', polite: '丁寧', formal: 'フォーマル' },
+    length: '長さ',
+    lengths: { short: '短め', medium: '標準', long: '長め' },
+    useReviewerName: '投稿者の名前を入れる',
+  },
+  signature: {
+    title: '署名',
+    none: 'なし',
+    hint: 'どの言語でも下書きの最後に入ります。署名の中のキーワードは数えません。',
+    example: '例：店主 田中',
+  },
+  facts: {
+    title: '返信で伝えてよいこと',
+    intro: '価格・電話番号・リンクは、ご自身が入力したものだけを下書きに使います。',
+    add: '情報を追加',
+    entry: 'お店の情報',
+    example: '例：テラス席は5月から営業します',
+  },
+  avoidWords: {
+    title: '使わない言葉',
+    intro: 'AIの返信では、これらの言葉を使いません。',
+    add: '言葉を追加',
+    entry: '言葉・フレーズ',
+    example: '例：激安',
+  },
+  listFull: '上限の{{most}}件です。追加するには、どれかを削除してください。',
+};
