@@ -1,0 +1,66 @@
+import { IsNull } from 'typeorm';
+import { dayIn } from '../../server/src/analytics/shop-days';
+import type { Clock } from '../../server/src/common/clock';
+import { ReviewEntity } from '../../server/src/reviews/entities/review.entity';
+import type { FakeLocation } from '../fakes/google/directory';
+import type { ReviewChange } from '../fakes/google/review-book';
+import { linkShop, locationOf } from '../stand-in/shop-locations';
+import type { StandIn } from '../stand-in/stand-in';
+import { anyShop } from './any-shop';
+import { arrivals } from './arrivals';
+import { forGoogle, pastReviews, waitingReviews } from './dated-reviews';
+import { generateMetrics, generateSearchTerms } from './metrics';
+import type { Past, ShopStory } from './story';
+
+export function figuresOf(
+  clock: Clock,
+  { name, timeZone }: { name: string; timeZone: string },
+  past: Past,
+) {
+  const audience = { seed: name, today: dayIn(timeZone, clock.now()), dailyViews: past.dailyViews };
+  return {
+    metrics: generateMetrics(audience),
+    searchTerms: generateSearchTerms({ ...audience, terms: past.searchTerms }),
+  };
+}
+
+/** What someone who has just signed up finds at Google. */
+export function freshLocation(clock: Clock, { title: name, timeZone }: FakeLocation): object {
+  const past: Past = {
+    linkedDaysAgo: 0,
+    dailyViews: 110,
+    searchTerms: [name.toLowerCase()],
+    phrasebook: anyShop,
+    reviewCount: 24,
+    // The last of each kind, because "Add a review" starts from the first.
+    waiting: Object.values(arrivals)
+      .flatMap(reviews => reviews.slice(-1))
+      .map((review, index) => ({ ...review, hoursAgo: 3 + index * 19 })),
+  };
+  const reviews = [...waitingReviews(clock, past), ...pastReviews(clock, name, past)];
+  return { reviews: reviews.map(forGoogle), ...figuresOf(clock, { name, timeZone }, past) };
+}
+
+/** The fake Google forgets everything when it stops. This rebuilds a location from the database. */
+export async function restoreLocation(
+  standIn: StandIn,
+  shopId: string,
+  story: ShopStory,
+): Promise<void> {
+  const stored = await standIn.database
+    .repository(ReviewEntity)
+    .findBy({ shopId, deletedAt: IsNull() });
+  await locationOf(standIn, shopId, () => ({
+    phone: story.phone,
+    reviews: stored.map(asGoogleHadIt),
+    ...figuresOf(standIn.clock, story.shop, story),
+  }));
+  await linkShop(standIn, shopId);
+}
+
+function asGoogleHadIt(review: ReviewEntity): ReviewChange {
+  const { externalId, stars, author, text, createdAt, replyText, repliedAt, replyModeration } =
+    review;
+  const reply = repliedAt && { reply: replyText, repliedAt, replyModeration };
+  return { externalId, stars, author, comment: text, createdAt, ...reply };
+}

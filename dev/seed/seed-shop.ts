@@ -1,0 +1,78 @@
+import { DAY } from '@shopbell/shared/durations';
+import type { DisplayLanguage } from '@shopbell/shared/languages';
+import { ShopEntity } from '../../server/src/shops/entities/shop.entity';
+import type { TestShop } from '../stand-in/client';
+import { locationOf } from '../stand-in/shop-locations';
+import type { StandIn } from '../stand-in/stand-in';
+import { addTestShop } from '../stand-in/test-shops';
+import { forGoogle, pastReviews, waitingReviews, type DatedReview } from './dated-reviews';
+import { figuresOf } from './locations';
+import type { ShopStory } from './story';
+
+/** Imports the shop's past, and leaves its waiting reviews at Google for the next sync. */
+export async function seedShop(standIn: StandIn, story: ShopStory): Promise<TestShop> {
+  const { clock, database, google } = standIn;
+  const { email, phone, shop } = story;
+  const linkedAt = clock.before(story.linkedDaysAgo * DAY);
+  const past = pastReviews(clock, shop.name, story);
+
+  const seeded = await addTestShop(standIn, {
+    ...shop,
+    ...figuresOf(clock, shop, story),
+    email,
+    phone,
+    keywords: story.keywords.map(keyword => ({
+      ...keyword,
+      lang: shop.language,
+      createdAt: linkedAt,
+    })),
+    reviews: past.map(forGoogle),
+  });
+  await database
+    .repository(ShopEntity)
+    .update(seeded.shopId, { createdAt: linkedAt, firstLinkedAt: linkedAt });
+  const sinceLinking = past.filter(({ createdAt }) => createdAt > linkedAt);
+  await markHandled(
+    standIn,
+    seeded,
+    sinceLinking.map(review => judgementOf(review, shop.language)),
+  );
+
+  google.writeState(await locationOf(standIn, seeded.shopId), {
+    reviews: waitingReviews(clock, story).map(forGoogle),
+  });
+  return seeded;
+}
+
+function judgementOf(review: DatedReview, ownerLanguage: DisplayLanguage) {
+  const { externalId, lang, translations, praised = [], criticised = [], complaint } = review;
+  const isForeign = translations && lang !== ownerLanguage;
+  return {
+    externalId,
+    praised,
+    criticised,
+    verdict: complaint ? 'complaint' : 'clear',
+    complaintReason: complaint?.[ownerLanguage],
+    ...(isForeign && { translation: translations[ownerLanguage], translationLang: ownerLanguage }),
+  };
+}
+
+/** Writes what months of use would have left, which is far quicker than living through them. */
+async function markHandled(
+  { database }: StandIn,
+  { shopId, userId }: TestShop,
+  judgements: object[],
+): Promise<void> {
+  await database.execute(
+    `UPDATE reviews SET
+       "isBacklog" = false, "arrivedAt" = reviews."createdAt",
+       "repliedBy" = 'user', "repliedByUserId" = $2,
+       verdict = judged.verdict, "isComplaint" = judged.verdict = 'complaint',
+       "complaintReason" = judged."complaintReason",
+       praised = judged.praised, criticised = judged.criticised,
+       translation = judged.translation, "translationLang" = judged."translationLang"
+     FROM jsonb_populate_recordset(NULL::reviews, $3) AS judged
+     WHERE reviews."shopId" = $1 AND reviews."externalId" = judged."externalId"`,
+    [shopId, userId, JSON.stringify(judgements)],
+  );
+}

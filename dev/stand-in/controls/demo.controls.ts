@@ -1,0 +1,37 @@
+import { randomUUID } from 'node:crypto';
+import { ShopEntity } from '../../../server/src/shops/entities/shop.entity';
+import { arrivals, type ArrivalKind } from '../../seed/arrivals';
+import { forGoogle } from '../../seed/dated-reviews';
+import { settle } from '../settle';
+import { locationOf } from '../shop-locations';
+import type { StandIn } from '../stand-in';
+
+const kinds = Object.keys(arrivals);
+
+export function addControls(standIn: StandIn): void {
+  const { http, database, google, clock } = standIn;
+  const turns = new Map<ArrivalKind, number>();
+
+  function nextReviews(kind: ArrivalKind) {
+    const turn = turns.get(kind) ?? 0;
+    turns.set(kind, (turn + 1) % arrivals[kind].length);
+    return arrivals[kind]
+      .slice(turn, turn + 1)
+      .map(review => forGoogle({ ...review, externalId: randomUUID(), createdAt: clock.now() }));
+  }
+
+  http.post<{ Body?: { kind?: ArrivalKind } }>('/__dev/demo/review', async ({ body }, reply) => {
+    const kind = body?.kind ?? 'praise';
+    if (!kinds.includes(kind)) {
+      return reply
+        .status(422)
+        .send({ code: 'invalid_input', message: `kind is one of: ${kinds.join(', ')}` });
+    }
+    const reviews = nextReviews(kind);
+    for (const { id } of await database.repository(ShopEntity).findBy({ linkState: 'linked' })) {
+      google.writeState(await locationOf(standIn, id), { reviews });
+    }
+    await settle(standIn);
+    return reviews[0];
+  });
+}
