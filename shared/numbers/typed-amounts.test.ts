@@ -44,6 +44,7 @@ describe('money', () => {
     ['1,200', 'EUR', 'es', /comma in “1,200” could mark thousands or decimals/],
     ['1.200', 'USD', 'en', /point in “1.200” could mark thousands or decimals/],
     ['12,5', 'USD', 'en', /comma/],
+    ['1.250', 'KWD', 'es', /point/],
     ['12.5', 'JPY', 'ja', /no decimals/],
     ['0.505', 'USD', 'en', /at most 2 decimals/],
     ['$12', 'JPY', 'ja', /JPY.*not converted/],

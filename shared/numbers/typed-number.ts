@@ -26,19 +26,21 @@ export function parseScaled(text: string, decimals: number, language: DisplayLan
 }
 
 function parseDigits(text: string, decimals: number, language: DisplayLanguage): Parsed {
-  const grouped = GROUPED.exec(text);
-  const ungrouped = UNGROUPED.exec(text);
-  const [, whole = '', mark, fraction = ''] = ungrouped ?? [];
-  const mayBeDecimal = decimals > 0 && mark === (language === 'es' ? ',' : '.');
+  const [, groups, , afterGroups = ''] = GROUPED.exec(text) ?? [];
+  const [, whole, mark, fraction = ''] = UNGROUPED.exec(text) ?? [];
+  const withThousands = groups && scale(groups.replace(/\D/g, ''), afterGroups, decimals);
+  if (whole === undefined) return withThousands || refuse(numberProblems.notANumber);
 
-  if (grouped && !mayBeDecimal) {
-    const [, groups = '', , groupedFraction = ''] = grouped;
-    return scale(groups.replace(/\D/g, ''), groupedFraction, decimals);
-  }
-  if (!ungrouped) return refuse(numberProblems.notANumber);
-  if (grouped && fraction.length > decimals) return refuse(numberProblems.unclearMark(text));
-  if (mark === ',' && language !== 'es') return refuse(numberProblems.unclearMark(text));
-  return scale(whole, fraction, decimals);
+  const withDecimals = scale(whole, fraction, decimals);
+  const unclear = refuse(numberProblems.unclearMark(text));
+  if (!withThousands) return mark === ',' && language !== 'es' ? unclear : withDecimals;
+
+  // `1,200` and `1.200` read both ways, so the language and the currency must agree on one.
+  if (decimals === 0) return withThousands;
+  const marksDecimals = mark === (language === 'es' ? ',' : '.');
+  const fitsAsDecimals = fraction.length <= decimals;
+  if (marksDecimals) return fitsAsDecimals ? withDecimals : unclear;
+  return mark === '.' && fitsAsDecimals ? unclear : withThousands;
 }
 
 function scale(whole: string, fraction: string, decimals: number): Parsed {

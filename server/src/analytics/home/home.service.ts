@@ -6,8 +6,9 @@ import { monthSoFar, pastMonths, type Span } from '@shopbell/shared/numbers/cale
 import { percentOf } from '@shopbell/shared/numbers/shares';
 import { countLeads, revenueOf } from '@shopbell/shared/numbers/simulation';
 import { Clock } from '../../common/clock';
-import { Database } from '../../common/database/database';
+import { Database, prepared } from '../../common/database/database';
 import type { ShopCaller } from '../../common/http/access';
+import { backlogCutoff, waitingCountsSql } from '../../reviews/waiting-reviews';
 import { isPending } from '../coverage';
 import { MetricSums } from '../metrics/metric-sums';
 import { onlyRow } from '../only-row';
@@ -22,6 +23,8 @@ import {
 } from './review-figures';
 
 const CELEBRATED_WITHIN = 30 * DAY;
+
+const inboxQuery = prepared(waitingCountsSql);
 
 interface MetricsPart extends Pick<Home, 'monthPending' | 'sales'> {
   freshness: Freshness;
@@ -55,7 +58,7 @@ export class HomeService {
     const [reviews, metrics, inbox] = await Promise.all([
       this.readReviews(caller, basis, month),
       permissions.includes('analytics') ? this.readMetrics(shopId, basis, month) : withheld,
-      null,
+      permissions.includes('reviews') ? this.readInbox(shopId) : null,
     ]);
     return {
       month,
@@ -67,6 +70,11 @@ export class HomeService {
       sales: metrics.sales,
       ...metrics.freshness,
     };
+  }
+
+  private async readInbox(shopId: string): Promise<Home['inbox']> {
+    const values = [shopId, backlogCutoff(this.clock)];
+    return onlyRow(await this.database.rows<Home['inbox']>(inboxQuery, values));
   }
 
   private async readReviews(
