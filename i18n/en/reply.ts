@@ -1,1 +1,145 @@
-export const reply = {};
+export const reply = {
+  title: 'Reply',
+  language: 'Reply language',
+  repetitive:
+    'This is very like one of your recent replies, and Google may reject copies. Add a detail of your own.',
+  queue: {
+    place: '{{place}} of {{length}}',
+    skip: 'Skip',
+    next: 'Next review',
+    revisit_one: 'Go back to the skipped one',
+    revisit_other: 'Go back to the {{count}} skipped',
+    older_one: 'Answer {{count}} older review',
+    older_other: 'Answer {{count}} older reviews',
+    end: {
+      waiting: {
+        title: 'All answered',
+        message: 'Every recent review has its reply.',
+      },
+      olderBacklog: {
+        title: 'All answered',
+        message: 'Even the oldest review has its reply now.',
+      },
+      skipped: {
+        title: 'That’s all for now',
+        message: 'What you skipped is waiting in Reviews, drafts included.',
+      },
+    },
+  },
+  editor: {
+    label: 'Your reply',
+    placeholder: 'Tap Draft reply, or write your own',
+    empty: '(No text)',
+    size: '{{used}} of {{limit}} bytes',
+    status: {
+      writing: 'Writing…',
+      saving: 'Saving…',
+      saved: 'Saved',
+      onDevice: 'Saved on this phone',
+    },
+  },
+  ai: {
+    draft: 'Draft reply',
+    stop: 'Stop',
+    reading: 'Reading the review…',
+    shorter: 'Shorter',
+    warmer: 'Warmer',
+    formal: 'More formal',
+    undo: 'Undo',
+  },
+  instruction: {
+    open: 'Tell the AI',
+    label: 'What should the reply say?',
+    example: 'Say the terrace opens in May',
+    hint: 'Write in any language. The reply stays in {{language}}.',
+    submit: 'Work it in',
+  },
+  otherLanguage: {
+    hint: 'This text looks like {{found}}, but the reply language is {{language}}.',
+    convert: 'Put it into {{language}}',
+    keep: 'Reply in {{language}}',
+    instruction: 'Put this reply into {{language}}, keeping all that it says.',
+    question: 'Send it in {{language}}?',
+    sendAnyway: 'Send as it is',
+  },
+  translation: {
+    action: 'Translate',
+    ofReview: 'Translate the review',
+    ofReply: 'Translate the reply',
+    loading: 'Translating…',
+    again: 'Translate again',
+    forChecking: '{{language}}, for checking. This is not sent.',
+    outdated: 'Outdated. Tap Translate to renew it.',
+  },
+  conflict: {
+    title: 'This draft was also changed elsewhere',
+    message: 'Choose the text to go on with.',
+    mine: 'Your text',
+    theirs: 'The other text',
+    keepMine: 'Keep mine',
+    takeTheirs: 'Use this one',
+  },
+  changed: {
+    title: 'The reviewer changed this review',
+    before: 'Before ({{stars}}): {{text}}',
+    read: 'I’ve read the new version',
+  },
+  send: {
+    action: 'Send in {{language}}',
+    update: 'Update reply',
+    again: 'Send again',
+    obstacles: {
+      deleted: 'This review was removed from Google, so it can’t be answered.',
+      unconfirmed:
+        'Waiting for Google to confirm. This can take a couple of minutes, and you can leave this screen.',
+      changed: 'Read the changed review above before sending.',
+      tooLong: 'This is longer than Google allows. Shorten it to send.',
+    },
+    failures: {
+      google_unavailable: 'Not sent: Google couldn’t be reached. Your draft is safe.',
+      google_refused:
+        'Not sent: Google refused it. Check that your business is verified there. Your draft is safe.',
+      link_broken: 'Not sent: the shop has to be connected to Google again. Your draft is safe.',
+    },
+  },
+  done: {
+    sent: 'Reply sent',
+    updated: 'Reply updated',
+    deleted: 'Reply deleted',
+  },
+  published: {
+    title: 'Your reply',
+    live: 'Published',
+    edit: 'Edit reply',
+    editing: 'This will replace the published reply.',
+    unsent: 'Your draft, not sent',
+    resume: 'Go on with this draft',
+    by: {
+      you: 'Sent by you',
+      colleague: 'Sent by {{email}}',
+      formerUser: 'Sent from Shopbell',
+      autopilot: 'Sent automatically',
+      google: 'Written on Google',
+    },
+  },
+  removal: {
+    title: 'Delete this reply?',
+    message: 'It disappears from Google, and the review counts as unanswered again.',
+    confirm: 'Delete reply',
+  },
+  rejection: {
+    title: 'Google rejected this reply',
+    rewrite: 'Rewrite it',
+    instruction:
+      'Google rejected this reply. {{reason}} Write it anew without that fault, and don’t mention the rejection.',
+    reasons: {
+      REPETITIVE: 'It is too much like other replies.',
+      ADVERTISING_AND_SOLICITATION: 'It reads as advertising.',
+      PERSONAL_INFO: 'It contains personal information.',
+      OFF_TOPIC: 'It strays from what the review is about.',
+      FAKE_ENGAGEMENT: 'It was taken for fake content.',
+      MODERATION_ERROR: 'Google’s own check failed, so sending it again may be enough.',
+      other: 'It goes against Google’s content policy.',
+    },
+  },
+};

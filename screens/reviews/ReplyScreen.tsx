@@ -1,3 +1,17 @@
-export function ReplyScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '../../navigation/types';
+import { Screen } from '../common/Screen';
+import { OpenReview } from './reply/OpenReview';
+import { ReplyQueue } from './reply/ReplyQueue';
+
+export function ReplyScreen({ route }: ScreenProps<'Reply'>) {
+  const { t } = useTranslation();
+  const { reviewId, scope } = route.params;
+  if (scope || !reviewId)
+    return <ReplyQueue key={reviewId ?? scope} scope={scope ?? 'waiting'} firstId={reviewId} />;
+  return (
+    <Screen title={t('reply.title')}>
+      <OpenReview key={reviewId} reviewId={reviewId} />
+    </Screen>
+  );
 }

@@ -1,0 +1,70 @@
+import { useEffect, useRef, useState } from 'react';
+import { MAX_REPLY_BYTES, type ReviewDetail } from '@shopbell/shared/api/replies';
+import { countBytes } from '@shopbell/shared/text';
+import type { ReadVersion } from '../reviews/useReadVersion';
+import type { Draft } from './useDraft';
+import type { ReplyWrites } from './useReplyWrites';
+
+/** A tap this soon after a text appeared was meant for whatever was there before. */
+const GLANCE = 700;
+
+/** A review with the work on its reply. */
+export interface ReplyWork {
+  review: ReviewDetail;
+  read: ReadVersion;
+  draft: Draft;
+  writes: ReplyWrites;
+}
+
+function obstacleTo({ review, read, draft, writes }: ReplyWork) {
+  if (review.deleted) return 'deleted';
+  if (review.sending && !writes.busy) return 'unconfirmed';
+  if (read.outdated) return 'changed';
+  if (countBytes(draft.text) > MAX_REPLY_BYTES) return 'tooLong';
+  return undefined;
+}
+
+function useGlancedAt(arrival: number): boolean {
+  const [glancedAt, setGlancedAt] = useState<number>();
+  useEffect(() => {
+    const timer = setTimeout(() => setGlancedAt(arrival), GLANCE);
+    return () => clearTimeout(timer);
+  }, [arrival]);
+  return glancedAt === arrival;
+}
+
+/** Stands between the Send button and Google, so that only a text that was seen goes out, once. */
+export function useSendGuard(work: ReplyWork) {
+  const { draft, writes } = work;
+  // State alone would let through a second tap in the same frame.
+  const underWay = useRef(false);
+  const [busy, setBusy] = useState(false);
+  const [doubtingLanguage, setDoubtingLanguage] = useState(false);
+  const seen = useGlancedAt(draft.arrivals) && draft.restored;
+  const obstacle = obstacleTo(work);
+  const ready = seen && !obstacle && !draft.blank && !draft.writing && !draft.rival;
+
+  async function send({ inAnyLanguage }: { inAnyLanguage: boolean }) {
+    if (underWay.current || !ready) return;
+    underWay.current = true;
+    setBusy(true);
+    const { rival, stored } = await draft.save();
+    const inDoubt = !inAnyLanguage && stored?.text === draft.text && stored.writtenIn !== null;
+    if (inDoubt) setDoubtingLanguage(true);
+    else if (!rival) await writes.publish(draft.text);
+    underWay.current = false;
+    setBusy(false);
+  }
+
+  return {
+    ready,
+    busy,
+    obstacle,
+    doubtingLanguage,
+    send: () => void send({ inAnyLanguage: false }),
+    sendAnyway: () => void send({ inAnyLanguage: true }),
+    dropDoubt: () => setDoubtingLanguage(false),
+  } as const;
+}
+
+export type SendGuard = ReturnType<typeof useSendGuard>;

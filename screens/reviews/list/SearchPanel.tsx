@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { ChipBar } from '../../../components/ChipBar';
+import { SearchBox } from '../../../components/fields/SearchBox';
+
+export interface ReviewSearch {
+  words: string;
+  stars?: number;
+}
+
+const ratings = [1, 2, 3, 4, 5].map(value => ({ value, label: `${value}★` }));
+
+interface Props {
+  value: ReviewSearch;
+  onChange: (search: ReviewSearch) => void;
+}
+
+export function SearchPanel({ value, onChange }: Props) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SearchBox
+        autoFocus
+        label={t('reviews.search.words')}
+        value={value.words}
+        onChange={words => onChange({ ...value, words })}
+      />
+      <ChipBar<number | undefined>
+        label={t('reviews.search.stars')}
+        options={[{ value: undefined, label: t('reviews.search.anyStars') }, ...ratings]}
+        value={value.stars}
+        onChange={stars => onChange({ ...value, stars })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import Flag from 'lucide-react-native/icons/flag';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { isBlank } from '@shopbell/shared/text';
+import { Card } from '../../../components/Card';
+import { Monogram } from '../../../components/Monogram';
+import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
+import type { KnownReview } from '../../../hooks/reviews/useReview';
+import { useReviewTranslation } from '../../../hooks/reviews/useReviewTranslation';
+import { Byline } from '../Byline';
+import { CardTranslation } from './CardTranslation';
+
+// Memoised, because the page around it renders on every keystroke.
+export const ReviewCard = memo(function ReviewCard({ review }: { review: KnownReview }) {
+  const { t } = useTranslation();
+  const { flagReason, complaintReason } = review;
+  return (
+    <Card className="gap-2.5">
+      <View className="flex-row items-center gap-3">
+        <Monogram name={review.author} />
+        <View className="flex-1">
+          <Byline review={review} />
+        </View>
+      </View>
+      {isBlank(review.text) ? (
+        <Text tone="muted">{t('reviews.ratingOnly')}</Text>
+      ) : (
+        <ReviewText review={review} />
+      )}
+      {flagReason && (
+        <Notice
+          mood="danger"
+          icon={Flag}
+          title={t(`reviews.flags.${flagReason}`)}
+          message={complaintReason || t('reviews.flagAdvice')}
+        />
+      )}
+    </Card>
+  );
+});
+
+function ReviewText({ review }: { review: KnownReview }) {
+  const { t } = useTranslation();
+  const { translated, translateInto } = useReviewTranslation(review);
+  return (
+    <>
+      <Text selectable>{review.text}</Text>
+      <CardTranslation
+        purpose={t('reply.translation.ofReview')}
+        translated={translated}
+        onChoose={translateInto}
+      />
+    </>
+  );
+}
