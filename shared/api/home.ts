@@ -42,7 +42,7 @@ export interface Home extends Freshness {
   reviewCounts: { thisMonth: number; lastMonth: number; lastYear: number };
   rating: Rating;
   /** Null without the `reviews` permission. */
-  inbox: Pick<ReviewSummary, 'waiting' | 'draftsReady' | 'olderBacklog'> | null;
+  inbox: Omit<ReviewSummary, 'counts'> | null;
   /** Estimates in minor units. `assumed` means that they rest on the industry's suggestion. */
   sales: { revenue: number; lastMonth: number; currency: string; assumed: boolean } | null;
 }

@@ -43,3 +43,11 @@ export function cutIntoBuckets(range: Span, unit: BucketUnit): BucketSpan[] {
   }
   return buckets;
 }
+
+/** None of its days is reported yet. */
+export const isPending = ({ from }: Span, dataThrough: Day | null): boolean =>
+  dataThrough === null || dataThrough < from;
+
+/** Cut short by the range, or reported only in part. */
+export const isPartial = ({ from, to, partial }: BucketSpan, dataThrough: Day | null): boolean =>
+  partial || (dataThrough !== null && from <= dataThrough && dataThrough < to);

@@ -21,11 +21,10 @@ export const review = (fields: object) => ({
 export async function figuresStandIn() {
   const { api, standIn } = await ownStandIn();
 
-  async function removeShops() {
+  afterEach(async () => {
     await finishJobs(standIn);
     await standIn.database.repository(ShopEntity).deleteAll();
-  }
-  afterEach(removeShops);
+  });
 
   async function shopAt(now: string | Date, options: object = {}) {
     standIn.clock.hold(new Date(now));
@@ -41,5 +40,5 @@ export async function figuresStandIn() {
     };
   }
 
-  return { api, standIn, shopAt, removeShops };
+  return { api, standIn, shopAt };
 }

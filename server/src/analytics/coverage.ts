@@ -7,7 +7,6 @@ import {
   type Day,
   type Span,
 } from '@shopbell/shared/numbers/calendar';
-import type { BucketSpan } from '@shopbell/shared/numbers/ranges';
 
 /** Google is at most this late, so older zeros are real. */
 const LONGEST_LAG_DAYS = 5;
@@ -30,10 +29,3 @@ export function comparableStretches(
     lastYear: ifCovered(monthsEarlier(reported, 12)),
   };
 }
-
-export const isPending = ({ from }: Span, dataThrough: Day | null): boolean =>
-  dataThrough === null || dataThrough < from;
-
-/** Cut short by the range, or reported only in part. */
-export const isPartial = ({ from, to, partial }: BucketSpan, dataThrough: Day | null): boolean =>
-  partial || (dataThrough !== null && from <= dataThrough && dataThrough < to);

@@ -32,7 +32,7 @@ interface BasisRow extends ShopSettings {
   lastActiveDay: Day | null;
 }
 
-export const basisQuery = prepared(`
+const basisQuery = prepared(`
   SELECT shop."timeZone", shop.currency, shop.industry, shop."ratingGoalTenths", shop."firstLinkedAt",
     sync."syncedAt", sync.failed IS TRUE AS "refreshFailed",
     (SELECT to_json(saved) FROM sales_assumptions saved WHERE "shopId" = $1) AS saved,

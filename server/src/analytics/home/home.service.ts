@@ -3,15 +3,16 @@ import type { Freshness, MetricName } from '@shopbell/shared/api/analytics';
 import type { Home, Tile } from '@shopbell/shared/api/home';
 import { DAY } from '@shopbell/shared/durations';
 import { monthSoFar, pastMonths, type Span } from '@shopbell/shared/numbers/calendar';
+import { isPending } from '@shopbell/shared/numbers/ranges';
 import { percentOf } from '@shopbell/shared/numbers/shares';
 import { countLeads, revenueOf } from '@shopbell/shared/numbers/simulation';
 import { Clock } from '../../common/clock';
 import { Database, prepared } from '../../common/database/database';
 import type { ShopCaller } from '../../common/http/access';
 import { backlogCutoff, waitingCountsSql } from '../../reviews/waiting-reviews';
-import { isPending } from '../coverage';
 import { MetricSums } from '../metrics/metric-sums';
 import { onlyRow } from '../only-row';
+import { SHOP_REVIEWS } from '../reviews/review-queries';
 import { ShopBasisService, type ShopBasis } from '../shop-basis.service';
 import { dayIn } from '../shop-days';
 import { assumptionsOf } from '../simulation/assumptions-of';
@@ -24,7 +25,12 @@ import {
 
 const CELEBRATED_WITHIN = 30 * DAY;
 
-const inboxQuery = prepared(waitingCountsSql);
+const inboxQuery = prepared(`
+  SELECT waiting.*, (
+    SELECT json_build_object('imported', (SELECT count(*) FROM ${SHOP_REVIEWS}), 'total', total)
+    FROM shops LEFT JOIN review_imports ON "shopId" = id
+    WHERE id = $1 AND "linkState" <> 'unlinked' AND "firstEndedAt" IS NULL) AS importing
+  FROM (${waitingCountsSql}) waiting`);
 
 interface MetricsPart extends Pick<Home, 'monthPending' | 'sales'> {
   freshness: Freshness;

@@ -98,7 +98,16 @@ describe('review counts', () => {
     const reviews = [answered, ...writtenOn('2026-01-05', '2026-02-20', '2026-03-09')];
     const shop = await shopAt(noon('2026-03-10'), { reviews });
     const { inbox } = await shop.ask(homeApi.read);
-    expect(inbox).toEqual({ waiting: 2, draftsReady: 0, olderBacklog: 1 });
+    expect(inbox).toEqual({ waiting: 2, draftsReady: 0, olderBacklog: 1, importing: null });
+  });
+
+  test('an unfinished first import shows its progress, and sets no goal yet', async () => {
+    await api.addFault({ target: 'google', path: 'reviews.*pageToken' });
+    const shop = await shopAt(noon('2026-03-10'), { reviews: rated(...Array(60).fill(4)) });
+    expect(await shop.ask(homeApi.read)).toMatchObject({
+      inbox: { importing: { imported: 50, total: 60 } },
+      rating: { goal: null },
+    });
   });
 });
 

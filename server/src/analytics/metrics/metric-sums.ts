@@ -17,12 +17,12 @@ export const eachMetric = (valueOf: (name: MetricName) => number): MetricTotals 
 
 const sums = metricNames.map(name => `coalesce(sum(${name}), 0) AS ${name}`).join(', ');
 
-export const spanSumsQuery = prepared(`
+const spanSumsQuery = prepared(`
   SELECT sums.* FROM unnest($2::date[], $3::date[]) WITH ORDINALITY AS span(first, last, place),
     LATERAL (SELECT ${sums} FROM metric_days WHERE "shopId" = $1 AND date BETWEEN first AND last) sums
   ORDER BY place`);
 
-export const weekdaySumsQuery = prepared(`
+const weekdaySumsQuery = prepared(`
   SELECT date_part('isodow', date) AS weekday, ${sums}, sum("mapsViews") AS "mapsViews"
   FROM metric_days WHERE "shopId" = $1 AND date BETWEEN $2 AND $3
   GROUP BY weekday`);

@@ -4,11 +4,13 @@ import { countDays, later, weekdayOf, type Span } from '@shopbell/shared/numbers
 import {
   bucketUnits,
   cutIntoBuckets,
+  isPartial,
+  isPending,
   rangeEnding,
   type RangeMonths,
 } from '@shopbell/shared/numbers/ranges';
 import { percentOf } from '@shopbell/shared/numbers/shares';
-import { comparableStretches, isPartial, isPending } from '../coverage';
+import { comparableStretches } from '../coverage';
 import { ShopBasisService } from '../shop-basis.service';
 import { eachMetric, MetricSums, type WeekdaySums } from './metric-sums';
 

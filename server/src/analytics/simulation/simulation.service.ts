@@ -7,11 +7,16 @@ import {
 import type { DisplayLanguage } from '@shopbell/shared/languages';
 import { parseAssumptions } from '@shopbell/shared/numbers/assumptions';
 import { addDays, type Span } from '@shopbell/shared/numbers/calendar';
-import { cutIntoBuckets, rangeEnding, type RangeMonths } from '@shopbell/shared/numbers/ranges';
+import {
+  cutIntoBuckets,
+  isPartial,
+  rangeEnding,
+  type RangeMonths,
+} from '@shopbell/shared/numbers/ranges';
 import { simulate, type LeadCounts } from '@shopbell/shared/numbers/simulation';
 import { AppError } from '../../common/app-error';
 import { Database } from '../../common/database/database';
-import { comparableStretches, isPartial } from '../coverage';
+import { comparableStretches } from '../coverage';
 import { SalesAssumptionsEntity } from '../entities/sales-assumptions.entity';
 import { ShopBasisService, type ShopBasis } from '../shop-basis.service';
 import { dayIn } from '../shop-days';
