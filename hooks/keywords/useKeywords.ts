@@ -3,7 +3,7 @@ import { keywordsApi, type Keyword } from '@shopbell/shared/api/keywords';
 import type { Page } from '@shopbell/shared/api/page';
 import { SECOND } from '@shopbell/shared/durations';
 import { useShop } from '../../contexts/ShopsContext';
-import { endpointQuery } from '../api/useEndpoint';
+import { endpointQuery, useEndpoint } from '../api/useEndpoint';
 
 const itemsOf = (page: Page<Keyword>) => page.items;
 
@@ -16,3 +16,5 @@ export function useKeywords() {
       state.data?.items.some(keyword => keyword.spellingsPending) ? 2 * SECOND : false,
   });
 }
+
+export const useKeywordUsage = () => useEndpoint(keywordsApi.usage, { shopId: useShop().id });

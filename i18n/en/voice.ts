@@ -1,13 +1,8 @@
 export const voice = {
   amount: {
     title: 'Keyword amount',
-    upTo: 'Up to {{cap}}',
-    none: '0 keywords',
-    meanings: {
-      low: 'AI replies hold no keywords.',
-      medium: 'An AI reply holds at most 1 keyword.',
-      high: 'An AI reply holds at most 2 keywords.',
-    },
+    intro: 'The most keywords that one AI reply may hold.',
+    level: '{{name}}: at most {{cap}}',
     inUse_one: '{{count}} in use for replies',
     inUse_other: '{{count}} in use for replies',
     noneInUse: 'Add one to see it in replies',
@@ -30,6 +25,7 @@ export const voice = {
   signature: {
     title: 'Signature',
     none: 'None',
+    entry: 'Sign replies as',
     hint: 'Ends every draft, in any language. Keywords in it don’t count.',
     example: 'e.g. Aki, owner',
   },
@@ -39,6 +35,7 @@ export const voice = {
     add: 'Add a fact',
     entry: 'Fact',
     example: 'e.g. The terrace opens in May',
+    deleteQuestion: 'Delete this fact?',
   },
   avoidWords: {
     title: 'Words to avoid',
@@ -46,6 +43,6 @@ export const voice = {
     add: 'Add a word',
     entry: 'Word or phrase',
     example: 'e.g. cheap',
+    deleteQuestion: 'Delete this word?',
   },
-  listFull: 'The list is full at {{most}}. Delete one to add another.',
 };

@@ -1,13 +1,8 @@
 export const voice = {
   amount: {
     title: 'Cantidad de palabras clave',
-    upTo: 'Hasta {{cap}}',
-    none: 'Ninguna',
-    meanings: {
-      low: 'Las respuestas de la IA llevan 0 palabras clave.',
-      medium: 'Como máximo 1 en cada respuesta de la IA.',
-      high: 'Como máximo 2 en cada respuesta de la IA.',
-    },
+    intro: 'El máximo que puede llevar una respuesta de la IA.',
+    level: '{{name}}: como máximo {{cap}}',
     inUse_one: '{{count}} activa en las respuestas',
     inUse_other: '{{count}} activas en las respuestas',
     noneInUse: 'Añade una para verla en las respuestas',
@@ -30,6 +25,7 @@ export const voice = {
   signature: {
     title: 'Firma',
     none: 'Sin firma',
+    entry: 'Firmar las respuestas como',
     hint: 'Cierra cada borrador, en cualquier idioma. Sus palabras clave no cuentan.',
     example: 'P. ej., Ana, propietaria',
   },
@@ -39,6 +35,7 @@ export const voice = {
     add: 'Añadir un dato',
     entry: 'Dato',
     example: 'P. ej., la terraza abre en mayo',
+    deleteQuestion: '¿Eliminar este dato?',
   },
   avoidWords: {
     title: 'Palabras que evitar',
@@ -46,6 +43,6 @@ export const voice = {
     add: 'Añadir una palabra',
     entry: 'Palabra o expresión',
     example: 'P. ej., barato',
+    deleteQuestion: '¿Eliminar esta palabra?',
   },
-  listFull: 'La lista admite {{most}}. Elimina algo para añadir más.',
 };

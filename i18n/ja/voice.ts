@@ -1,13 +1,8 @@
 export const voice = {
   amount: {
     title: 'キーワード量',
-    upTo: '{{cap}}個まで',
-    none: '0個',
-    meanings: {
-      low: 'AIの返信にキーワードを入れません。',
-      medium: 'AIの返信1件につき、最大1個入れます。',
-      high: 'AIの返信1件につき、最大2個入れます。',
-    },
+    intro: 'AIの返信1件に入れるキーワード数の上限です。',
+    level: '{{name}}：最大{{cap}}個',
     inUse_other: '{{count}}件を返信に使用中',
     noneInUse: '追加すると返信に入ります',
   },
@@ -21,7 +16,7 @@ export const voice = {
     title: '返信の文体',
     intro: 'ご自身で書いた返信や手直しした返信も、下書きの参考にします。',
     tone: '口調',
-    tones: { friendly: '親しげ', polite: '丁寧', formal: 'フォーマル' },
+    tones: { friendly: '気さく', polite: '丁寧', formal: 'フォーマル' },
     length: '長さ',
     lengths: { short: '短め', medium: '標準', long: '長め' },
     useReviewerName: '投稿者の名前を入れる',
@@ -29,6 +24,7 @@ export const voice = {
   signature: {
     title: '署名',
     none: 'なし',
+    entry: '返信の最後に入れる名前',
     hint: 'どの言語でも下書きの最後に入ります。署名の中のキーワードは数えません。',
     example: '例：店主 田中',
   },
@@ -38,6 +34,7 @@ export const voice = {
     add: '情報を追加',
     entry: 'お店の情報',
     example: '例：テラス席は5月から営業します',
+    deleteQuestion: 'この情報を削除しますか？',
   },
   avoidWords: {
     title: '使わない言葉',
@@ -45,6 +42,6 @@ export const voice = {
     add: '言葉を追加',
     entry: '言葉・フレーズ',
     example: '例：激安',
+    deleteQuestion: 'この言葉を削除しますか？',
   },
-  listFull: '上限の{{most}}件です。追加するには、どれかを削除してください。',
 };

@@ -1,3 +1,45 @@
-export function KeywordScreen() {
-  return null;
+import Tag from 'lucide-react-native/icons/tag';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Scroll } from '../../components/layout/Scroll';
+import { Placard } from '../../components/Placard';
+import { useKeywords } from '../../hooks/keywords/useKeywords';
+import type { ScreenProps } from '../../navigation/types';
+import { Loaded } from '../common/Loaded';
+import { Screen } from '../common/Screen';
+import { RemoveKeywordButton } from './RemoveKeywordButton';
+import { ReplyUse } from './ReplyUse';
+import { Spellings } from './Spellings';
+
+export function KeywordScreen({ route, navigation }: ScreenProps<'Keyword'>) {
+  const { t } = useTranslation();
+  const query = useKeywords();
+  const keyword = query.data?.find(({ id }) => id === route.params.keywordId);
+
+  function leave() {
+    // A slow removal can end after the person has gone back by themselves.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <Screen title={keyword?.text ?? t('keywords.title')}>
+      <Scroll onRefresh={query.refetch}>
+        <Loaded query={query}>
+          {() =>
+            keyword ? (
+              <>
+                <ReplyUse keyword={keyword} />
+                <Spellings keyword={keyword} />
+                <RemoveKeywordButton keyword={keyword} onRemoved={leave} />
+              </>
+            ) : (
+              <Placard icon={Tag} mood="neutral" title={t('keywords.gone.title')}>
+                <Button label={t('keywords.gone.back')} variant="secondary" onPress={leave} />
+              </Placard>
+            )
+          }
+        </Loaded>
+      </Scroll>
+    </Screen>
+  );
 }

@@ -1,3 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { Scroll } from '../../components/layout/Scroll';
+import { Text } from '../../components/Text';
+import { useKeywords, useKeywordUsage } from '../../hooks/keywords/useKeywords';
+import { Loaded } from '../common/Loaded';
+import { Screen } from '../common/Screen';
+import { KeywordList } from './KeywordList';
+import { NewKeywordForm } from './NewKeywordForm';
+import { Recommendations } from './Recommendations';
+
 export function KeywordsScreen() {
-  return null;
+  const { t } = useTranslation();
+  const query = useKeywords();
+  const usage = useKeywordUsage();
+  return (
+    <Screen title={t('keywords.title')}>
+      <Scroll onRefresh={() => Promise.all([query.refetch(), usage.refetch()])}>
+        <Loaded query={query}>
+          {keywords => (
+            <>
+              <Text tone="muted">{t('keywords.intro')}</Text>
+              <NewKeywordForm />
+              <KeywordList keywords={keywords} usage={usage.data} />
+              <Recommendations keywords={keywords} />
+            </>
+          )}
+        </Loaded>
+      </Scroll>
+    </Screen>
+  );
 }

@@ -8,6 +8,7 @@ import { ErrorFilter } from './common/http/error.filter';
 import { RateLimitGuard } from './common/http/rate-limit.guard';
 import { DraftsModule } from './drafts/drafts.module';
 import { HealthController } from './health/health.controller';
+import { KeywordUsageModule } from './keyword-usage/keyword-usage.module';
 import { KeywordsModule } from './keywords/keywords.module';
 import { LinkModule } from './link/link.module';
 import { RepliesModule } from './replies/replies.module';
@@ -25,6 +26,7 @@ import { ShopsModule } from './shops/shops.module';
     ReviewsModule,
     DraftsModule,
     RepliesModule,
+    KeywordUsageModule,
     AnalyticsModule,
   ],
   controllers: [HealthController],

@@ -8,6 +8,7 @@ import {
   TextField,
   Tidy,
 } from '../input/fields';
+import { splitList } from '../keywords/lists';
 import type { TextLanguage } from '../languages';
 import { get, patch, post, remove } from './endpoint';
 import { defineErrors } from './errors';
@@ -31,7 +32,7 @@ const KeywordText = () =>
       es: 'La palabra clave debe tener al menos una letra o un número.',
     }),
     // A pasted list would become one long keyword that no reply ever matches.
-    Rule('notAList', (text: string) => !/[\n、､]|[,，](?!\p{Nd})/u.test(text), {
+    Rule('notAList', (text: string) => splitList(text).length === 1, {
       ja: '読点や改行で区切らず、1つずつ入力してください。',
       en: 'Enter one at a time, without commas or line breaks.',
       es: 'Escríbelas de una en una, sin comas ni saltos de línea.',

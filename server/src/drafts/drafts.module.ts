@@ -38,6 +38,6 @@ import { ShopContexts } from './writing/shop-context';
     PreparationService,
     DraftsJobs,
   ],
-  exports: [DraftStore, PreparationService, CheckedWriter],
+  exports: [DraftStore, ShopContexts, PreparationService, CheckedWriter],
 })
 export class DraftsModule {}

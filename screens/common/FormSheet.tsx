@@ -1,0 +1,50 @@
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import type { OverlayProps } from '../../components/overlays/Overlay';
+import { Sheet } from '../../components/overlays/Sheet';
+import { SubmitButton } from './SubmitButton';
+
+interface Props extends OverlayProps {
+  title: string;
+  form: ComponentProps<typeof SubmitButton>['form'] & { changed: boolean };
+  children: ReactNode;
+}
+
+/** A short form in a sheet, which asks before it closes over unsaved changes. */
+export function FormSheet({ open, onClose, title, form, children }: Props) {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  if (asking && !open) setAsking(false);
+
+  const footer = (
+    <>
+      {asking && (
+        <Notice
+          mood="caution"
+          title={t('common.unsaved.title')}
+          message={t('common.unsaved.message')}
+        >
+          <Button
+            label={t('common.unsaved.discard')}
+            variant="secondary"
+            size="small"
+            onPress={onClose}
+          />
+        </Notice>
+      )}
+      <SubmitButton form={form} label={t('common.save')} />
+    </>
+  );
+  return (
+    <Sheet
+      open={open}
+      onClose={form.changed ? () => setAsking(true) : onClose}
+      title={title}
+      footer={footer}
+    >
+      {children}
+    </Sheet>
+  );
+}
