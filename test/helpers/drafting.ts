@@ -1,13 +1,14 @@
-import { beforeEach } from 'vitest';
+import { beforeEach, vi } from 'vitest';
 import { draftsApi } from '@shopbell/shared/api/drafts';
 import { repliesApi } from '@shopbell/shared/api/replies';
-import { reviewsApi } from '@shopbell/shared/api/reviews';
 import { voiceApi } from '@shopbell/shared/api/voice';
 import { finishJobs } from '../../dev/stand-in/settle';
-import { ownStandIn } from './stand-in';
+import { reviewsStandIn } from './review-shop';
 
 export const PRAISE = 'The broth was wonderful and the staff were very kind to us.';
 export const GOOD_REPLY = 'Thank you for your kind words. We hope to see you again soon.';
+
+export const until = condition => vi.waitUntil(condition, { timeout: 30_000 });
 
 /** An answer that the fake model gives only once the test releases it. */
 export function heldAnswer() {
@@ -18,7 +19,7 @@ export function heldAnswer() {
 
 /** This test file's stand-in, with shorthands for a shop's reviews, drafts and model. */
 export async function draftingStandIn() {
-  const { api, standIn } = await ownStandIn();
+  const { api, standIn, passTime, shopWith: importedShop } = await reviewsStandIn();
   const { ai } = standIn;
   beforeEach(() => ai.reset());
 
@@ -30,26 +31,26 @@ export async function draftingStandIn() {
       comment: PRAISE,
       ...review,
     });
-    const { shopId, owner } = await api.addShop({ reviews: reviews.map(complete), ...options });
-    await finishJobs(standIn);
+    const shop = await importedShop(reviews.map(complete), options);
+    const { shopId, owner } = shop;
 
     async function find(externalId) {
-      const { items } = await owner.call(reviewsApi.list, { shopId, filter: 'all', limit: 100 });
-      const reviewId = items.find(review => review.externalId === externalId).id;
+      const reviewId = await shop.idOf(externalId);
       return {
         reviewId,
         draft: (input = {}) => owner.call(draftsApi.write, { reviewId, ...input }),
         tryDraft: (input = {}) => owner.attempt(draftsApi.write, { reviewId, ...input }),
         save: (text, version) => owner.attempt(draftsApi.save, { reviewId, text, version }),
         send: text => owner.call(repliesApi.send, { reviewId, text }),
-        detail: () => owner.call(repliesApi.detail, { reviewId }),
+        detail: () => shop.detail(externalId),
       };
     }
 
     /** Adds or edits a review on Google, and waits for all that follows from it. */
     async function onGoogle(review) {
-      await api.changeGoogle(shopId, { reviews: [review] });
-      await api.settle();
+      await shop.changeAtGoogle(review);
+      await shop.refresh();
+      await finishJobs(standIn);
       return find(review.externalId);
     }
 
@@ -68,6 +69,7 @@ export async function draftingStandIn() {
     standIn,
     ai,
     shopWith,
+    passTime,
     modelWrites: (...answers) => ai.script('review_reply', answers),
     replyRequests: () => ai.requestsFor('review_reply'),
   };

@@ -14,6 +14,10 @@ import type { ReplyDraftEntity } from './entities/reply-draft.entity';
 import { OutdatedDrafts } from './outdated-drafts';
 import { ReplyWriter } from './writing/reply-writer';
 
+/** Deleted by its author, or blanked because Google has not been read for too long. */
+export const isGone = ({ deletedAt, blankedDigest }: ReviewEntity): boolean =>
+  deletedAt !== null || blankedDigest !== null;
+
 /** A rewrite or an instruction works on the text on screen, or else on the stored draft. */
 function completeRequest(input: DraftRequestInput, { draft }: Standing): DraftRequestInput {
   if (!input.rewrite && !input.instruction) return { lang: input.lang };
@@ -39,7 +43,7 @@ interface Order {
 /** The model takes seconds, in which the review can change and a person can type. */
 function assertNotOvertaken({ start, yieldsTo }: Order, { review, draft }: Standing): void {
   const answeredMeanwhile = review.answered && !start.review.answered;
-  if (answeredMeanwhile || review.deletedAt || review.version !== start.review.version) {
+  if (answeredMeanwhile || isGone(review) || review.version !== start.review.version) {
     throw new AppError(draftErrors.draft_overtaken);
   }
   if (draft && draft.version !== start.draft?.version && yieldsTo(draft))
@@ -63,7 +67,7 @@ export class DraftingService {
     watcher?: Watcher<DraftProgress>,
   ): Promise<ReplyDraftEntity> {
     const start = await this.standingOf(reviewId);
-    if (start.review.deletedAt) throw new AppError(draftErrors.draft_overtaken);
+    if (isGone(start.review)) throw new AppError(draftErrors.draft_overtaken);
     // The autosave of the very text being rewritten may arrive after the request to rewrite it.
     const yieldsTo = ({ edited, text }: ReplyDraftEntity) => edited && text !== input.baseText;
     return this.writeAndStore({ start, input, yieldsTo, watcher });
@@ -72,7 +76,7 @@ export class DraftingService {
   /** Unasked: drafts an unanswered review that has no draft, or an outdated one. */
   async draftIfNeeded(reviewId: string): Promise<void> {
     const { review, draft } = await this.standingOf(reviewId);
-    if (review.answered || review.deletedAt) return;
+    if (review.answered || isGone(review)) return;
     if (draft && (await this.outdated.find(review)).length === 0) return;
     const lang = draft?.reviewVersion === review.version ? draft.lang : review.lang;
     await this.writeAndStore({ start: { review, draft }, input: { lang }, yieldsTo: () => true });

@@ -10,7 +10,7 @@ import { isOutage } from '../integrations/ai/ai-failures';
 import { ReviewEntity } from '../reviews/entities/review.entity';
 import { ShopsService } from '../shops/shops.service';
 import { DraftStore } from './draft-store';
-import { DraftingService } from './drafting.service';
+import { DraftingService, isGone } from './drafting.service';
 import { PreparationRetryEntity } from './entities/preparation-retry.entity';
 import { ReviewJudge } from './judging/review-judge';
 import { OutdatedDrafts } from './outdated-drafts';
@@ -39,12 +39,12 @@ export class PreparationService {
   async prepare(reviewId: string): Promise<void> {
     const review = await this.database.repository(ReviewEntity).findOneBy({ id: reviewId });
     if (!review) return;
-    const errors = review.deletedAt ? [] : await this.runSteps(review);
+    const errors = isGone(review) ? [] : await this.runSteps(review);
     for (const err of errors) {
       if (!(err instanceof AppError)) throw err;
       Logger.warn({ msg: 'A review could not be fully prepared', reviewId, err });
     }
-    if (errors.length > 0) {
+    if (errors.length > 0 || isGone(review)) {
       // No draft is better than one that breaks the rules or answers an older review.
       for (const draft of await this.outdated.find(review)) await this.store.discard(draft);
     }

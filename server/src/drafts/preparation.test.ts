@@ -1,17 +1,28 @@
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { draftsApi } from '@shopbell/shared/api/drafts';
 import { keywordsApi } from '@shopbell/shared/api/keywords';
+import { linkApi } from '@shopbell/shared/api/link';
 import { shopsApi } from '@shopbell/shared/api/shops';
-import { MINUTE } from '@shopbell/shared/durations';
+import { DAY, MINUTE } from '@shopbell/shared/durations';
 import { finishJobs } from '../../../dev/stand-in/settle';
-import { draftingStandIn, GOOD_REPLY, heldAnswer, PRAISE } from '../../../test/helpers/drafting';
+import {
+  draftingStandIn,
+  GOOD_REPLY,
+  heldAnswer,
+  PRAISE,
+  until,
+} from '../../../test/helpers/drafting';
 import { ReviewEntity } from '../reviews/entities/review.entity';
 
-const { api, standIn, ai, shopWith, modelWrites, replyRequests } = await draftingStandIn();
+const { api, standIn, ai, shopWith, passTime, modelWrites, replyRequests } =
+  await draftingStandIn();
 
 async function arrival(review) {
   const shop = await shopWith([]);
-  return { ...shop, review: await shop.onGoogle({ externalId: 'new', stars: 5, comment: PRAISE, ...review }) };
+  return {
+    ...shop,
+    review: await shop.onGoogle({ externalId: 'new', stars: 5, comment: PRAISE, ...review }),
+  };
 }
 
 const verdictOf = async ({ reviewId }) =>
@@ -70,14 +81,13 @@ describe('a new review', () => {
   });
 
   test('is flagged while the model is down, and prepared when its retry is due', async () => {
-    await api.settle(standIn.clock.now());
     await api.addFault({ target: 'ai', status: 500 });
     const { review } = await arrival({ stars: 2 });
     await api.clearFaults();
-    await api.settle();
+    await passTime(MINUTE / 2);
     expect(await review.detail()).toMatchObject({ flagReason: 'complaint', draft: null });
 
-    await api.settle(standIn.clock.after(MINUTE));
+    await passTime(MINUTE);
     expect(await verdictOf(review)).toBe('complaint');
     expect((await review.detail()).draft).not.toBeNull();
   });
@@ -85,7 +95,7 @@ describe('a new review', () => {
   test('is left without a draft if the model keeps failing the checks', async () => {
     modelWrites('Thank you, and have a refund!');
     const { review } = await arrival({});
-    await api.settle(standIn.clock.after(10 * MINUTE));
+    await passTime(10 * MINUTE);
     expect(await review.detail()).toMatchObject({ replyState: 'unanswered', draft: null });
     expect(replyRequests()).toHaveLength(3);
   });
@@ -104,8 +114,34 @@ test('backlog is prepared only on request, and only once', async () => {
   expect(ai.requestsFor('translation')).toHaveLength(1);
 });
 
+test('a background draft gives way to one that a person asked for meanwhile', async () => {
+  const { review, owner } = await shopWith();
+  const { answer, release } = heldAnswer();
+  modelWrites(answer, 'Merci beaucoup !');
+  await owner.call(draftsApi.prepare, { reviewId: review.reviewId });
+  await until(() => replyRequests().length > 0);
+  const asked = await review.draft({ lang: 'fr' });
+  release(GOOD_REPLY);
+  await finishJobs(standIn);
+  expect((await review.detail()).draft).toEqual(asked);
+});
+
+test('a review whose text has been blanked is not taken for a rating alone', async () => {
+  const { review, owner, shopId } = await shopWith();
+  await owner.call(linkApi.unlink, { shopId });
+  await passTime(31 * DAY);
+  await owner.call(draftsApi.prepare, { reviewId: review.reviewId });
+  await finishJobs(standIn);
+  expect(await verdictOf(review)).toBeNull();
+  expect((await review.tryDraft()).status).toBe(409);
+});
+
 describe('an edited review', () => {
-  const soured = { externalId: 'new', stars: 2, comment: 'On second thought, the staff were rude.' };
+  const soured = {
+    externalId: 'new',
+    stars: 2,
+    comment: 'On second thought, the staff were rude.',
+  };
 
   test('is judged again, and its untouched draft redone', async () => {
     const { review, onGoogle } = await arrival({});
@@ -128,11 +164,15 @@ describe('after a change of settings', () => {
   const WITH_KEYWORD = 'Thank you! We are proud of our miso ramen.';
 
   async function draftedShop(...texts) {
-    const shop = await shopWith(texts.map(() => ({})), { keywords: ['miso ramen'] });
+    const shop = await shopWith(
+      texts.map(() => ({})),
+      { keywords: ['miso ramen'] },
+    );
     modelWrites(...texts);
     for (const review of shop.reviews) await review.draft();
     modelWrites(GOOD_REPLY);
-    const lowerLevel = () => shop.owner.call(shopsApi.update, { shopId: shop.shopId, keywordLevel: 'low' });
+    const lowerLevel = () =>
+      shop.owner.call(shopsApi.update, { shopId: shop.shopId, keywordLevel: 'low' });
     async function drafts() {
       await finishJobs(standIn);
       return Promise.all(shop.reviews.map(async review => (await review.detail()).draft?.text));
@@ -141,7 +181,11 @@ describe('after a change of settings', () => {
   }
 
   test('only untouched drafts over the new cap are redone', async () => {
-    const { reviews, lowerLevel, drafts } = await draftedShop(WITH_KEYWORD, WITH_KEYWORD, 'Thanks!');
+    const { reviews, lowerLevel, drafts } = await draftedShop(
+      WITH_KEYWORD,
+      WITH_KEYWORD,
+      'Thanks!',
+    );
     await reviews[1].save('Our miso ramen thanks you.', 1);
     await lowerLevel();
     expect(await drafts()).toEqual([GOOD_REPLY, 'Our miso ramen thanks you.', 'Thanks!']);
@@ -166,7 +210,7 @@ describe('after a change of settings', () => {
     await lowerLevel();
     expect(await drafts()).toEqual([undefined]);
     await api.clearFaults();
-    await api.settle(standIn.clock.after(MINUTE));
+    await passTime(MINUTE);
     expect(await drafts()).toEqual([GOOD_REPLY]);
   });
 
@@ -175,7 +219,7 @@ describe('after a change of settings', () => {
     const { answer, release } = heldAnswer();
     modelWrites(answer, GOOD_REPLY);
     const written = review.draft();
-    await vi.waitUntil(() => replyRequests().length === 2, { timeout: 30_000 });
+    await until(() => replyRequests().length === 2);
     await lowerLevel();
     await finishJobs(standIn);
     release(WITH_KEYWORD);

@@ -5,6 +5,7 @@ import type { FakeTask } from '../fake-task';
 import type { KnownTexts } from '../known-texts';
 import { joinSentences, phrasebooks, say, type Line, type LineKind } from '../phrasebook';
 import { phrasebook as english } from '../phrasebooks/en';
+import { plainThanks } from '../plain-thanks';
 import { readReview } from '../read-review';
 
 type Brief = ReplyBrief & { tooSimilarTo?: string };
@@ -110,9 +111,20 @@ function rewrite(sentences: string[], brief: Brief, known: KnownTexts): string[]
   }
 }
 
+function thankPlainly(thanks: string, known: KnownTexts): string {
+  const openings = phrasebooks.map((book): [string, string] => [
+    book.language,
+    say(book, { kind: 'opening' }),
+  ]);
+  known.add({ translations: { ...Object.fromEntries(openings), ...plainThanks } });
+  return thanks;
+}
+
 export const task: FakeTask<Brief> = {
   name: 'review_reply',
   answer({ data: brief }, { known }) {
+    const thanks = plainThanks[brief.language];
+    if (thanks) return thankPlainly(thanks, known);
     const base = brief.draft ? takeApart(brief.draft, known) : compose(brief, known);
     const sentences = rewrite(base, brief, known);
     if (brief.ownerRequest) sentences.push(obey(brief.ownerRequest, brief, known));

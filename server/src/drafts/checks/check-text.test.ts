@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { compileKeywords } from '@shopbell/shared/keywords/matcher';
 import { textLanguages } from '@shopbell/shared/languages';
 import { phrasebooks, say } from '../../../../dev/fakes/ai/phrasebook';
+import { plainThanks } from '../../../../dev/fakes/ai/plain-thanks';
 import { checkText } from './check-text';
 import { findNearCopy, similarity } from './near-copy';
 
@@ -75,6 +76,11 @@ describe('ordinary good replies pass', () => {
     ['ar', 'شكرًا جزيلًا على زيارتكم، ونتطلع لرؤيتكم قريبًا.'],
     ['hi', 'आपकी समीक्षा के लिए बहुत धन्यवाद।'],
   ])('%s: %s', (lang, text) => expect(failed(lang, text)).toEqual([]));
+
+  test('a plain thank-you in each of the other languages', () => {
+    const others = textLanguages.filter(lang => phrasebooks.every(book => book.language !== lang));
+    expect(others.filter(lang => failed(lang, plainThanks[lang]).length > 0)).toEqual([]);
+  });
 
   test.each(phrasebooks)('every sentence that the stand-in says in $language', book => {
     const { greeting, ...lines } = book.lines;

@@ -79,7 +79,7 @@ function howToSound(brief: ReplyBrief): Line[] {
   ];
 }
 
-function keywordRules({ keywords, keywordLimit, isSample, doNotUse }: ReplyBrief): Line[] {
+function keywordRules({ keywordLimit, isSample, doNotUse }: ReplyBrief): Line[] {
   const amount = keywordLimit === 1 ? 'one' : `up to ${keywordLimit}`;
   return [
     keywordLimit === 0

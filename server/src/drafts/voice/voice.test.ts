@@ -4,7 +4,7 @@ import { compileKeywords } from '@shopbell/shared/keywords/matcher';
 import { phrasebooks } from '../../../../dev/fakes/ai/phrasebook';
 import { draftingStandIn, GOOD_REPLY, PRAISE } from '../../../../test/helpers/drafting';
 
-const { ai, shopWith, modelWrites, replyRequests } = await draftingStandIn();
+const { standIn, ai, shopWith, modelWrites, replyRequests } = await draftingStandIn();
 
 const keywords = [
   { text: '自家製餃子', lang: 'ja', spellings: [{ lang: 'fr', text: 'gyozas maison' }] },
@@ -94,7 +94,10 @@ describe('keywords', () => {
     const named = { comment: '自家製餃子がとても美味しかったです。' };
     const { reviews } = await shopWith([JAPANESE, JAPANESE, JAPANESE, named], { keywords });
     const used = [];
-    for (const review of reviews) used.push(...keywordsIn((await review.draft()).text));
+    for (const review of reviews) {
+      standIn.clock.hold(standIn.clock.after(1));
+      used.push(...keywordsIn((await review.draft()).text));
+    }
     expect(used).toEqual(['自家製餃子', '鶏白湯ラーメン', '自家製餃子', '自家製餃子']);
     expect(lastBrief().doNotUse).toEqual(['深夜営業']);
   });

@@ -58,7 +58,8 @@ export class ReplyWriter {
       findNearCopy(bareReply({ text, author: review.author }, signature), rivals);
 
     const first = await this.writer.write(commission);
-    const original = originalOf(first);
+    // A revision must keep the wording that the owner has chosen.
+    const original = brief.draft ? undefined : originalOf(first);
     const written = original ? await this.reword(first, original, commission) : first;
     return { ...written, lang: rules.lang, repetitive: originalOf(written) !== undefined };
   }
