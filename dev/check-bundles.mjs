@@ -19,6 +19,9 @@ process.on('exit', () => rmSync(folder, { recursive: true, force: true }));
 const run = (program, args) =>
   execFileSync(program, args, { stdio: ['ignore', 'ignore', 'inherit'] });
 
+const modulesOf = ({ sections, sources }) =>
+  sections?.flatMap(({ map }) => modulesOf(map)) ?? sources.map(source => relative('.', source));
+
 /** Gives the paths of the modules inside. */
 function bundle(platform, file) {
   const options = {
@@ -26,14 +29,13 @@ function bundle(platform, file) {
     dev: false,
     minify: false,
     'entry-file': 'index.js',
+    'assets-dest': folder,
     'bundle-output': file,
     'sourcemap-output': `${file}.map`,
   };
   const flags = Object.entries(options).map(([name, value]) => `--${name}=${value}`);
   run(process.execPath, ['node_modules/react-native/cli.js', 'bundle', ...flags]);
-  return JSON.parse(readFileSync(`${file}.map`, 'utf8')).sources.map(source =>
-    relative('.', source),
-  );
+  return modulesOf(JSON.parse(readFileSync(`${file}.map`, 'utf8')));
 }
 
 function compile(file) {

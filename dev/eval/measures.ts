@@ -119,7 +119,7 @@ export function keywordFigures(trials: Trial[]): Figures {
     const counts = drafts.filter(draft => draft.level === level).map(({ used }) => used);
     return [
       `Drafts with any, at ${level}`,
-      `${share(counts, Boolean)}, ${sum(counts)} uses`,
+      `${share(counts, Boolean)}, ${sum(counts)} in all`,
     ] as const;
   });
   return {

@@ -1,7 +1,9 @@
 import { IsNull } from 'typeorm';
 import { dayIn } from '../../server/src/analytics/shop-days';
 import type { Clock } from '../../server/src/common/clock';
+import { Jobs } from '../../server/src/common/jobs/jobs';
 import { ReviewEntity } from '../../server/src/reviews/entities/review.entity';
+import { pollJob } from '../../server/src/reviews/import/import.jobs';
 import type { FakeLocation } from '../fakes/google/directory';
 import type { ReviewChange } from '../fakes/google/review-book';
 import { linkShop, locationOf } from '../stand-in/shop-locations';
@@ -39,6 +41,16 @@ export function freshLocation(clock: Clock, { title: name, timeZone }: FakeLocat
   };
   const reviews = [...waitingReviews(clock, past), ...pastReviews(clock, name, past)];
   return { reviews: reviews.map(forGoogle), ...figuresOf(clock, { name, timeZone }, past) };
+}
+
+/** Posts reviews at Google and queues the shop's poll for them. */
+export async function receiveReviews(
+  standIn: StandIn,
+  shopId: string,
+  reviews: ReviewChange[],
+): Promise<void> {
+  standIn.google.writeState(await locationOf(standIn, shopId), { reviews });
+  await standIn.app.get(Jobs).enqueue(pollJob, { shopId });
 }
 
 /** The fake Google forgets everything when it stops. This rebuilds a location from the database. */

@@ -2,16 +2,16 @@ import { DAY } from '@shopbell/shared/durations';
 import type { DisplayLanguage } from '@shopbell/shared/languages';
 import { ShopEntity } from '../../server/src/shops/entities/shop.entity';
 import type { TestShop } from '../stand-in/client';
-import { locationOf } from '../stand-in/shop-locations';
+import { finishJobs } from '../stand-in/settle';
 import type { StandIn } from '../stand-in/stand-in';
 import { addTestShop } from '../stand-in/test-shops';
 import { forGoogle, pastReviews, waitingReviews, type DatedReview } from './dated-reviews';
-import { figuresOf } from './locations';
+import { figuresOf, receiveReviews } from './locations';
 import type { ShopStory } from './story';
 
-/** Imports the shop's past, and leaves its waiting reviews at Google for the next sync. */
+/** Imports the shop's past, and then lets its waiting reviews arrive as new ones do. */
 export async function seedShop(standIn: StandIn, story: ShopStory): Promise<TestShop> {
-  const { clock, database, google } = standIn;
+  const { clock, database } = standIn;
   const { email, phone, shop } = story;
   const linkedAt = clock.before(story.linkedDaysAgo * DAY);
   const past = pastReviews(clock, shop.name, story);
@@ -38,9 +38,8 @@ export async function seedShop(standIn: StandIn, story: ShopStory): Promise<Test
     sinceLinking.map(review => judgementOf(review, shop.language)),
   );
 
-  google.writeState(await locationOf(standIn, seeded.shopId), {
-    reviews: waitingReviews(clock, story).map(forGoogle),
-  });
+  await receiveReviews(standIn, seeded.shopId, waitingReviews(clock, story).map(forGoogle));
+  await finishJobs(standIn);
   return seeded;
 }
 

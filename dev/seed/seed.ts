@@ -1,7 +1,7 @@
 import { UserEntity } from '../../server/src/accounts/entities/user.entity';
 import { ShopEntity } from '../../server/src/shops/entities/shop.entity';
 import type { TestShop } from '../stand-in/client';
-import { finishJobs, settle } from '../stand-in/settle';
+import { finishJobs } from '../stand-in/settle';
 import type { StandIn } from '../stand-in/stand-in';
 import { anyShop } from './any-shop';
 import { arrivals } from './arrivals';
@@ -27,7 +27,6 @@ export async function seed(standIn: StandIn): Promise<void> {
   if (found.includes(true)) return;
 
   const shops = { kyoto: await seedShop(standIn, kyoto), madrid: await seedShop(standIn, madrid) };
-  await settle(standIn);
   for (const step of Object.values(steps)) await step(standIn, shops);
   await finishJobs(standIn);
 }

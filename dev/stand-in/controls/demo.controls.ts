@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { ShopEntity } from '../../../server/src/shops/entities/shop.entity';
 import { arrivals, type ArrivalKind } from '../../seed/arrivals';
 import { forGoogle } from '../../seed/dated-reviews';
-import { settle } from '../settle';
-import { locationOf } from '../shop-locations';
+import { receiveReviews } from '../../seed/locations';
+import { finishJobs } from '../settle';
 import type { StandIn } from '../stand-in';
 
 const kinds = Object.keys(arrivals);
 
 export function addControls(standIn: StandIn): void {
-  const { http, database, google, clock } = standIn;
+  const { http, database, clock } = standIn;
   const turns = new Map<ArrivalKind, number>();
 
   function nextReviews(kind: ArrivalKind) {
@@ -28,10 +28,9 @@ export function addControls(standIn: StandIn): void {
         .send({ code: 'invalid_input', message: `kind is one of: ${kinds.join(', ')}` });
     }
     const reviews = nextReviews(kind);
-    for (const { id } of await database.repository(ShopEntity).findBy({ linkState: 'linked' })) {
-      google.writeState(await locationOf(standIn, id), { reviews });
-    }
-    await settle(standIn);
+    const linked = await database.repository(ShopEntity).findBy({ linkState: 'linked' });
+    for (const { id } of linked) await receiveReviews(standIn, id, reviews);
+    await finishJobs(standIn);
     return reviews[0];
   });
 }
