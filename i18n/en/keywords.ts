@@ -17,11 +17,11 @@ export const keywords = {
     title: 'Your keywords',
     countOfMost: '{{found}} of {{most}}',
     emptyTitle: 'No keywords yet',
-    emptyMessage: 'Type one above, or get recommendations below.',
+    emptyMessage: 'Type one above, or ask the AI below.',
     notInReplies: 'Off for replies',
   },
   usage: {
-    none: 'In no reply yet',
+    none: 'Not used yet',
     replies_one: 'In {{count}} reply',
     replies_other: 'In {{count}} replies',
     ofRead_one: 'Found in {{found}} of {{count}} published reply',

@@ -23,7 +23,7 @@ export const keywords = {
   usage: {
     none: '返信では未使用',
     replies_other: '{{count}}件の返信で使用',
-    ofRead_other: '公開済みの返信（直近{{count}}件）のうち{{found}}件で使用',
+    ofRead_other: '直近{{count}}件の返信のうち{{found}}件で使用',
   },
   recommendations: {
     title: 'AIのおすすめ',
@@ -35,7 +35,7 @@ export const keywords = {
   },
   usedInReplies: {
     label: '返信に使う',
-    on: 'AIの返信に入ることがあります。',
+    on: '内容に合う返信に入れます。',
     off: 'AIの返信には入りません。',
   },
   spellings: {

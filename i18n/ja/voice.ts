@@ -1,7 +1,7 @@
 export const voice = {
   amount: {
     title: 'キーワード量',
-    intro: 'AIの返信1件に入れるキーワード数の上限です。',
+    intro: 'AIの返信1件に入れる数の上限です。',
     level: '{{name}}：最大{{cap}}個',
     inUse_other: '{{count}}件を返信に使用中',
     noneInUse: '追加すると返信に入ります',

@@ -1,5 +1,6 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import type { OverlayProps } from '../../components/overlays/Overlay';
@@ -17,6 +18,11 @@ export function FormSheet({ open, onClose, title, form, children }: Props) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   if (asking && !open) setAsking(false);
+
+  function ask() {
+    Keyboard.dismiss();
+    setAsking(true);
+  }
 
   const footer = (
     <>
@@ -38,12 +44,7 @@ export function FormSheet({ open, onClose, title, form, children }: Props) {
     </>
   );
   return (
-    <Sheet
-      open={open}
-      onClose={form.changed ? () => setAsking(true) : onClose}
-      title={title}
-      footer={footer}
-    >
+    <Sheet open={open} onClose={form.changed ? ask : onClose} title={title} footer={footer}>
       {children}
     </Sheet>
   );

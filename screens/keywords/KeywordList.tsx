@@ -14,7 +14,7 @@ export function KeywordList({ keywords, usage }: { keywords: Keyword[]; usage?: 
   const navigation = useNavigation();
   if (keywords.length === 0) {
     return (
-      <View>
+      <View className="-my-7">
         <Placard
           icon={Tag}
           title={t('keywords.list.emptyTitle')}

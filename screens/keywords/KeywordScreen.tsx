@@ -1,5 +1,6 @@
 import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Scroll } from '../../components/layout/Scroll';
 import { Placard } from '../../components/Placard';
@@ -27,11 +28,11 @@ export function KeywordScreen({ route, navigation }: ScreenProps<'Keyword'>) {
         <Loaded query={query}>
           {() =>
             keyword ? (
-              <>
+              <View className="gap-7">
                 <ReplyUse keyword={keyword} />
                 <Spellings keyword={keyword} />
                 <RemoveKeywordButton keyword={keyword} onRemoved={leave} />
-              </>
+              </View>
             ) : (
               <Placard icon={Tag} mood="neutral" title={t('keywords.gone.title')}>
                 <Button label={t('keywords.gone.back')} variant="secondary" onPress={leave} />

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Scroll } from '../../components/layout/Scroll';
 import { Text } from '../../components/Text';
 import { useKeywords, useKeywordUsage } from '../../hooks/keywords/useKeywords';
@@ -17,12 +18,14 @@ export function KeywordsScreen() {
       <Scroll onRefresh={() => Promise.all([query.refetch(), usage.refetch()])}>
         <Loaded query={query}>
           {keywords => (
-            <>
-              <Text tone="muted">{t('keywords.intro')}</Text>
-              <NewKeywordForm />
+            <View className="gap-7">
+              <View className="gap-4">
+                <Text tone="muted">{t('keywords.intro')}</Text>
+                <NewKeywordForm />
+              </View>
               <KeywordList keywords={keywords} usage={usage.data} />
               <Recommendations keywords={keywords} />
-            </>
+            </View>
           )}
         </Loaded>
       </Scroll>

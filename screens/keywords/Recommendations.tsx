@@ -1,11 +1,13 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Keyword } from '@shopbell/shared/api/keywords';
-import { Chip } from '../../components/Chip';
+import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
+import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { useShop } from '../../contexts/ShopsContext';
 import { useOnline } from '../../hooks/api/useOnline';
 import { useAddKeyword } from '../../hooks/keywords/useKeywordChanges';
@@ -17,13 +19,15 @@ function Recommendation({ text }: { text: string }) {
   const shopId = useShop().id;
   const add = useAddKeyword();
   return (
-    <Chip
-      label={text}
-      spokenLabel={t('keywords.recommendations.add', { keyword: text })}
-      icon={Plus}
+    <Touchable
+      aria-label={t('keywords.recommendations.add', { keyword: text })}
       disabled={!useOnline() || add.busy}
       onPress={() => add.run({ shopId, text })}
-    />
+      className="min-h-12 flex-row items-center gap-3 py-2"
+    >
+      <Text className="flex-1">{text}</Text>
+      <Icon glyph={Plus} tone="brand" />
+    </Touchable>
   );
 }
 
@@ -36,13 +40,11 @@ export function Recommendations({ keywords }: { keywords: Keyword[] }) {
       detail={t('keywords.recommendations.intro')}
     >
       {texts?.length === 0 && <Notice message={t('keywords.recommendations.none')} />}
-      {texts?.length ? (
-        <View className="flex-row flex-wrap gap-2">
-          {texts.map(text => (
-            <Recommendation key={text} text={text} />
-          ))}
-        </View>
-      ) : null}
+      <RowGroup>
+        {texts?.map(text => (
+          <Recommendation key={text} text={text} />
+        ))}
+      </RowGroup>
       {failure ? <Notice mood="danger" message={failure} /> : null}
       <OnlineButton
         label={t(texts ? 'keywords.recommendations.askAgain' : 'keywords.recommendations.ask')}

@@ -33,7 +33,7 @@ test.describe('Keywords', () => {
 
     await button(page, 'Recommend keywords').click();
     await button(page, 'Add rich broth').click();
-    await expect(button(page, /^rich broth/)).toContainText('In no reply yet');
+    await expect(button(page, /^rich broth/)).toContainText('Not used yet');
     await expect(button(page, /^Add (rich broth|homemade gyoza)/)).toHaveCount(0);
 
     await field(page, 'New keyword').fill('自家製餃子');

@@ -35,7 +35,8 @@ function Exchange({ sample, level }: { sample: SampleReply; level: KeywordLevel 
   );
 }
 
-function NoSample({ query: { error, isFetching, refetch } }: { query: Reading }) {
+function NoSample({ query, height }: { query: Reading; height: number }) {
+  const { error, isFetching, refetch } = query;
   const { t } = useTranslation();
   if (!useOnline()) return <Notice message={t('voice.sample.offline')} />;
   if (error && !isFetching) {
@@ -51,7 +52,7 @@ function NoSample({ query: { error, isFetching, refetch } }: { query: Reading })
     );
   }
   return (
-    <View className="grow items-center justify-center gap-2">
+    <View className="items-center justify-center gap-2" style={{ minHeight: height }}>
       <Spinner />
       <Text variant="small" tone="muted">
         {t('voice.sample.writing')}
@@ -72,13 +73,11 @@ export function SampleCard({ level, paused }: { level: KeywordLevel; paused: boo
         <Badge label={t('voice.sample.notSent')} />
       </View>
       {query.data ? (
-        <View key="sample" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+        <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
           <Exchange sample={query.data} level={level} />
         </View>
       ) : (
-        <View className="justify-center" style={{ minHeight: height }}>
-          <NoSample query={query} />
-        </View>
+        <NoSample query={query} height={height} />
       )}
     </Card>
   );
