@@ -106,10 +106,10 @@ export function WholeNumberField({ min, max }: { min: number; max: number }): Pr
 
 export const VersionField = () => WholeNumberField({ min: 0, max: 2 ** 31 - 1 });
 
-// Newer runtimes also accept a bare offset, which knows nothing of clock changes.
+// Runtimes also accept `JST` or a bare offset, which know nothing of clock changes.
 export const TimeZoneField = () =>
   field(
-    Matches(/^[A-Z]/i, { context: problems.notAChoice }),
+    Matches(/^(UTC|GMT|[A-Z]+\/.+)$/i, { context: problems.notAChoice }),
     IsTimeZone({ context: problems.notAChoice }),
   );
 

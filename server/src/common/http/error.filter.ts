@@ -6,6 +6,7 @@ import {
   type ExceptionFilter,
 } from '@nestjs/common';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { EntityNotFoundError } from 'typeorm';
 import { commonErrors, type ErrorBody } from '@shopbell/shared/api/errors';
 import { matchDisplayLanguage } from '@shopbell/shared/languages';
 import { AppError } from '../app-error';
@@ -16,7 +17,8 @@ function toAppError(error: unknown): AppError {
     error instanceof HttpException
       ? error.getStatus()
       : ((error as Partial<FastifyError>).statusCode ?? 500);
-  if (status === 404) return new AppError(commonErrors.not_found);
+  if (status === 404 || error instanceof EntityNotFoundError)
+    return new AppError(commonErrors.not_found);
   if (status === 413) return new AppError(commonErrors.too_large);
   return new AppError(status < 500 ? commonErrors.bad_request : commonErrors.internal);
 }

@@ -25,6 +25,8 @@ function findUnstorable(value: unknown, depth: number): Localized | undefined {
   }
   if (typeof value !== 'object' || value === null) return undefined;
   if (depth >= MAX_NESTING) return problems.tooDeep;
+  // class-transformer would try to construct it.
+  if (Object.hasOwn(value, 'constructor')) return problems.invalid;
   for (const part of Object.entries(value).flat()) {
     const problem = findUnstorable(part, depth + 1);
     if (problem) return problem;

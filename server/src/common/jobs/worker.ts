@@ -1,5 +1,6 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { PgBoss } from 'pg-boss';
+import { EntityNotFoundError } from 'typeorm';
 import { JobHandlers, type JobHandler } from './job-handlers';
 
 const DEFAULT_CONCURRENCY = 2;
@@ -32,6 +33,8 @@ export class Worker {
 
   private async run({ job, run }: JobHandler, data: object): Promise<void> {
     const failed = await run(data).catch((err: unknown) => {
+      // Its subject was deleted while it waited.
+      if (err instanceof EntityNotFoundError) return false;
       Logger.error({ msg: 'A job failed', job: job.name, err });
       return true;
     });

@@ -1,0 +1,107 @@
+import { expect, test, vi } from 'vitest';
+import { permissions, shopsApi } from '@shopbell/shared/api/shops';
+import { DAY, MINUTE } from '@shopbell/shared/durations';
+import { addTestUser } from '../../dev/stand-in/test-users';
+import { ProxySessionEntity } from '../../server/src/access/entities/proxy-session.entity';
+import { StaffGrantEntity } from '../../server/src/access/entities/staff-grant.entity';
+import { AccessTokens } from '../../server/src/accounts/access-tokens';
+import { AgencyEntity } from '../../server/src/accounts/entities/agency.entity';
+import { AppError } from '../../server/src/common/app-error';
+import { RateLimitGuard } from '../../server/src/common/http/rate-limit.guard';
+import { servedRoutes } from '../helpers/served-routes';
+import { ownStandIn } from '../helpers/stand-in';
+import { addFurnishedShop, audienceByRoute } from './routes';
+
+const { api, standIn } = await ownStandIn();
+const { app, clock, database } = standIn;
+const { shop, ids } = await addFurnishedShop({ api, standIn });
+const routes = servedRoutes(app);
+clock.hold(clock.now());
+
+async function staffWith(granted) {
+  const { userId, token } = await addTestUser(standIn, { role: 'staff' });
+  await database
+    .repository(StaffGrantEntity)
+    .save({ userId, shopId: shop.shopId, permissions: granted });
+  return token;
+}
+
+async function proxyOf(token, shopId, idle = 0) {
+  const { sessionId } = app.get(AccessTokens).read(token);
+  const proxy = await database
+    .repository(ProxySessionEntity)
+    .save({ sessionId, shopId, lastUsedAt: clock.before(idle) });
+  return app.get(AccessTokens).issue({ sessionId, proxyId: proxy.id }, DAY);
+}
+
+/** Puts a parent above the shop's agency, and a sibling beside it. */
+async function addAgencyRelatives() {
+  const agencies = database.repository(AgencyEntity);
+  const parent = await agencies.save({ name: 'Parent', createdAt: clock.now() });
+  const below = { parentId: parent.id, ancestorIds: [parent.id] };
+  await agencies.update((await shop.owner.call(shopsApi.read, ids)).agencyId, below);
+  const sibling = await agencies.save({ name: 'Sibling', createdAt: clock.now(), ...below });
+  return {
+    parentAgency: (await addTestUser(standIn, { role: 'agency', agencyId: parent.id })).token,
+    siblingAgency: (await addTestUser(standIn, { role: 'subagency', agencyId: sibling.id })).token,
+  };
+}
+
+const elsewhere = await api.addShop({ agency: true });
+const staff = Object.fromEntries(
+  await Promise.all(permissions.map(async name => [`staff:${name}`, await staffWith([name])])),
+);
+const accountHolders = {
+  owner: shop.token,
+  ...staff,
+  agency: shop.agencyToken,
+  ...(await addAgencyRelatives()),
+  otherOwner: elsewhere.token,
+};
+const signedIn = {
+  ...accountHolders,
+  proxy: await proxyOf(shop.agencyToken, shop.shopId),
+  otherProxy: await proxyOf(elsewhere.agencyToken, elsewhere.shopId),
+};
+const callers = {
+  ...signedIn,
+  nobody: undefined,
+  forged: `${shop.token}x`,
+  endedProxy: await proxyOf(shop.agencyToken, shop.shopId, 60 * MINUTE),
+};
+
+const managers = ['owner', 'proxy'];
+const overseers = ['agency', 'parentAgency'];
+const audiences = {
+  anyone: Object.keys(callers),
+  signedIn: Object.keys(signedIn),
+  accountHolders: Object.keys(accountHolders),
+  agencyUsers: [...overseers, 'siblingAgency'],
+  overseers,
+  administrators: [...managers, ...overseers],
+  managers,
+  members: [...managers, ...Object.keys(staff)],
+  ...Object.fromEntries(permissions.map(name => [name, [...managers, `staff:${name}`]])),
+};
+
+// The guard after the access guard stops every call that gets so far, so that no handler runs.
+const ADMITTED = 418;
+vi.spyOn(RateLimitGuard.prototype, 'canActivate').mockRejectedValue(
+  new AppError({ code: 'admitted', status: ADMITTED, message: {} }),
+);
+
+test('the table names every route, and no other', () => {
+  expect(routes.map(route => route.name).sort()).toEqual(Object.keys(audienceByRoute).sort());
+});
+
+test.each(routes)('$name admits only its audience', async ({ name, endpoint }) => {
+  const admitted = audiences[audienceByRoute[name]];
+  const [expected, found] = [{}, {}];
+  for (const [caller, token] of Object.entries(callers)) {
+    expected[caller] = admitted.includes(caller) ? ADMITTED : caller in signedIn ? 403 : 401;
+    found[caller] = (
+      await api.as(token).attempt(endpoint, { ...ids, text: 'Merci', to: 'en' })
+    ).status;
+  }
+  expect(found).toEqual(expected);
+});
