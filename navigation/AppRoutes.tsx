@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { AccountProvider, useAccount } from '../contexts/AccountContext';
 import { ShopsProvider, useShops } from '../contexts/ShopsContext';
+import { useDraftSync } from '../hooks/replies/useDraftShelf';
 import { useLanguageSync } from '../hooks/session/useLanguageSync';
 import { useLinkReturn } from '../hooks/setup/useGoogleLink';
 import { SetupWizard } from '../screens/setup/SetupWizard';
@@ -34,6 +35,7 @@ function SignedInRoutes() {
   const shop = useShops().current;
   const backFromGoogle = useLinkReturn();
   useLanguageSync();
+  useDraftSync();
 
   if (!shop) return user.role === 'owner' ? <SetupWizard /> : <NoShopPage />;
   if (shop.canManage && (backFromGoogle || !shop.setupComplete)) return <SetupWizard />;

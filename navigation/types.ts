@@ -20,7 +20,7 @@ export type StackParams = {
   Reviews: { filter?: ReviewFilter } | undefined;
   ReviewSelection: { title: string } & Pick<
     ReviewListQuery,
-    'stars' | 'lang' | 'praised' | 'criticised'
+    'stars' | 'lang' | 'praised' | 'criticised' | 'since'
   >;
   /** Without a review, it starts at the first one of the queue. */
   Reply: { reviewId?: string; scope?: QueueScope };
