@@ -1,8 +1,29 @@
 import type { TFunction } from 'i18next';
 import moment from 'moment';
 import type { DisplayLanguage } from '@shopbell/shared/languages';
+import type { Span } from '@shopbell/shared/numbers/calendar';
+import { minorDigits, toMajorUnits } from '@shopbell/shared/numbers/currency';
 
 const RECENT_DAYS = 30;
+
+/** Stands in for a figure that does not exist, such as a share of nothing. */
+export const NO_FIGURE = '–';
+
+export const monthAndDay = { month: 'short', day: 'numeric' } as const;
+export const monthAndYear = { year: 'numeric', month: 'short' } as const;
+
+// Hermes has no compact notation. The largest unit comes first.
+const largeUnits: Record<DisplayLanguage, Record<string, number>> = {
+  en: { T: 1e12, B: 1e9, M: 1e6, K: 1e3 },
+  es: { '\u00a0B': 1e12, '\u00a0M': 1e6, '\u00a0mil': 1e3 },
+  ja: { 兆: 1e12, 億: 1e8, 万: 1e4 },
+};
+
+/** A change with its sign, as "+12%" or "−¥300". */
+export function signed(change: number, format: (size: number) => string): string {
+  if (change === 0) return format(0);
+  return (change > 0 ? '+' : '−') + format(Math.abs(change));
+}
 
 /** Numbers and times as the reader writes them, with moments shown in the shop's zone. */
 export function createFormats(
@@ -20,6 +41,10 @@ export function createFormats(
     timeZone,
   });
 
+  /** A calendar day such as `2026-05-20`, which no zone may shift. */
+  const day = (value: string, parts: Intl.DateTimeFormatOptions = fullDate) =>
+    new Date(value).toLocaleDateString(language, { ...parts, timeZone: 'UTC' });
+
   return {
     number: (value: number) => whole.format(value),
 
@@ -33,9 +58,31 @@ export function createFormats(
     percent: (value: number, digits = 1) =>
       (value / 100).toLocaleString(language, { style: 'percent', maximumFractionDigits: digits }),
 
-    /** A calendar day such as `2026-05-20`, which no zone may shift. */
-    day: (day: string, parts: Intl.DateTimeFormatOptions = fullDate) =>
-      new Date(day).toLocaleDateString(language, { ...parts, timeZone: 'UTC' }),
+    /** Three digits of a large number: "1.23M", or "123万". */
+    compact(value: number): string {
+      const rounded = Number(value.toPrecision(3));
+      const unit = Object.entries(largeUnits[language]).find(([, size]) => rounded >= size);
+      return unit ? whole.format(rounded / unit[1]) + unit[0] : whole.format(value);
+    },
+
+    /** From minor units. A round amount is shown without decimals. */
+    money(amount: number, currency: string): string {
+      const major = toMajorUnits(amount, currency);
+      const digits = Number.isInteger(major) ? 0 : minorDigits(currency);
+      return major.toLocaleString(language, {
+        style: 'currency',
+        currency,
+        minimumFractionDigits: digits,
+        maximumFractionDigits: digits,
+      });
+    },
+
+    day,
+
+    span({ from, to }: Span, parts?: Intl.DateTimeFormatOptions): string {
+      const ends = { from: day(from, parts), to: day(to, parts) };
+      return ends.from === ends.to ? ends.from : t('analytics.span', ends);
+    },
 
     date: (instant: string) => date.format(new Date(instant)),
 

@@ -1,1 +1,56 @@
-export const home = {};
+export const home = {
+  monthSoFar: '{{month}} so far',
+  dataThrough: 'data through {{date}}',
+  tiles: {
+    calls: 'Calls',
+    reviews: 'Reviews',
+    routes: 'Routes',
+    web: 'Web clicks',
+  },
+  total: '{{total}} total',
+  lastMonthWas: 'Last month {{figure}}',
+  totalsSince: 'Totals since {{date}}',
+  reviewsSince: 'Reviews since {{date}}',
+  monthPending:
+    'Google reports a few days late and has nothing for this month yet. Last month is shown meanwhile.',
+  inbox: {
+    waiting_one: '1 review is waiting',
+    waiting_other: '{{count, number}} reviews are waiting',
+    draftsReady_one: '1 draft is ready to check',
+    draftsReady_other: '{{count, number}} drafts are ready to check',
+    answer: 'Answer',
+    allAnswered: 'Every review has a reply.',
+    noneWaiting: 'No recent review is waiting',
+    older_one: '1 older review has no reply yet.',
+    older_other: '{{count, number}} older reviews have no reply yet.',
+    answerOlder: 'Answer older reviews',
+  },
+  importing: {
+    title: 'Bringing in your reviews',
+    progress: '{{imported, number}} of {{total, number}} so far',
+    starting: 'Asking Google for them…',
+  },
+  goal: {
+    title: 'Rating goal',
+    of: 'of {{goal}}',
+    needed_one: '1 more five-star review reaches it',
+    needed_other: '{{count, number}} more five-star reviews reach it',
+    notSet: 'Your goal is set once your first reviews are in.',
+    nearTop: 'Almost perfect. Every five-star review brings you closer.',
+    held: 'You are at your goal. Keep it up.',
+    reached: 'You reached {{goal}} stars!',
+    next: 'Your customers noticed. Next stop: {{goal}}.',
+  },
+  comparison: {
+    title: 'New reviews',
+    detail: '{{dates}}, against the same days before',
+    thisMonth: 'This month',
+    lastMonth: 'Last month',
+    lastYear: 'Last year',
+  },
+  sales: {
+    thisMonth: 'This month, from calls and routes',
+    lastMonth: 'Last month, from calls and routes',
+    assumed: 'Shopbell’s estimate, on figures assumed for your industry. Tap to enter your own.',
+  },
+};

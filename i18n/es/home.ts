@@ -1,1 +1,56 @@
-export const home = {};
+export const home = {
+  monthSoFar: 'En lo que va de {{month}}',
+  dataThrough: 'datos hasta el {{date}}',
+  tiles: {
+    calls: 'Llamadas',
+    reviews: 'Reseñas',
+    routes: 'Rutas',
+    web: 'Clics web',
+  },
+  total: 'Total {{total}}',
+  lastMonthWas: 'Mes pasado: {{figure}}',
+  totalsSince: 'Totales desde el {{date}}',
+  reviewsSince: 'Reseñas desde el {{date}}',
+  monthPending:
+    'Google informa con unos días de retraso y aún no hay datos de este mes. Mientras tanto, ves los del mes pasado.',
+  inbox: {
+    waiting_one: '1 reseña pendiente',
+    waiting_other: '{{count, number}} reseñas pendientes',
+    draftsReady_one: '1 borrador listo para revisar',
+    draftsReady_other: '{{count, number}} borradores listos para revisar',
+    answer: 'Responder',
+    allAnswered: 'Todas las reseñas tienen respuesta.',
+    noneWaiting: 'No hay reseñas recientes pendientes',
+    older_one: 'Queda 1 reseña antigua sin responder.',
+    older_other: 'Quedan {{count, number}} reseñas antiguas sin responder.',
+    answerOlder: 'Responder a las antiguas',
+  },
+  importing: {
+    title: 'Importando tus reseñas',
+    progress: '{{imported, number}} de {{total, number}} por ahora',
+    starting: 'Pidiéndoselas a Google…',
+  },
+  goal: {
+    title: 'Meta de nota',
+    of: 'de {{goal}}',
+    needed_one: 'La alcanzas con 1 reseña más de cinco estrellas',
+    needed_other: 'La alcanzas con {{count, number}} reseñas más de cinco estrellas',
+    notSet: 'Tu meta se fijará cuando lleguen las primeras reseñas.',
+    nearTop: 'Casi perfecta. Cada reseña de cinco estrellas te acerca más.',
+    held: 'Estás en tu meta. Sigue así.',
+    reached: '¡Has llegado a {{goal}} estrellas!',
+    next: 'Tus clientes lo han notado. Próxima meta: {{goal}}.',
+  },
+  comparison: {
+    title: 'Reseñas nuevas',
+    detail: '{{dates}}, frente a los mismos días',
+    thisMonth: 'Este mes',
+    lastMonth: 'Mes pasado',
+    lastYear: 'Año pasado',
+  },
+  sales: {
+    thisMonth: 'Este mes, por llamadas y rutas',
+    lastMonth: 'El mes pasado, por llamadas y rutas',
+    assumed: 'Estimación de Shopbell con supuestos de tu sector. Toca para poner tus cifras.',
+  },
+};

@@ -1,1 +1,52 @@
-export const home = {};
+export const home = {
+  monthSoFar: '{{month}}の状況',
+  dataThrough: '{{date}}までのデータ',
+  tiles: {
+    calls: '電話',
+    reviews: '口コミ',
+    routes: 'ルート検索',
+    web: 'サイト訪問',
+  },
+  total: '累計 {{total}}',
+  lastMonthWas: '先月 {{figure}}',
+  totalsSince: '累計は{{date}}から',
+  reviewsSince: '口コミは{{date}}から',
+  monthPending:
+    'Googleの集計は数日遅れるため、今月の数字はまだありません。先月の実績を表示しています。',
+  inbox: {
+    waiting_other: '返信待ち {{count, number}}件',
+    draftsReady_other: '下書き{{count, number}}件を作成済み',
+    answer: '返信する',
+    allAnswered: 'すべての口コミに返信済みです。',
+    noneWaiting: '返信待ちの新しい口コミはありません',
+    older_other: '未返信の過去の口コミが{{count, number}}件あります。',
+    answerOlder: '過去の口コミに返信',
+  },
+  importing: {
+    title: '口コミを取り込み中',
+    progress: '{{total, number}}件中{{imported, number}}件が完了',
+    starting: 'Googleに問い合わせています…',
+  },
+  goal: {
+    title: '評価の目標',
+    of: '/ {{goal}}',
+    needed_other: '星5つの口コミがあと{{count, number}}件で達成です',
+    notSet: '最初の口コミがそろうと、目標が決まります。',
+    nearTop: '満点まであと少し。星5つの口コミが増えるほど近づきます。',
+    held: '目標に届いています。この調子で続けましょう。',
+    reached: '評価{{goal}}を達成しました！',
+    next: '日々の積み重ねの成果です。次の目標は{{goal}}。',
+  },
+  comparison: {
+    title: '新しい口コミ',
+    detail: '{{dates}}と同じ期間で比較',
+    thisMonth: '今月',
+    lastMonth: '先月',
+    lastYear: '昨年',
+  },
+  sales: {
+    thisMonth: '今月の電話とルート検索から',
+    lastMonth: '先月の電話とルート検索から',
+    assumed: '業種の目安を仮定したShopbellの試算です。タップしてお店の数字を入力できます。',
+  },
+};

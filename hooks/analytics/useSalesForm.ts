@@ -1,0 +1,105 @@
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { homeApi } from '@shopbell/shared/api/home';
+import { simulationApi, type Simulation } from '@shopbell/shared/api/simulation';
+import type { DisplayLanguage } from '@shopbell/shared/languages';
+import { parseAssumptions, type Assumptions } from '@shopbell/shared/numbers/assumptions';
+import { minorDigits, toMajorUnits } from '@shopbell/shared/numbers/currency';
+import { simulate } from '@shopbell/shared/numbers/simulation';
+import { useAccount } from '../../contexts/AccountContext';
+import { useShop } from '../../contexts/ShopsContext';
+import { createStore } from '../../services/store';
+import { useAction } from '../api/useAction';
+import { useRefresh } from '../api/useRefresh';
+import { useDisplayLanguage } from '../useDisplayLanguage';
+import { useFormats } from '../useFormats';
+import { useSettledProblem } from './useSettledProblem';
+
+type Typed = Record<keyof Assumptions, string>;
+
+interface Edit {
+  typed: Typed;
+  lastValid: Assumptions;
+}
+
+export type SalesForm = ReturnType<typeof useSalesForm>;
+
+// Outside any screen, so that unsaved inputs follow from the Analytics card to the simulation and back.
+const edits = createStore<Record<string, Edit | undefined>>({});
+
+function useEdit(currency: string) {
+  const key = `${useAccount().user.id} ${useShop().id} ${currency}`;
+  const edit = useSyncExternalStore(edits.subscribe, edits.get)[key];
+  const setEdit = (next?: Edit) => edits.set({ ...edits.get(), [key]: next });
+  return { edit, setEdit, isUnchanged: () => edits.get()[key] === edit };
+}
+
+function asTyped(saved: Simulation, language: DisplayLanguage): Typed {
+  const write = (value: number, minimumFractionDigits: number) =>
+    value.toLocaleString(language, { useGrouping: false, minimumFractionDigits });
+  const { averageSpend, conversionPercent, currency } = saved;
+  return {
+    averageSpend: write(toMajorUnits(averageSpend, currency), minorDigits(currency)),
+    conversionPercent: write(conversionPercent, 0),
+  };
+}
+
+function useSaveAssumptions() {
+  const refresh = useRefresh();
+  return useAction(simulationApi.save, {
+    // Awaited, so that the old inputs never show again between the save and the reload.
+    onSuccess: () => refresh(simulationApi.read),
+    refreshes: [homeApi.read],
+    doneMessage: useTranslation().t('common.saved'),
+  });
+}
+
+/** The simulation's two inputs, and the estimate that they give as they are typed. */
+export function useSalesForm(saved: Simulation) {
+  const { currency, counts } = saved;
+  const shopId = useShop().id;
+  const language = useDisplayLanguage();
+  const formats = useFormats();
+  const save = useSaveAssumptions();
+  const { edit, setEdit, isUnchanged } = useEdit(currency);
+
+  const typed = edit?.typed ?? asTyped(saved, language);
+  const parsed = parseAssumptions(typed, currency, language);
+  const assumptions = parsed.ok ? parsed.value : (edit?.lastValid ?? saved);
+  const problems = parsed.ok ? {} : parsed.problems;
+  const errors = {
+    averageSpend: useSettledProblem(typed.averageSpend, problems.averageSpend),
+    conversionPercent: useSettledProblem(typed.conversionPercent, problems.conversionPercent),
+  };
+
+  return {
+    saved,
+    counts,
+    assumptions,
+    estimate: simulate(counts, assumptions),
+    money: (amount: number) => formats.money(amount, currency),
+    /** An input shows an error, so there is no estimate to stand by. */
+    refused: Object.values(errors).some(Boolean),
+    field: (name: keyof Assumptions) => ({
+      value: typed[name],
+      error: errors[name],
+      onChange: (text: string) =>
+        setEdit({ typed: { ...typed, [name]: text }, lastValid: assumptions }),
+    }),
+    changed: edit !== undefined,
+    undo: () => {
+      save.reset();
+      setEdit();
+    },
+    submit: () => {
+      if (!parsed.ok) return;
+      // What is typed during the save stays. A rejection is shown as `failure`.
+      save.perform({ shopId, currency, ...parsed.value }).then(
+        () => isUnchanged() && setEdit(),
+        () => undefined,
+      );
+    },
+    busy: save.busy,
+    failure: save.error?.reason,
+  };
+}

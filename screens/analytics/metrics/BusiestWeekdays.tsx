@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import type { MetricName, WeekdayAverages } from '@shopbell/shared/api/analytics';
+import { addDays } from '@shopbell/shared/numbers/calendar';
+import { BarChart } from '../../../components/charts/BarChart';
+import { Panel } from '../../../components/charts/Panel';
+import { useFormats } from '../../../hooks/useFormats';
+
+const A_SUNDAY = '2023-12-31';
+
+export function BusiestWeekdays({
+  weekdays,
+  metric,
+}: {
+  weekdays: WeekdayAverages[];
+  metric: MetricName;
+}) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const points = weekdays.map(({ weekday, [metric]: value }) => {
+    const day = addDays(A_SUNDAY, weekday);
+    const name = formats.day(day, { weekday: 'long' });
+    const axisLabel = formats.day(day, { weekday: 'short' });
+    return { key: name, value, axisLabel, readout: `${name} · ${formats.decimal(value, 1)}` };
+  });
+  const [first, second] = [...points].sort((one, other) => other.value - one.value);
+  const busiest = first?.value === second?.value ? undefined : first;
+  const detail = t('analytics.weekdays.detail', { name: t(`analytics.subjects.${metric}`) });
+
+  return (
+    <Panel
+      title={
+        busiest
+          ? t('analytics.weekdays.busiest', { day: busiest.key })
+          : t('analytics.weekdays.title')
+      }
+      detail={detail}
+    >
+      <BarChart
+        points={points}
+        restingKey={busiest?.key}
+        summary={[detail, ...points.map(({ readout }) => readout)].join('; ')}
+        formatTick={formats.compact}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,17 @@
+import { InputField, type InputFieldProps } from '../../../components/fields/InputField';
+import { Text } from '../../../components/Text';
+
+export function AmountField({ unit, ...field }: InputFieldProps & { unit: string }) {
+  return (
+    <InputField
+      {...field}
+      inputMode="decimal"
+      returnKeyType="done"
+      trailing={
+        <Text variant="small" tone="muted" className="-ml-2 pr-3">
+          {unit}
+        </Text>
+      }
+    />
+  );
+}

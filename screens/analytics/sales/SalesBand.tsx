@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { FigureRow } from '../../../components/charts/FigureRow';
+import { Panel } from '../../../components/charts/Panel';
+import type { SalesForm } from '../../../hooks/analytics/useSalesForm';
+
+export function SalesBand({ form: { estimate, money } }: { form: SalesForm }) {
+  const { t } = useTranslation();
+  return (
+    <Panel title={t('simulation.band.title')} detail={t('simulation.band.detail')}>
+      <FigureRow
+        figures={[
+          { label: t('simulation.band.low'), value: money(estimate.band.low) },
+          { label: t('simulation.band.high'), value: money(estimate.band.high) },
+        ]}
+      />
+    </Panel>
+  );
+}

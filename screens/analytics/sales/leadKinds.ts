@@ -1,0 +1,1 @@
+export const leadKinds = ['routes', 'calls'] as const;
