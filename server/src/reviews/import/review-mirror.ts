@@ -18,7 +18,7 @@ import {
 import { changesTo, isNewRejection, newReview, replyColumns, wasEdited } from './review-changes';
 
 export type ReviewAtGoogle = Pick<ReviewEntity, 'shopId' | 'externalId'>;
-export type ReplyAuthor = Pick<ReviewEntity, 'repliedBy' | 'repliedByUserId'>;
+type ReplyAuthor = Pick<ReviewEntity, 'repliedBy' | 'repliedByUserId'>;
 
 interface Pair {
   stored: ReviewEntity;
@@ -63,7 +63,7 @@ export class ReviewMirror {
   }
 
   store(shopId: string, news: GoogleReview[], reading: number): Promise<void> {
-    return this.database.exclusively(`reviews of ${shopId}`, async () => {
+    return this.inTurn(shopId, async () => {
       const shop = await this.database.repository(ShopEntity).findOneBy({ id: shopId });
       if (!shop) return;
       const copies = await this.copiesOf(shopId, news, { lock });
@@ -83,9 +83,11 @@ export class ReviewMirror {
 
   /** Notes that Google still holds these reviews as we have them. */
   async confirm(shopId: string, found: GoogleReview[], reading: number): Promise<void> {
-    await this.reviews().update(
-      { ...among(shopId, found), reading: LessThan(reading) },
-      { reading, fetchedAt: this.clock.now() },
+    await this.inTurn(shopId, () =>
+      this.reviews().update(
+        { ...among(shopId, found), reading: LessThan(reading) },
+        { reading, fetchedAt: this.clock.now() },
+      ),
     );
   }
 
@@ -147,6 +149,11 @@ export class ReviewMirror {
       .repository(ReviewImportEntity)
       .existsBy({ shopId, firstEndedAt: Not(IsNull()) });
     if (complete) await this.jobs.publish(ratingsChanged, { shopId });
+  }
+
+  /** Two batches of one shop at once could add a review twice, or deadlock on its rows. */
+  private inTurn<Result>(shopId: string, work: () => Promise<Result>): Promise<Result> {
+    return this.database.exclusively(`reviews of ${shopId}`, work);
   }
 
   private async stamp() {
