@@ -1,11 +1,14 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Chip } from './Chip';
 import type { ChoiceProps } from './choices';
+import { useKeepInView } from './useKeepInView';
 
 /** A row of filters that scrolls out to the screen's edges. */
 export function ChipBar<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+  const { rowRef, measure } = useKeepInView(value);
   return (
     <ScrollView
+      ref={rowRef}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -15,13 +18,14 @@ export function ChipBar<Value>({ label, options, value, onChange }: ChoiceProps<
       contentContainerClassName="gap-2 px-gutter py-2"
     >
       {options.map(option => (
-        <Chip
-          key={String(option.value)}
-          role="radio"
-          label={option.label}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+        <View key={String(option.value)} onLayout={measure(option.value)}>
+          <Chip
+            role="radio"
+            label={option.label}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
     </ScrollView>
   );

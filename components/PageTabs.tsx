@@ -1,12 +1,9 @@
 import { clsx } from 'clsx';
-import { useEffect, useRef, useState, type ComponentRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { ChoiceProps } from './choices';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-// Enough of the tab before stays in view to show that the row scrolls.
-const LEAD_IN = 96;
+import { useKeepInView } from './useKeepInView';
 
 /** Underlined tabs that divide one screen. */
 export function PageTabs<Value extends string>({
@@ -15,16 +12,10 @@ export function PageTabs<Value extends string>({
   value,
   onChange,
 }: ChoiceProps<Value>) {
-  const row = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [offsets, setOffsets] = useState<Partial<Record<Value, number>>>({});
-  const selectedOffset = (value && offsets[value]) || 0;
-  useEffect(() => {
-    row.current?.scrollTo({ x: Math.max(0, selectedOffset - LEAD_IN) });
-  }, [selectedOffset]);
-
+  const { rowRef, measure } = useKeepInView(value);
   return (
     <ScrollView
-      ref={row}
+      ref={rowRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       className="-mx-gutter shrink-0 grow-0"
@@ -39,9 +30,7 @@ export function PageTabs<Value extends string>({
               role="tab"
               aria-selected={selected}
               onPress={() => onChange(option.value)}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setOffsets(known => ({ ...known, [option.value]: layout.x }))
-              }
+              onLayout={measure(option.value)}
               className={clsx(
                 '-mb-px min-h-11 min-w-11 items-center justify-center border-b-2',
                 selected ? 'border-brand' : 'border-transparent',

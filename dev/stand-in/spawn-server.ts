@@ -16,7 +16,7 @@ export async function spawnServer(
 
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.setEncoding('utf8').on('data', (text: string) => {
-      output += text;
+      output = (output + text).slice(-100_000);
       const [, address] = announcement.exec(text) ?? [];
       if (address) resolve(address);
     });
@@ -27,5 +27,5 @@ export async function spawnServer(
     child.kill(signal);
     await exited;
   }
-  return { url, stop, output: () => output };
+  return { url, pid: child.pid, stop, output: () => output };
 }
