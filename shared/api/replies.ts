@@ -17,6 +17,7 @@ export interface ReviewDetail extends Review {
   translationLang: TextLanguage | null;
   /** Why the model took it for a complaint, in the owner's language. */
   complaintReason: string | null;
+  complaintReasonLang: TextLanguage | null;
   praised: ReviewTopic[];
   criticised: ReviewTopic[];
   isBacklog: boolean;

@@ -3,12 +3,15 @@ import { commonErrors } from '@shopbell/shared/api/errors';
 import type { ReviewDetail } from '@shopbell/shared/api/replies';
 import { AppError } from '../common/app-error';
 import { Database, prepared } from '../common/database/database';
+import { detectLanguage } from '../common/language/detect-language';
 import type { ReplyDraftEntity } from '../drafts/entities/reply-draft.entity';
 import { presentDraft } from '../drafts/present-draft';
 import { asIsoText, reviewColumns, reviewsWithDrafts } from '../reviews/review-sql';
 
 type DraftAsJson = Omit<ReplyDraftEntity, 'updatedAt'> & { updatedAt: string };
-type DetailRow = Omit<ReviewDetail, 'draft'> & { draft: DraftAsJson | null };
+type DetailRow = Omit<ReviewDetail, 'draft' | 'complaintReasonLang'> & {
+  draft: DraftAsJson | null;
+};
 
 const detailQuery = prepared(`
   SELECT ${reviewColumns}, to_json(d) AS draft,
@@ -27,9 +30,12 @@ export class ReviewDetailService {
   async get(reviewId: string): Promise<ReviewDetail> {
     const [row] = await this.database.rows<DetailRow>(detailQuery, [reviewId]);
     if (!row) throw new AppError(commonErrors.not_permitted);
-    const { draft } = row;
+    const { draft, complaintReason } = row;
     return {
       ...row,
+      complaintReasonLang: complaintReason
+        ? detectLanguage(complaintReason, row.translationLang ?? row.lang)
+        : null,
       draft: draft && presentDraft({ ...draft, updatedAt: new Date(draft.updatedAt) }),
     };
   }

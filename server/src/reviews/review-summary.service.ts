@@ -1,7 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { commonErrors } from '@shopbell/shared/api/errors';
 import type { QueueScope, ReviewQueue, ReviewSummary } from '@shopbell/shared/api/reviews';
-import { AppError } from '../common/app-error';
 import { Clock } from '../common/clock';
 import { Database, prepared } from '../common/database/database';
 import { filterConditions } from './review-sql';
@@ -11,16 +9,10 @@ const QUEUE_LENGTH = 100;
 
 const summaryQuery = prepared(`
   SELECT unanswered.*,
-    json_build_object('unanswered', waiting + "olderBacklog", 'all', stored.count, 'flagged', flagged.count) AS counts,
-    CASE WHEN shop."linkState" <> 'unlinked' AND progress."firstEndedAt" IS NULL
-      THEN json_build_object('imported', stored.count, 'total', progress.total)
-    END AS importing
-  FROM shops shop
-  LEFT JOIN review_imports progress ON progress."shopId" = shop.id,
-    (${waitingCountsSql}) unanswered,
+    json_build_object('unanswered', waiting + "olderBacklog", 'all', stored.count, 'flagged', flagged.count) AS counts
+  FROM (${waitingCountsSql}) unanswered,
     (SELECT count(*) FROM reviews r WHERE ${filterConditions.all}) stored,
-    (SELECT count(*) FROM reviews r WHERE ${filterConditions.flagged}) flagged
-  WHERE shop.id = $1`);
+    (SELECT count(*) FROM reviews r WHERE ${filterConditions.flagged}) flagged`);
 
 @Injectable()
 export class ReviewSummaryService {
@@ -34,8 +26,8 @@ export class ReviewSummaryService {
       shopId,
       backlogCutoff(this.clock),
     ]);
-    if (!summary) throw new AppError(commonErrors.not_permitted);
-    return summary;
+    // Aggregates always give one row.
+    return summary as ReviewSummary;
   }
 
   async queue(shopId: string, scope: QueueScope): Promise<ReviewQueue> {

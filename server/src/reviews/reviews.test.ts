@@ -139,6 +139,15 @@ test('the summary and the queue set backlog older than 30 days apart', async () 
   });
 });
 
+test('the detail names the language of the reason for a complaint', async () => {
+  const { idOf, detail } = await mixedShop();
+  await standIn.database
+    .repository(ReviewEntity)
+    .update(await idOf('flagged'), { complaintReason: '二度と来ないと書かれています。' });
+  expect((await detail('flagged')).complaintReasonLang).toBe('ja');
+  expect((await detail('old')).complaintReasonLang).toBeNull();
+});
+
 test("another shop's owner can neither read nor answer", async () => {
   const shop = await mixedShop();
   const stranger = (await shopWith([])).owner;

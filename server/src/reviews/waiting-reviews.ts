@@ -13,10 +13,16 @@ export const scopeConditions: Record<QueueScope, string> = {
   olderBacklog: `r."isBacklog" AND r."createdAt" < $2`,
 };
 
-/** Selects one row: `waiting`, `draftsReady` and `olderBacklog`. */
+const firstImportProgress = `
+  SELECT json_build_object('imported', (SELECT count(*) FROM reviews r WHERE ${filterConditions.all}), 'total', total)
+  FROM shops LEFT JOIN review_imports ON "shopId" = id
+  WHERE id = $1 AND "linkState" <> 'unlinked' AND "firstEndedAt" IS NULL`;
+
+/** Selects one row: `waiting`, `draftsReady`, `olderBacklog` and `importing`. */
 export const waitingCountsSql = `
   SELECT count(*) FILTER (WHERE ${scopeConditions.waiting}) AS waiting,
     count(*) FILTER (WHERE ${scopeConditions.waiting} AND ${hasDraft}) AS "draftsReady",
-    count(*) FILTER (WHERE ${scopeConditions.olderBacklog}) AS "olderBacklog"
+    count(*) FILTER (WHERE ${scopeConditions.olderBacklog}) AS "olderBacklog",
+    (${firstImportProgress}) AS importing
   FROM ${reviewsWithDrafts}
   WHERE ${filterConditions.unanswered}`;

@@ -12,7 +12,6 @@ import type { ShopCaller } from '../../common/http/access';
 import { backlogCutoff, waitingCountsSql } from '../../reviews/waiting-reviews';
 import { MetricSums } from '../metrics/metric-sums';
 import { onlyRow } from '../only-row';
-import { SHOP_REVIEWS } from '../reviews/review-queries';
 import { ShopBasisService, type ShopBasis } from '../shop-basis.service';
 import { dayIn } from '../shop-days';
 import { assumptionsOf } from '../simulation/assumptions-of';
@@ -25,12 +24,7 @@ import {
 
 const CELEBRATED_WITHIN = 30 * DAY;
 
-const inboxQuery = prepared(`
-  SELECT waiting.*, (
-    SELECT json_build_object('imported', (SELECT count(*) FROM ${SHOP_REVIEWS}), 'total', total)
-    FROM shops LEFT JOIN review_imports ON "shopId" = id
-    WHERE id = $1 AND "linkState" <> 'unlinked' AND "firstEndedAt" IS NULL) AS importing
-  FROM (${waitingCountsSql}) waiting`);
+const inboxQuery = prepared(waitingCountsSql);
 
 interface MetricsPart extends Pick<Home, 'monthPending' | 'sales'> {
   freshness: Freshness;
