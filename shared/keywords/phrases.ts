@@ -6,27 +6,56 @@ export interface TextRange {
   end: number;
 }
 
-export interface Occurrence<Phrase> extends TextRange {
+interface Occurrence<Phrase> extends TextRange {
   phrase: Phrase;
   /** The phrase's length in letters, which is the same however the text writes them. */
   size: number;
 }
 
-interface Pattern<Phrase> {
-  phrase: Phrase;
-  steps: { key: string; allowsSpace: boolean; needsSpace: boolean }[];
+interface Trie<Phrase> {
+  next: Map<string, Trie<Phrase>>;
+  /** The phrases that end here. */
+  endings: { phrase: Phrase; letters: Letter[] }[];
 }
 
-function splitsWord(letters: Letter[], index: number): boolean {
-  const letter = letters[index];
-  return !!letter?.joinsWord && !letter.followsSpace && !!letters[index - 1]?.joinsWord;
+const emptyTrie = <Phrase>(): Trie<Phrase> => ({ next: new Map(), endings: [] });
+
+function insert<Phrase>(trie: Trie<Phrase>, phrase: Phrase, letters: Letter[]): void {
+  let node = trie;
+  for (const { key } of letters) {
+    const child = node.next.get(key) ?? emptyTrie();
+    node.next.set(key, child);
+    node = child;
+  }
+  node.endings.push({ phrase, letters });
 }
 
-function standsAt({ steps }: Pattern<unknown>, letters: Letter[], from: number): boolean {
-  return steps.every(({ key, allowsSpace, needsSpace }, offset) => {
-    const letter = letters[from + offset];
-    return letter?.key === key && (letter.followsSpace ? allowsSpace : !needsSpace);
+function splitsWord(text: Letter[], index: number): boolean {
+  const letter = text[index];
+  return !!letter?.joinsWord && !letter.followsSpace && !!text[index - 1]?.joinsWord;
+}
+
+const isSpacedAlike = (phrase: Letter[], text: Letter[], from: number) =>
+  phrase.every(({ followsSpace }, index) =>
+    text[from + index]?.followsSpace ? index === 0 || followsSpace : !needsSpaceAt(phrase, index),
+  );
+
+function search<Phrase>(trie: Trie<Phrase>, text: Letter[]): Occurrence<Phrase>[] {
+  const found: Occurrence<Phrase>[] = [];
+  text.forEach(({ start }, from) => {
+    if (splitsWord(text, from)) return;
+    let node: Trie<Phrase> | undefined = trie;
+    for (let size = 1; ; size++) {
+      const last: Letter | undefined = text[from + size - 1];
+      node = last && node.next.get(last.key);
+      if (!last || !node) return;
+      if (splitsWord(text, from + size)) continue;
+      for (const { phrase, letters } of node.endings) {
+        if (isSpacedAlike(letters, text, from)) found.push({ start, end: last.end, phrase, size });
+      }
+    }
   });
+  return found;
 }
 
 /** Gives a function that finds every occurrence of the phrases, overlapping ones included. */
@@ -34,30 +63,7 @@ export function compilePhrases<Phrase extends { text: string }>(
   phrases: readonly Phrase[],
 ): (text: string) => Occurrence<Phrase>[] {
   const fold = createFolder();
-  const byFirstLetter = new Map<string, Pattern<Phrase>[]>();
-  for (const phrase of phrases) {
-    const steps = fold(phrase.text).map(({ key, followsSpace }, index, letters) => ({
-      key,
-      allowsSpace: index === 0 || followsSpace,
-      needsSpace: needsSpaceAt(letters, index),
-    }));
-    const first = steps[0]?.key;
-    if (first) byFirstLetter.set(first, [...(byFirstLetter.get(first) ?? []), { phrase, steps }]);
-  }
-
-  return text => {
-    const found: Occurrence<Phrase>[] = [];
-    fold(text).forEach(({ key, start }, from, letters) => {
-      const patterns = byFirstLetter.get(key);
-      if (!patterns || splitsWord(letters, from)) return;
-      for (const pattern of patterns) {
-        const size = pattern.steps.length;
-        const last = letters[from + size - 1];
-        if (last && !splitsWord(letters, from + size) && standsAt(pattern, letters, from)) {
-          found.push({ start, end: last.end, phrase: pattern.phrase, size });
-        }
-      }
-    });
-    return found;
-  };
+  const trie = emptyTrie<Phrase>();
+  for (const phrase of phrases) insert(trie, phrase, fold(phrase.text));
+  return text => search(trie, fold(text));
 }
