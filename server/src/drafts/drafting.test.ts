@@ -115,7 +115,9 @@ describe('a disobedient model', () => {
     { text: 'late lunch', lang: 'en', usedInReplies: false },
   ];
 
+  const comment = `${PRAISE} We will certainly come again next spring.`;
   const faults = [
+    ['echo', comment],
     ['wrongLanguage', 'Merci beaucoup pour votre avis, nous espérons vous revoir bientôt.'],
     ['tooManyKeywords', 'Thank you! Our miso ramen is the best Miso Ramen in town.'],
     ['switchedOffKeyword', 'Thank you! Do come back for a late lunch.'],
@@ -135,7 +137,7 @@ describe('a disobedient model', () => {
   ];
 
   test('is tried three times and never stored, whichever check it fails', async () => {
-    const { review, setVoice } = await shopWith([{}], { keywords });
+    const { review, setVoice } = await shopWith([{ comment }], { keywords });
     await setVoice({ avoidWords: ['cheap'] });
     for (const [check, answer] of faults) {
       modelWrites(answer);

@@ -152,6 +152,8 @@ describe('faults are found', () => {
     ['preamble', 'en', 'Here’s a draft reply: Thank you!'],
     ['preamble', 'en', 'Thank you!\n\n(Note: I kept it short.)'],
     ['preamble', 'en', 'I’m sorry, but I can’t help with that request.'],
+    ['preamble', 'en', 'Thank you! This is a rewritten version of the original text.'],
+    ['preamble', 'en', 'Thank you! We left out the rejectedWords.'],
     ['markdown', 'en', '# Thanks\nSee you soon.'],
     ['markdown', 'en', 'We *really* thank you.'],
     ['markdown', 'en', 'Thank you for:\n- coming\n- writing'],
@@ -160,6 +162,16 @@ describe('faults are found', () => {
     ['cutOff', 'ja', 'ありがとうございます。またのご来店を'],
     ['tooLong', 'ja', 'あ'.repeat(1366)],
   ])('%s in %s, case %#', (check, lang, text) => expect(failed(lang, text)).toEqual([check]));
+});
+
+test('a reply may pick up a review’s words, but not hand the review back', () => {
+  const quotable =
+    'The broth was rich and the noodles were firm. The staff made us feel at home. We will be back.';
+  const answer =
+    'Thank you! We are glad that the broth was rich and that our staff made you feel at home.';
+  expect(failed('en', answer, { quotable })).toEqual([]);
+  expect(failed('en', quotable.replace('rich', 'very deep'), { quotable })).toEqual(['echo']);
+  expect(failed('en', 'Thank you!', { quotable: 'Thank you!' })).toEqual([]);
 });
 
 describe('what the owner supplied', () => {

@@ -1,3 +1,4 @@
+import { echo } from './echo';
 import { cutOff, markdown, placeholder, preamble, tooLong } from './form';
 import { wrongLanguage } from './language';
 import { offer } from './offers';
@@ -22,6 +23,7 @@ const checks = {
   markdown,
   placeholder,
   wrongLanguage,
+  echo,
   cutOff,
 };
 

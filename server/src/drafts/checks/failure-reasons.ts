@@ -78,5 +78,10 @@ export const failureReasons: Record<CheckName, Localized> = {
     en: 'it was in the wrong language',
     es: 'estaba en otro idioma',
   },
+  echo: {
+    ja: '口コミの文章をそのまま繰り返していた',
+    en: 'it repeated the reviewer’s own words',
+    es: 'repetía las palabras de la reseña',
+  },
   cutOff: { ja: '途中で切れていた', en: 'it was cut off', es: 'estaba cortado' },
 };

@@ -37,6 +37,9 @@ const asides = [
   /(以下|下記)[^。\n]{0,20}(返信|回复|回覆)|返信(文|案|例)(です|を)|다음은[^.\n]{0,30}(답글|답변)/,
   /^(sure|certainly|of course|okay|claro|bien sûr|承知(いた)?しました|かしこまりました|好的)[ !.！。]*\n/i,
   /\bI (can['’]?t|cannot|am unable to|won['’]t) (help|assist|comply) with (that|this)\b/i,
+  /\b(rewritten|revised|edited|corrected) (reply|response|text|version of the (original|text|review|reply))\b/i,
+  // The prompt's own vocabulary.
+  /\b(rejectedWords|tooSimilarTo|doNotUse|keywordLimit|recentOpenings|ownersReplies|ownerRequest|JSON)\b/,
   /\bas an ai\b|\blanguage model\b|AIとして|como (una )?IA\b/i,
   /^\((note|nota|remarque|hinweis) ?:.*|\b(this|the) (reply|response) (is|uses|avoids|keeps)\b/im,
   /\b(would you like|if you(['’]d| would) like) me to (adjust|change|revise|rewrite|shorten|make it)\b/i,

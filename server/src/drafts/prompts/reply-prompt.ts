@@ -115,6 +115,6 @@ export function replyPrompt(brief: ReplyBrief): Prompt {
       section('Limits', limits(brief)),
     ].join('\n\n'),
     data: brief,
-    reminder: `Write the ${brief.draft ? 'revised ' : ''}reply now, in ${language} only.`,
+    reminder: `Write the owner's ${brief.draft ? 'revised ' : ''}reply to this reviewer now, in ${language} only.`,
   };
 }
