@@ -1,9 +1,10 @@
 import { useLayoutEffect, useState, useSyncExternalStore } from 'react';
-import type { ReviewDetail } from '@shopbell/shared/api/replies';
+import { repliesApi, type ReviewDetail } from '@shopbell/shared/api/replies';
 import type { TextLanguage } from '@shopbell/shared/languages';
 import { isBlank } from '@shopbell/shared/text';
 import type { DraftWish } from '../../services/drafts/Redrafter';
 import { useOnline } from '../api/useOnline';
+import { useRefresh } from '../api/useRefresh';
 import { useDraftShelf } from './useDraftShelf';
 
 /** A review's draft as the editor shows it, and all that a person can do to it. */
@@ -12,6 +13,7 @@ export function useDraft(review: ReviewDetail) {
   const kept = useSyncExternalStore(keeper.state.subscribe, keeper.state.get);
   const ai = useSyncExternalStore(redrafter.state.subscribe, redrafter.state.get);
   const online = useOnline();
+  const refresh = useRefresh();
   const [picked, setPicked] = useState<TextLanguage>();
   useLayoutEffect(() => keeper.receive(review.draft), [keeper, review.draft]);
 
@@ -24,7 +26,9 @@ export function useDraft(review: ReviewDetail) {
   const lang = (writing && ai.wish.lang) || (blank && picked) || textLanguage;
   const untouched = !edit && !stored?.edited;
 
-  const write = (wish?: DraftWish) => void redrafter.start({ lang, ...wish }, text);
+  // The model takes seconds, and fails if the review or its draft has changed in that time.
+  const write = (wish?: DraftWish) =>
+    void redrafter.start({ lang, ...wish }, text).then(() => refresh(repliesApi.detail));
 
   function type(typed: string) {
     redrafter.stop();

@@ -7,10 +7,11 @@ import { useDisplayLanguage } from '../useDisplayLanguage';
 /** A draft's translation, for checking. It stays with the text that it was made from. */
 export function useDraftTranslation({ id: reviewId, draft }: ReviewDetail, shownText: string) {
   const displayLanguage = useDisplayLanguage();
+  const readable = draft?.translationLang === displayLanguage ? draft : undefined;
   const [{ kept, ...source }, setSource] = useState({
-    text: draft?.translatedFrom ?? '',
-    to: draft?.translationLang ?? displayLanguage,
-    kept: draft?.translation,
+    text: readable?.translatedFrom ?? '',
+    to: displayLanguage,
+    kept: readable?.translation,
   });
   const wanted = source.text !== '';
   const translated = useTranslated({ ...source, reviewId }, { wanted, kept });

@@ -1,20 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
-import { MAX_REPLY_BYTES, type ReviewDetail } from '@shopbell/shared/api/replies';
+import { MAX_REPLY_BYTES } from '@shopbell/shared/api/replies';
 import { countBytes } from '@shopbell/shared/text';
-import type { ReadVersion } from '../reviews/useReadVersion';
-import type { Draft } from './useDraft';
-import type { ReplyWrites } from './useReplyWrites';
+import type { ReplyWork } from './replyWork';
 
 /** A tap this soon after a text appeared was meant for whatever was there before. */
 const GLANCE = 700;
-
-/** A review with the work on its reply. */
-export interface ReplyWork {
-  review: ReviewDetail;
-  read: ReadVersion;
-  draft: Draft;
-  writes: ReplyWrites;
-}
 
 function obstacleTo({ review, read, draft, writes }: ReplyWork) {
   if (review.deleted) return 'deleted';
@@ -39,7 +29,7 @@ export function useSendGuard(work: ReplyWork) {
   // State alone would let through a second tap in the same frame.
   const underWay = useRef(false);
   const [busy, setBusy] = useState(false);
-  const [doubtingLanguage, setDoubtingLanguage] = useState(false);
+  const [doubtedText, setDoubtedText] = useState<string>();
   const seen = useGlancedAt(draft.arrivals) && draft.restored;
   const obstacle = obstacleTo(work);
   const ready = seen && !obstacle && !draft.blank && !draft.writing && !draft.rival;
@@ -50,7 +40,7 @@ export function useSendGuard(work: ReplyWork) {
     setBusy(true);
     const { rival, stored } = await draft.save();
     const inDoubt = !inAnyLanguage && stored?.text === draft.text && stored.writtenIn !== null;
-    if (inDoubt) setDoubtingLanguage(true);
+    if (inDoubt) setDoubtedText(draft.text);
     else if (!rival) await writes.publish(draft.text);
     underWay.current = false;
     setBusy(false);
@@ -60,10 +50,10 @@ export function useSendGuard(work: ReplyWork) {
     ready,
     busy,
     obstacle,
-    doubtingLanguage,
+    doubtingLanguage: doubtedText === draft.text,
     send: () => void send({ inAnyLanguage: false }),
     sendAnyway: () => void send({ inAnyLanguage: true }),
-    dropDoubt: () => setDoubtingLanguage(false),
+    dropDoubt: () => setDoubtedText(undefined),
   } as const;
 }
 

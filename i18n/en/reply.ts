@@ -86,6 +86,7 @@ export const reply = {
   },
   send: {
     action: 'Send in {{language}}',
+    brief: 'Send',
     update: 'Update reply',
     again: 'Send again',
     obstacles: {

@@ -86,6 +86,7 @@ export const reply = {
   },
   send: {
     action: 'Enviar en {{language}}',
+    brief: 'Enviar',
     update: 'Actualizar',
     again: 'Reintentar',
     obstacles: {

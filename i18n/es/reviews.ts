@@ -11,7 +11,7 @@ export const reviews = {
   search: {
     open: 'Buscar y filtrar',
     close: 'Cerrar la búsqueda',
-    words: 'Busca una palabra o un nombre',
+    words: 'Buscar palabra o nombre',
     stars: 'Estrellas',
     anyStars: '1–5★',
   },

@@ -84,6 +84,7 @@ export const reply = {
   },
   send: {
     action: '{{language}}で送信',
+    brief: '送信',
     update: '返信を更新',
     again: '再送信',
     obstacles: {

@@ -12,7 +12,7 @@ export function ReviewSelectionScreen({ route }: ScreenProps<'ReviewSelection'>)
   return (
     <Screen title={title}>
       <ReviewList
-        selection={selection}
+        selection={{ filter: 'all', ...selection }}
         empty={<Placard icon={SearchX} mood="neutral" title={t('reviews.empty.search.title')} />}
       />
     </Screen>

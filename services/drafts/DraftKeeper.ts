@@ -162,7 +162,8 @@ export class DraftKeeper {
   }
 
   private async restore(): Promise<void> {
-    const kept = await this.places.device.getItem(this.key);
+    // A device that cannot be read must not keep the editor shut.
+    const kept = await this.places.device.getItem(this.key).catch(() => null);
     const edit = kept ? (JSON.parse(kept) as Edit) : null;
     this.update({ restored: true, edit: this.state.get().edit ?? edit });
   }

@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { Page } from '../../../components/layout/Page';
 import { Scroll } from '../../../components/layout/Scroll';
 import { Notice } from '../../../components/Notice';
-import type { ReplyWork } from '../../../hooks/replies/useSendGuard';
+import type { ReplyWork } from '../../../hooks/replies/replyWork';
 import { OnlineButton } from '../../common/OnlineButton';
 import { DeleteReplyButton } from './DeleteReplyButton';
 import { DraftCard } from './DraftCard';

@@ -41,12 +41,15 @@ export const ReviewCard = memo(function ReviewCard({ review }: { review: KnownRe
   );
 });
 
+/** French puts a space before these marks, where a line must not break. */
+const bindPunctuation = (text: string) => text.replace(/ (?=[!?:;»])/g, '\u00a0');
+
 function ReviewText({ review }: { review: KnownReview }) {
   const { t } = useTranslation();
   const { translated, translateInto } = useReviewTranslation(review);
   return (
     <>
-      <Text selectable>{review.text}</Text>
+      <Text selectable>{bindPunctuation(review.text)}</Text>
       <CardTranslation
         purpose={t('reply.translation.ofReview')}
         translated={translated}

@@ -14,26 +14,25 @@ export function RewriteChips({ draft, locked }: DraftControlProps) {
   const [instructing, setInstructing] = useState(false);
   const busy = locked || draft.writing;
   const unavailable = !useOnline() || busy;
+  const rewriting = rewrites.map(rewrite => ({
+    label: t(`reply.ai.${rewrite}`),
+    onPress: () => draft.write({ rewrite }),
+  }));
+  const instruct = {
+    label: t('reply.instruction.open'),
+    icon: PencilLine,
+    onPress: () => setInstructing(true),
+  };
+  const undo = { label: t('reply.ai.undo'), icon: Undo2, disabled: busy, onPress: draft.undo };
+  const chips = [...(draft.blank ? [] : rewriting), instruct, ...(draft.canUndo ? [undo] : [])];
+
   return (
     <View className="flex-row flex-wrap gap-2">
-      {!draft.blank &&
-        rewrites.map(rewrite => (
-          <Chip
-            key={rewrite}
-            label={t(`reply.ai.${rewrite}`)}
-            disabled={unavailable}
-            onPress={() => draft.write({ rewrite })}
-          />
-        ))}
-      <Chip
-        icon={PencilLine}
-        label={t('reply.instruction.open')}
-        disabled={unavailable}
-        onPress={() => setInstructing(true)}
-      />
-      {draft.canUndo && (
-        <Chip icon={Undo2} label={t('reply.ai.undo')} disabled={busy} onPress={draft.undo} />
-      )}
+      {chips.map(chip => (
+        <View key={chip.label} className="max-w-full grow">
+          <Chip disabled={unavailable} {...chip} />
+        </View>
+      ))}
       <InstructionSheet open={instructing} onClose={() => setInstructing(false)} draft={draft} />
     </View>
   );

@@ -1,13 +1,17 @@
 import Send from 'lucide-react-native/icons/send';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { replyErrors } from '@shopbell/shared/api/replies';
 import { Notice } from '../../../components/Notice';
 import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
 import { useLanguageNames } from '../../../hooks/reviews/useLanguageNames';
-import type { ReplyWork, SendGuard } from '../../../hooks/replies/useSendGuard';
+import type { ReplyWork } from '../../../hooks/replies/replyWork';
+import type { SendGuard } from '../../../hooks/replies/useSendGuard';
 import { OnlineButton } from '../../common/OnlineButton';
+
+/** In a narrower row, the button has no room to name the language. */
+const ROOMY_FROM = 320;
 
 interface Props extends ReplyWork {
   guard: SendGuard;
@@ -31,9 +35,10 @@ export function SendBar(props: Props) {
   const { nameOf } = useLanguageNames();
   const failure = useSendFailure(props);
   const found = nameOf(draft.writtenIn ?? draft.lang);
+  const [roomy, setRoomy] = useState(true);
   const label = writes.editing
     ? t('reply.send.update')
-    : t('reply.send.action', { language: found });
+    : t(roomy ? 'reply.send.action' : 'reply.send.brief', { language: found });
 
   return (
     <>
@@ -41,7 +46,10 @@ export function SendBar(props: Props) {
         <Notice mood="caution" message={t(`reply.send.obstacles.${guard.obstacle}`)} />
       )}
       {failure ? <Notice mood="danger" message={failure} /> : null}
-      <View className="flex-row gap-2">
+      <View
+        className="flex-row gap-2"
+        onLayout={({ nativeEvent }) => setRoomy(nativeEvent.layout.width >= ROOMY_FROM)}
+      >
         {children}
         <OnlineButton
           icon={Send}
