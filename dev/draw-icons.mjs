@@ -6,7 +6,7 @@ const ANDROID = 'android/app/src/main/res';
 const densities = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
 
 const logo = await readFile('assets/logo.svg', 'utf8');
-const withCorners = radius => logo.replace(/rx="\d+"/, `rx="${radius}"`);
+const square = logo.replace(/ rx="\d+"/, '');
 const markAlone = margin =>
   logo
     .replace(/<rect id="ground".*\/>/, '')
@@ -14,16 +14,15 @@ const markAlone = margin =>
 const draw = (svg, size) => sharp(Buffer.from(svg), { density: 288 }).resize(size);
 
 // The App Store refuses transparency, and iOS rounds the corners itself.
-await draw(withCorners(0), 1024)
+await draw(square, 1024)
   .removeAlpha()
   .toFile('ios/Shopbell/Images.xcassets/AppIcon.appiconset/AppIcon.png');
 
 for (const [density, scale] of Object.entries(densities)) {
   const folder = `${ANDROID}/mipmap-${density}`;
   await draw(logo, 48 * scale).toFile(`${folder}/ic_launcher.png`);
-  await draw(withCorners(256), 48 * scale).toFile(`${folder}/ic_launcher_round.png`);
   // A launcher may crop all but the middle 66 of these 108 dp.
-  await draw(markAlone(160), 108 * scale).toFile(`${folder}/ic_launcher_foreground.png`);
+  await draw(markAlone(200), 108 * scale).toFile(`${folder}/ic_launcher_foreground.png`);
 
   await mkdir(`${ANDROID}/drawable-${density}`, { recursive: true });
   await draw(markAlone(-56), 24 * scale).toFile(

@@ -1,5 +1,7 @@
 import { DAY } from '@shopbell/shared/durations';
 import type { DisplayLanguage } from '@shopbell/shared/languages';
+import { ReplyDraftEntity } from '../../server/src/drafts/entities/reply-draft.entity';
+import { ReviewEntity } from '../../server/src/reviews/entities/review.entity';
 import { ShopEntity } from '../../server/src/shops/entities/shop.entity';
 import type { TestShop } from '../stand-in/client';
 import { finishJobs } from '../stand-in/settle';
@@ -38,9 +40,23 @@ export async function seedShop(standIn: StandIn, story: ShopStory): Promise<Test
     sinceLinking.map(review => judgementOf(review, shop.language)),
   );
 
-  await receiveReviews(standIn, seeded.shopId, waitingReviews(clock, story).map(forGoogle));
+  const waiting = waitingReviews(clock, story);
+  await receiveReviews(standIn, seeded.shopId, waiting.map(forGoogle));
   await finishJobs(standIn);
+  await putInDrafts(standIn, seeded, waiting);
   return seeded;
+}
+
+async function putInDrafts(
+  { database }: StandIn,
+  { shopId }: TestShop,
+  reviews: DatedReview[],
+): Promise<void> {
+  for (const { externalId, lang, draft } of reviews) {
+    if (!lang || !draft) continue;
+    const { id } = await database.repository(ReviewEntity).findOneByOrFail({ shopId, externalId });
+    await database.repository(ReplyDraftEntity).update({ reviewId: id }, { text: draft[lang] });
+  }
 }
 
 function judgementOf(review: DatedReview, ownerLanguage: DisplayLanguage) {

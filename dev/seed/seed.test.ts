@@ -1,4 +1,5 @@
 import { beforeAll, expect, test } from 'vitest';
+import { draftsApi } from '@shopbell/shared/api/drafts';
 import { repliesApi } from '@shopbell/shared/api/replies';
 import { reviewsApi } from '@shopbell/shared/api/reviews';
 import { shopsApi } from '@shopbell/shared/api/shops';
@@ -40,7 +41,7 @@ test.each([kyoto.phrasebook, madrid.phrasebook, anyShop])(
   },
 );
 
-test('a history can be composed for a shop of any name', () => {
+test('every composed review of three stars or fewer says what went wrong', () => {
   for (const phrasebook of [kyoto.phrasebook, madrid.phrasebook, anyShop]) {
     const reviews = pastReviews(standIn.clock, 'any', { ...kyoto, phrasebook, reviewCount: 3000 });
     const unexplained = reviews.filter(
@@ -77,6 +78,21 @@ test.each([kyoto, madrid])(
     );
   },
 );
+
+test('a waiting draft has its written translation', async () => {
+  const { owner, waiting } = await open(kyoto);
+
+  for (const [index, { draft }] of kyoto.waiting.filter(review => review.draft).entries()) {
+    const {
+      id: reviewId,
+      shopId,
+      draft: { text },
+    } = waiting[index];
+    expect(await owner.call(draftsApi.translate, { shopId, reviewId, text, to: 'es' })).toEqual({
+      text: draft.es,
+    });
+  }
+});
 
 test('seeding again keeps what was done, and rebuilds a Google that has forgotten the shop', async () => {
   const { owner, waiting } = await open(kyoto);

@@ -38,6 +38,8 @@ export interface WrittenReview {
   praised?: ReviewTopic[];
   criticised?: ReviewTopic[];
   complaint?: Localized;
+  /** The draft that waits with it, in place of the fake model's plainer one. */
+  draft?: Wording;
 }
 
 /** What Google has gathered about a location so far. */

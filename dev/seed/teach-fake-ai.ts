@@ -1,7 +1,8 @@
 import { spellingsOf } from '@shopbell/shared/keywords/matcher';
+import { hideName } from '../../server/src/drafts/writing/reviewer-name';
 import type { FakeAi } from '../fakes/ai/fake-ai';
 import { farewells, thanks } from './courtesies';
-import type { Phrasebook, ShopStory, WrittenReview } from './story';
+import type { Phrasebook, ShopStory, Wording, WrittenReview } from './story';
 
 /** Lets the fake model translate and judge any text composed from these sentences. */
 export function teachPhrasebook(
@@ -9,8 +10,11 @@ export function teachPhrasebook(
   { occasions, praise, grievances }: Phrasebook,
 ): void {
   const answers = [...praise, ...grievances].map(({ answer }) => answer);
+  const reasons = grievances.map(({ reason }) => reason);
   known.add(
-    ...[...occasions, ...answers, ...thanks, ...farewells].map(translations => ({ translations })),
+    ...[...occasions, ...answers, ...reasons, ...thanks, ...farewells].map(translations => ({
+      translations,
+    })),
     ...praise.flatMap(({ topic, remarks }) =>
       remarks.map(translations => ({ translations, praised: [topic] })),
     ),
@@ -21,10 +25,16 @@ export function teachPhrasebook(
 }
 
 export function teachReviews({ known }: FakeAi, reviews: WrittenReview[]): void {
-  for (const { translations, praised, criticised, complaint } of reviews) {
+  for (const { author, translations, praised, criticised, complaint, draft } of reviews) {
     if (translations) known.add({ translations, praised, criticised, complaint });
+    if (complaint) known.add({ translations: complaint });
+    if (draft) known.add({ translations: draft }, { translations: withoutName(draft, author) });
   }
 }
+
+/** As the model sees a draft. */
+const withoutName = (draft: Wording, author: string) =>
+  Object.fromEntries(Object.entries(draft).map(([lang, text]) => [lang, hideName(text, author)]));
 
 export function teachKeywords({ known }: FakeAi, { shop, keywords }: ShopStory): void {
   for (const keyword of keywords) {

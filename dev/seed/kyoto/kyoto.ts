@@ -3,6 +3,7 @@ import type { ShopStory } from '../story';
 import { foodPraise } from './food-praise';
 import { grievances } from './grievances';
 import { visitPraise } from './visit-praise';
+import { waiting } from './waiting';
 
 export const kyoto: ShopStory = {
   email: testLogins.kyoto.email,
@@ -120,63 +121,5 @@ export const kyoto: ShopStory = {
     grievances,
   },
   reviewCount: 635,
-  waiting: [
-    {
-      author: 'Camille R.',
-      stars: 4,
-      hoursAgo: 2,
-      lang: 'fr',
-      praised: ['quality', 'service'],
-      translations: {
-        fr: 'Un bouillon plein de goût et un accueil adorable. Mention spéciale pour les gyozas !',
-        ja: '味わい深いスープと、とても感じのよい接客でした。特に餃子がおすすめです！',
-        en: 'A broth full of flavour and a lovely welcome. Special mention for the gyoza!',
-        es: 'Un caldo lleno de sabor y un trato encantador. ¡Mención especial para las gyozas!',
-      },
-    },
-    {
-      author: 'K. Mori',
-      stars: 2,
-      hoursAgo: 5,
-      lang: 'ja',
-      praised: ['quality'],
-      criticised: ['waiting', 'service'],
-      complaint: {
-        ja: '注文を忘れられ、35分待たされた',
-        en: 'A forgotten order and a 35-minute wait',
-        es: 'Un pedido olvidado y 35 minutos de espera',
-      },
-      translations: {
-        ja: 'ラーメンはおいしかったのですが、注文を忘れられて35分待ちました。一言ほしかったです。',
-        en: 'The ramen was good, but they forgot my order and I waited 35 minutes. A word of apology would have been nice.',
-        es: 'El ramen estaba bueno, pero olvidaron mi pedido y esperé 35 minutos. Habría agradecido una disculpa.',
-      },
-    },
-    {
-      author: 'Jiwoo',
-      stars: 5,
-      hoursAgo: 26,
-      lang: 'ko',
-      praised: ['quality'],
-      translations: {
-        ko: '국물이 깊고 면도 쫄깃해요. 교토에 오면 꼭 다시 들를게요!',
-        ja: 'スープに深みがあり、麺ももちもちです。京都に来たら必ずまた寄ります！',
-        en: 'Deep broth and springy noodles. I will definitely be back next time I am in Kyoto!',
-        es: 'Caldo profundo y fideos con muy buena textura. ¡Volveré seguro cuando pase por Kioto!',
-      },
-    },
-    {
-      author: 'Hannah Brooks',
-      stars: 5,
-      hoursAgo: 41,
-      lang: 'en',
-      praised: ['quality', 'atmosphere'],
-      translations: {
-        en: 'We ducked in to escape the rain and had the best meal of our trip. Beautiful little room, and the noodles are made right there.',
-        ja: '雨宿りのつもりで入ったら、旅で一番の食事になりました。小さくて素敵な店内で、麺もその場で作っています。',
-        es: 'Entramos para refugiarnos de la lluvia y fue la mejor comida del viaje. Un local pequeño y precioso, y hacen los fideos allí mismo.',
-      },
-    },
-    { author: 'Daniel P.', stars: 5, hoursAgo: 75 },
-  ],
+  waiting,
 };
