@@ -67,7 +67,7 @@ export interface ReviewTally {
 }
 
 export interface ReviewBucket extends BucketSpan, ReviewTally {
-  /** The shop's rating when the bucket ended, over every review until then. */
+  /** The shop's rating when the bucket ended, cut to two decimals as on Home. */
   overallAverage: number | null;
 }
 

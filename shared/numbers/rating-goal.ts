@@ -39,5 +39,5 @@ export const goalProgress = (goal: number, ratings: Ratings): number =>
   Math.min(1, Math.max(0, 1 - (goal - meanTenths(ratings)) / RUN_UP));
 
 /** Cut to two decimals: rounding would show 4.30 beside a goal of 4.3 that is still ahead. */
-export const shownMean = ({ count, starSum }: Ratings): number =>
-  Math.floor((starSum * 100) / count) / 100;
+export const shownMean = ({ count, starSum }: Ratings): number | null =>
+  count === 0 ? null : Math.floor((starSum * 100) / count) / 100;

@@ -45,7 +45,7 @@ export function presentRating(figures: ReviewFigures, goalTenths: number | null)
   return {
     count,
     average: meanOf(figures),
-    shownAverage: count === 0 ? null : shownMean(figures),
+    shownAverage: shownMean(figures),
     goal: goal && goal / 10,
     progress: goal && goalProgress(goal, figures),
     fiveStarsNeeded: goal && fiveStarsNeeded(goal, figures),

@@ -13,7 +13,7 @@ import {
   type BucketSpan,
   type RangeMonths,
 } from '@shopbell/shared/numbers/ranges';
-import { meanOf, type Ratings } from '@shopbell/shared/numbers/rating-goal';
+import { meanOf, shownMean, type Ratings } from '@shopbell/shared/numbers/rating-goal';
 import { percentOf } from '@shopbell/shared/numbers/shares';
 import { Database } from '../../common/database/database';
 import { onlyRow } from '../only-row';
@@ -85,6 +85,6 @@ function followRating(buckets: BucketSpan[], past: Ratings, ratingsOf: RatingsOf
     const ratings = ratingsOf(bucket);
     overall.count += ratings.count;
     overall.starSum += ratings.starSum;
-    return { ...bucket, ...tally(ratings), overallAverage: meanOf(overall) };
+    return { ...bucket, ...tally(ratings), overallAverage: shownMean(overall) };
   });
 }
