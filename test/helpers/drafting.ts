@@ -6,6 +6,7 @@ import { finishJobs } from '../../dev/stand-in/settle';
 import { reviewsStandIn } from './review-shop';
 
 export const PRAISE = 'The broth was wonderful and the staff were very kind to us.';
+export const FRENCH = { stars: 4, comment: 'Un bouillon délicieux et un accueil très chaleureux.' };
 export const GOOD_REPLY = 'Thank you for your kind words. We hope to see you again soon.';
 
 export const until = condition => vi.waitUntil(condition, { timeout: 30_000 });

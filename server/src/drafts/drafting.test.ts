@@ -1,9 +1,9 @@
 import { describe, expect, test } from 'vitest';
-import { draftsApi } from '@shopbell/shared/api/drafts';
 import { shopsApi } from '@shopbell/shared/api/shops';
 import { Unfinished } from '../../../dev/fakes/ai/fake-task';
 import {
   draftingStandIn,
+  FRENCH,
   GOOD_REPLY,
   heldAnswer,
   PRAISE,
@@ -13,7 +13,6 @@ import { clearLanguageOf } from '../common/language/detect-language';
 
 const { api, ai, shopWith, modelWrites, replyRequests } = await draftingStandIn();
 
-const FRENCH = { stars: 4, comment: 'Un bouillon délicieux et un accueil très chaleureux.' };
 const lastWordsOf = request => request.body.messages.at(-1).content;
 
 /** Starts a draft, and gives a function that lets the model answer. */
@@ -276,43 +275,5 @@ describe('a late answer', () => {
     await overtake(shop);
     expect(await finish()).toMatchObject({ status: 409, body: { code: 'draft_overtaken' } });
     expect((await shop.review.detail()).draft.text).toBe(GOOD_REPLY);
-  });
-});
-
-describe('translating', () => {
-  test('keeps a draft’s translation with the text that it was made from', async () => {
-    const { review, owner, shopId } = await shopWith([{ ...FRENCH, author: 'Marie Dubois' }]);
-    const { text, reviewId, version } = await review.draft();
-    const translate = () => owner.call(draftsApi.translate, { shopId, reviewId, text, to: 'ja' });
-    const translation = await translate();
-    expect(translation.text).toMatch(/^Marie Dubois様\n[^a-z]+$/);
-    expect(await translate()).toEqual(translation);
-    expect(ai.requestsFor('translation')).toHaveLength(1);
-    expect(JSON.stringify(ai.requests)).not.toMatch(/Marie|Dubois/);
-
-    expect((await review.save(`${text} Merci !`, version)).body).toMatchObject({
-      translation: translation.text,
-      translationLang: 'ja',
-      translatedFrom: text,
-    });
-  });
-
-  test('keeps a review’s translation, and refuses another shop’s review', async () => {
-    const [mine, theirs] = [await shopWith([FRENCH]), await shopWith([FRENCH])];
-    ai.script('translation', ['Un caldo delicioso.']);
-    const translate = ({ review: { reviewId } }) =>
-      mine.owner.attempt(draftsApi.translate, {
-        shopId: mine.shopId,
-        reviewId,
-        text: FRENCH.comment,
-        to: 'es',
-      });
-    await translate(mine);
-    expect(await mine.review.detail()).toMatchObject({
-      translation: 'Un caldo delicioso.',
-      translationLang: 'es',
-    });
-    expect((await translate(theirs)).status).toBe(403);
-    expect((await theirs.review.detail()).translation).toBeNull();
   });
 });
