@@ -6,6 +6,8 @@ export default defineConfig({
   test: {
     include: ['{shared,server/src,dev,test/server}/**/*.test.ts'],
     setupFiles: ['test/helpers/seed-properties.ts'],
+    // PGlite's WebAssembly would otherwise spend longer being optimised than a test file runs.
+    execArgv: ['--liftoff-only'],
     testTimeout: 60_000,
     hookTimeout: 120_000,
   },

@@ -12,17 +12,26 @@ export type GoogleSync = (standIn: StandIn, shops: AboutShop[]) => Promise<void>
 const syncs = import.meta.glob<GoogleSync>('./sync/*.sync.ts', { eager: true, import: 'sync' });
 
 /** Waits until no job is ready or running. */
-export async function finishJobs({ app }: StandIn): Promise<void> {
-  await app.get(PgBoss).drain();
+export async function finishJobs({ app, database }: StandIn): Promise<void> {
+  // Only the queues with work are drained: asking every idle worker costs more than the jobs do.
+  for (;;) {
+    const [busy] = await database.rows<{ name: string }>(
+      `SELECT name FROM pgboss.job WHERE state <= 'active' AND name = ANY($1) LIMIT 1`,
+      [
+        app
+          .get(JobHandlers)
+          .all()
+          .map(({ job }) => job.name),
+      ],
+    );
+    if (!busy) return;
+    await app.get(PgBoss).drain(busy.name);
+  }
 }
 
 export async function runSweeps(standIn: StandIn): Promise<void> {
-  const { app } = standIn;
   // One at a time, so that the outcome never depends on which sweep wins a race.
-  for (const { job } of app.get(JobHandlers).sweeps()) {
-    await app.get(Jobs).enqueue(job, {});
-    await app.get(PgBoss).drain(job.name);
-  }
+  for (const { run } of standIn.app.get(JobHandlers).sweeps()) await run({});
   await finishJobs(standIn);
 }
 

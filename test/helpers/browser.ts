@@ -55,7 +55,14 @@ export function ownDemo({ seeded = false } = {}) {
   const demo = new Demo();
   let server;
   test.beforeAll(async () => {
-    const args = ['dev/run.mjs', 'dev/demo.ts', '--port', '0', ...(seeded ? [] : ['--no-seed'])];
+    const args = [
+      '--liftoff-only',
+      'dev/run.mjs',
+      'dev/demo.ts',
+      '--port',
+      '0',
+      ...(seeded ? [] : ['--no-seed']),
+    ];
     server = await spawnServer(args, /Open Shopbell at (\S+)/);
     demo.api = new StandInClient(server.url);
   });
