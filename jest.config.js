@@ -12,6 +12,7 @@ const asPlatform = (platform, testMatch) => ({
   testMatch: testMatch.map(pattern => `<rootDir>/${pattern}`),
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/native/mocks.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     'node_modules/(?!(@react-native|react-native|@react-navigation|@shopify|@notifee|d3-|internmap))',
   ],
