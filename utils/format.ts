@@ -59,7 +59,7 @@ export function createFormats(
       (value / 100).toLocaleString(language, { style: 'percent', maximumFractionDigits: digits }),
 
     /** Three digits of a large number: "1.23M", or "123万". */
-    compact(value: number): string {
+    compact: (value: number): string => {
       const rounded = Number(value.toPrecision(3));
       const unit = Object.entries(largeUnits[language]).find(([, size]) => rounded >= size);
       return unit ? whole.format(rounded / unit[1]) + unit[0] : whole.format(value);

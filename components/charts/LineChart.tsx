@@ -13,7 +13,7 @@ export function LineChart(chart: ChartProps & ValueAxis) {
   const drawn = chart.points.filter(hasValue);
   return (
     <ChartFrame {...chart}>
-      {({ x, y }, marked = drawn.at(-1)) => (
+      {({ x, y }, marked) => (
         <>
           <Path
             d={line().curve(curveMonotoneX)(drawn.map(point => [x(point), y(point.value)])) ?? ''}

@@ -83,7 +83,7 @@ export const analytics = {
     now: 'This period',
     previous: 'Previous',
     lastYear: 'Last year',
-    line: 'The line is your overall rating, over every review until then',
+    line: 'The line is your overall rating at each date',
   },
   replies: {
     title: 'Your replies',

@@ -43,7 +43,7 @@ export const home = {
   },
   comparison: {
     title: 'New reviews',
-    detail: '{{dates}}, against the same days before',
+    detail: '{{dates}}, compared over the same dates',
     thisMonth: 'This month',
     lastMonth: 'Last month',
     lastYear: 'Last year',

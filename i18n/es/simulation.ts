@@ -13,7 +13,7 @@ export const simulation = {
   averageSpend: 'Gasto medio',
   averageSpendHint: 'Por venta',
   conversion: 'Conversión',
-  conversionHint: 'Cuántos compran',
+  conversionHint: '% que compra',
   save: 'Guardar para este negocio',
   undo: 'Deshacer los cambios',
   correctInputs: 'Corrige los datos para ver la estimación',
@@ -26,8 +26,8 @@ export const simulation = {
   band: {
     title: 'Margen de la estimación',
     detail: 'Si la conversión baja o sube un tercio, hasta el 100 %',
-    low: 'Mínimo',
-    high: 'Máximo',
+    low: 'A la baja',
+    high: 'Al alza',
   },
   impact: {
     title: 'Evolución e impacto',

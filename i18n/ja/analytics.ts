@@ -69,7 +69,7 @@ export const analytics = {
     none: 'この期間の口コミはありません。期間を延ばすか、お客様に口コミをお願いしてみましょう。',
     stars: '星の内訳',
     languages: '口コミの言語',
-    judged: '本文のある{{withText, number}}件のうち{{judged, number}}件をAIが分析',
+    judged: '本文あり{{withText, number}}件中{{judged, number}}件をAIが分析',
   },
   rating: {
     title: '評価',
@@ -77,7 +77,7 @@ export const analytics = {
     now: 'この期間',
     previous: '直前の期間',
     lastYear: '前年同期',
-    line: '線は、その時点までの全口コミによる総合評価です',
+    line: '線は、各時点でのお店の総合評価です',
   },
   replies: {
     title: '返信の状況',

@@ -42,11 +42,11 @@ export const simulation = {
     routes: 'ルート検索が{{rise}}増',
     calls: '電話が{{rise}}増',
     monthly: '月に{{amount}}',
-    basis: '直近30日間の{{leads}}をもとに計算',
+    basis: '直近30日間の{{leads}}が基準',
   },
   target: {
     title: '目標から逆算',
-    detail: '必要な電話とルート検索の件数がわかります',
+    detail: '必要な電話とルート検索の件数',
     label: '月の売上目標',
     routes: '必要なルート検索',
     calls: '必要な電話',

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Day } from '@shopbell/shared/numbers/calendar';
+import { dateParts, type Day } from '@shopbell/shared/numbers/calendar';
 import { Footnote } from '../../components/charts/Footnote';
 import { useFormats } from '../../hooks/useFormats';
 import { monthAndDay } from '../../utils/format';
@@ -8,14 +8,8 @@ import { monthAndDay } from '../../utils/format';
 export function DataThrough({ from, day }: { from: Day; day: Day | null }) {
   const { t } = useTranslation();
   const formats = useFormats();
-  return (
-    <Footnote>
-      {day
-        ? t('analytics.dataThrough', {
-            from: formats.day(from),
-            date: formats.day(day, monthAndDay),
-          })
-        : t('analytics.nothingReported')}
-    </Footnote>
-  );
+  if (!day) return <Footnote>{t('analytics.nothingReported')}</Footnote>;
+  const sameYear = dateParts(from).year === dateParts(day).year;
+  const date = formats.day(day, sameYear ? monthAndDay : undefined);
+  return <Footnote>{t('analytics.dataThrough', { from: formats.day(from), date })}</Footnote>;
 }

@@ -27,6 +27,8 @@ export function TrendCard({ total, previous, lastYear, range, children, ...timel
   const { t } = useTranslation();
   const formats = useFormats();
   const reported = timeline.buckets.some(({ value }) => value !== null);
+  // Then the period before is last year, and one badge says it.
+  const coversYear = timeline.unit === 'month';
 
   // A rise from nothing has no percentage, so it is given as a count.
   function changeFrom(before: number) {
@@ -41,16 +43,19 @@ export function TrendCard({ total, previous, lastYear, range, children, ...timel
   return (
     <Card className="gap-2">
       <View className="flex-row flex-wrap-reverse items-center justify-between gap-2">
-        <View accessible className="shrink">
+        <View accessible className="shrink grow-[100]">
           <Text variant="caption" weight="semibold" tone="muted">
             {timeline.name}
           </Text>
           <Text variant="figure">{reported ? formats.number(total) : NO_FIGURE}</Text>
         </View>
-        <RangePicker {...range} short />
+        {/* It fills the width only when a long total pushes it onto a line of its own. */}
+        <View className="grow">
+          <RangePicker {...range} short />
+        </View>
       </View>
       <View className="flex-row flex-wrap gap-1.5">
-        {previous && previous.count + total > 0 && (
+        {previous && !coversYear && previous.count + total > 0 && (
           <Badge
             mood={moodFrom(previous.count)}
             label={t('analytics.change.previous', {

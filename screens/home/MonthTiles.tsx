@@ -17,7 +17,7 @@ export function MonthTiles({ home: { tiles, monthPending } }: { home: Home }) {
   const starts = [
     metricsSince && t('home.totalsSince', { date: formats.day(metricsSince) }),
     reviewsSince && t('home.reviewsSince', { date: formats.day(reviewsSince) }),
-  ].filter(Boolean);
+  ].flatMap(start => start ?? []);
 
   return (
     <>
@@ -34,7 +34,13 @@ export function MonthTiles({ home: { tiles, monthPending } }: { home: Home }) {
           return tile && <MonthTile key={name} name={name} tile={tile} pending={pending} />;
         })}
       </View>
-      {starts.length > 0 && <Footnote>{starts.join(' · ')}</Footnote>}
+      {starts.length > 0 && (
+        <View className="flex-row flex-wrap gap-x-3 px-1">
+          {starts.map(start => (
+            <Footnote key={start}>{start}</Footnote>
+          ))}
+        </View>
+      )}
     </>
   );
 }

@@ -1,5 +1,3 @@
-import { keywordsApi } from '@shopbell/shared/api/keywords';
-import { simulationApi } from '@shopbell/shared/api/simulation';
 import { button, expect, field, ownDemo, shown, tab, test } from '../helpers/browser';
 import { addFigureShop } from '../helpers/figure-shops';
 
@@ -11,7 +9,9 @@ async function openAnalytics(page) {
   const shop = await addFigureShop(demo.api, 'full');
   await demo.openAs(page, shop);
   await tab(page, 'Analytics').click();
-  return { ask: endpoint => shop.owner.call(endpoint, { shopId: shop.shopId }) };
+  return {
+    ask: async path => (await shop.owner.send('GET', `/shops/${shop.shopId}/${path}`)).body,
+  };
 }
 
 test('a chart gives its total, its changes, a summary and the value under a finger', async ({
@@ -44,7 +44,7 @@ test('a search term becomes a keyword', async ({ page }) => {
   const { ask } = await openAnalytics(page);
   await button(page, 'Add “late night gyoza” as a keyword').click();
   await expect(shown(page, /^Keyword$/)).toHaveCount(2);
-  const { items } = await ask(keywordsApi.list);
+  const { items } = await ask('keywords');
   expect(items.map(({ text }) => text)).toEqual(['ramen kyoto', 'late night gyoza']);
 });
 
@@ -78,16 +78,16 @@ test('the estimate follows the typing into the simulation, and is saved on reque
   await expect(shown(page, '¥106,488')).toBeVisible();
 
   await button(page, 'See the full simulation').click();
-  await expect(shown(page, '¥70,992Low¥141,984High')).toBeVisible();
+  await expect(shown(page, 'Low¥70,992High¥141,984')).toBeVisible();
   await expect(shown(page, 'On last year+¥19,966')).toBeVisible();
   await expect(shown(page, '10% more routes¥8,726 a month')).toBeVisible();
   await field(page, 'Monthly sales target').fill('20万');
   await expect(shown(page, 'Routes needed610256 more a month')).toBeVisible();
-  expect(await ask(simulationApi.read)).toMatchObject({ assumed: true });
+  expect(await ask('simulation')).toMatchObject({ assumed: true });
 
   await button(page, 'Save for this shop').click();
   await expect(button(page, 'Save for this shop')).toHaveCount(0);
-  expect(await ask(simulationApi.read)).toMatchObject({ averageSpend: 850, revenue: 106_488 });
+  expect(await ask('simulation')).toMatchObject({ averageSpend: 850, revenue: 106_488 });
   await button(page, 'Back').click();
   await tab(page, 'Home').click();
   await expect(shown(page, '¥78,880')).toBeVisible();

@@ -2,7 +2,7 @@ import { displayLanguages } from '@shopbell/shared/languages';
 import { i18n } from '../../i18n';
 import { button, expect, ownDemo, shown, tab, test } from '../helpers/browser';
 import { addFigureShop } from '../helpers/figure-shops';
-import { expectNoOverflow } from '../helpers/overflow';
+import { expectNoOverflow, findOverflow } from '../helpers/overflow';
 
 const demo = ownDemo();
 
@@ -72,3 +72,12 @@ for (const language of displayLanguages) {
     }
   });
 }
+
+test('the overflow check finds text that is cut short or spills out', async ({ page }) => {
+  await page.setContent(`<div id="app" style="width: 60px">
+    <div>fits</div>
+    <div style="overflow: hidden; white-space: nowrap">cut short by its box</div>
+    <div style="display: flex"><div>123,456,789,000</div></div>
+  </div>`);
+  expect(await page.evaluate(findOverflow)).toEqual(['cut short by its box', '123,456,789,000']);
+});

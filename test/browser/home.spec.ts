@@ -1,4 +1,3 @@
-import { homeApi } from '@shopbell/shared/api/home';
 import { button, expect, ownDemo, shown, tab, test } from '../helpers/browser';
 import { addFigureShop } from '../helpers/figure-shops';
 
@@ -76,7 +75,7 @@ test('a reached goal is celebrated once', async ({ page }) => {
   await demo.open(page);
   await expect(shown(page, 'You reached 4.3 stars!')).toBeVisible();
   await expect
-    .poll(async () => (await owner.call(homeApi.read, { shopId })).rating.celebrate)
+    .poll(async () => (await owner.send('GET', `/shops/${shopId}/home`)).body.rating.celebrate)
     .toBeNull();
 
   await Promise.all([page.waitForResponse(/metrics\/refresh/), page.reload()]);

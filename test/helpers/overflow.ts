@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 /** Runs in the page. Lists each text in front that is cut short, or is wider than a box around it. */
-function findOverflow() {
+export function findOverflow() {
   const TOLERANCE = 1;
   const walker = document.createTreeWalker(document.querySelector('#app'), NodeFilter.SHOW_TEXT);
   const found = [];

@@ -36,12 +36,13 @@ export function RatingTrend({ reviews }: { reviews: ReviewAnalytics }) {
 
   const meanOf = ({ average }: ReviewTally) =>
     average === null ? NO_FIGURE : formats.decimal(average, 2);
+  const previous = { label: t('analytics.rating.previous'), value: meanOf(reviews.previous) };
   return (
     <Panel title={title} detail={t('analytics.rating.detail')}>
       <FigureRow
         figures={[
           { label: t('analytics.rating.now'), value: meanOf(reviews), tone: 'brand' },
-          { label: t('analytics.rating.previous'), value: meanOf(reviews.previous) },
+          ...(reviews.unit === 'month' ? [] : [previous]),
           { label: t('analytics.rating.lastYear'), value: meanOf(reviews.lastYear) },
         ]}
       />

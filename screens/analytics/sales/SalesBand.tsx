@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FigureRow } from '../../../components/charts/FigureRow';
+import { FactRow } from '../../../components/charts/FactRow';
 import { Panel } from '../../../components/charts/Panel';
 import type { SalesForm } from '../../../hooks/analytics/useSalesForm';
 
@@ -7,12 +7,8 @@ export function SalesBand({ form: { estimate, money } }: { form: SalesForm }) {
   const { t } = useTranslation();
   return (
     <Panel title={t('simulation.band.title')} detail={t('simulation.band.detail')}>
-      <FigureRow
-        figures={[
-          { label: t('simulation.band.low'), value: money(estimate.band.low) },
-          { label: t('simulation.band.high'), value: money(estimate.band.high) },
-        ]}
-      />
+      <FactRow label={t('simulation.band.low')} value={money(estimate.band.low)} />
+      <FactRow label={t('simulation.band.high')} value={money(estimate.band.high)} />
     </Panel>
   );
 }
