@@ -10,9 +10,8 @@ export function teachPhrasebook(
   { occasions, praise, grievances }: Phrasebook,
 ): void {
   const answers = [...praise, ...grievances].map(({ answer }) => answer);
-  const reasons = grievances.map(({ reason }) => reason);
   known.add(
-    ...[...occasions, ...answers, ...reasons, ...thanks, ...farewells].map(translations => ({
+    ...[...occasions, ...answers, ...thanks, ...farewells].map(translations => ({
       translations,
     })),
     ...praise.flatMap(({ topic, remarks }) =>
@@ -27,7 +26,6 @@ export function teachPhrasebook(
 export function teachReviews({ known }: FakeAi, reviews: WrittenReview[]): void {
   for (const { author, translations, praised, criticised, complaint, draft } of reviews) {
     if (translations) known.add({ translations, praised, criticised, complaint });
-    if (complaint) known.add({ translations: complaint });
     if (draft) known.add({ translations: draft }, { translations: withoutName(draft, author) });
   }
 }
