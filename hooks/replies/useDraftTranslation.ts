@@ -4,11 +4,17 @@ import type { TextLanguage } from '@shopbell/shared/languages';
 import { useTranslated } from '../reviews/useTranslated';
 import { useDisplayLanguage } from '../useDisplayLanguage';
 
+interface Source {
+  text: string;
+  to: TextLanguage;
+  kept?: string | null;
+}
+
 /** A draft's translation, for checking. It stays with the text that it was made from. */
 export function useDraftTranslation({ id: reviewId, draft }: ReviewDetail, shownText: string) {
   const displayLanguage = useDisplayLanguage();
   const readable = draft?.translationLang === displayLanguage ? draft : undefined;
-  const [{ kept, ...source }, setSource] = useState({
+  const [{ kept, ...source }, setSource] = useState<Source>({
     text: readable?.translatedFrom ?? '',
     to: displayLanguage,
     kept: readable?.translation,

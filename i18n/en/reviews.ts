@@ -34,6 +34,7 @@ export const reviews = {
     complaint: 'Likely complaint',
     below_threshold: 'Left for you to answer',
   },
+  criticised: 'Criticises: {{topics}}',
   flagAdvice: 'Read the reply with extra care before sending.',
   empty: {
     all: {

@@ -32,7 +32,7 @@ export const reply = {
     status: {
       writing: '作成中…',
       saving: '保存中…',
-      saved: '保存済み',
+      saved: '保存済',
       onDevice: 'この端末に保存済み',
     },
   },
@@ -66,7 +66,7 @@ export const reply = {
     ofReply: '返信を翻訳',
     loading: '翻訳しています…',
     again: 'もう一度翻訳する',
-    forChecking: '確認用の{{language}}訳です。送信されません。',
+    forChecking: '{{language}}訳（送信されません）',
     outdated: '編集前の訳です。「翻訳」で更新できます。',
   },
   conflict: {
@@ -128,7 +128,7 @@ export const reply = {
     confirm: '返信を削除する',
   },
   rejection: {
-    title: '返信がGoogleに承認されませんでした',
+    title: 'Googleで不承認になりました',
     rewrite: '書き直す',
     instruction:
       'この返信はGoogleに承認されませんでした。{{reason}}その点を直して書き直してください。不承認のことには触れないでください。',

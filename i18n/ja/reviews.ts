@@ -34,6 +34,7 @@ export const reviews = {
     complaint: '苦情の可能性',
     below_threshold: '自動返信の対象外',
   },
+  criticised: '指摘された点：{{topics}}',
   flagAdvice: '送信する前に、返信をよくご確認ください。',
   empty: {
     all: {

@@ -71,7 +71,9 @@ test('scrolling reaches the oldest review without keeping every row', async ({ p
 
 test('the icon opens the shop’s reviews on Google', async ({ page }) => {
   const { owner, shopId } = await openInbox(demo, page, {});
-  await page.evaluate(() => (window.open = url => void (document.title = url)) && null);
+  await page.evaluate(() => {
+    window.open = url => void (document.title = url);
+  });
   await button(page, 'Open the reviews on Google').click();
   await expect(page).toHaveTitle((await owner.send('GET', `/shops/${shopId}`)).body.reviewsUrl);
 });

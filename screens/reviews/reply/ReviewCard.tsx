@@ -1,21 +1,19 @@
-import Flag from 'lucide-react-native/icons/flag';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isBlank } from '@shopbell/shared/text';
 import { Card } from '../../../components/Card';
 import { Monogram } from '../../../components/Monogram';
-import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import type { KnownReview } from '../../../hooks/reviews/useReview';
 import { useReviewTranslation } from '../../../hooks/reviews/useReviewTranslation';
 import { Byline } from '../Byline';
 import { CardTranslation } from './CardTranslation';
+import { FlagNotice } from './FlagNotice';
 
 // Memoised, because the page around it renders on every keystroke.
 export const ReviewCard = memo(function ReviewCard({ review }: { review: KnownReview }) {
   const { t } = useTranslation();
-  const { flagReason, complaintReason } = review;
   return (
     <Card className="gap-2.5">
       <View className="flex-row items-center gap-3">
@@ -29,14 +27,7 @@ export const ReviewCard = memo(function ReviewCard({ review }: { review: KnownRe
       ) : (
         <ReviewText review={review} />
       )}
-      {flagReason && (
-        <Notice
-          mood="danger"
-          icon={Flag}
-          title={t(`reviews.flags.${flagReason}`)}
-          message={complaintReason || t('reviews.flagAdvice')}
-        />
-      )}
+      <FlagNotice review={review} />
     </Card>
   );
 });
