@@ -1,7 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { SECOND } from '@shopbell/shared/durations';
+import { Jobs } from '../common/jobs/jobs';
 import type { LocationAccess } from '../integrations/google/google-access';
 import { LinkTokensService } from './link-tokens.service';
+import { checkPermissionJob } from './permission.jobs';
 
 /** Leaves time to answer inside the app's 20-second timeout. */
 const LONGEST_WAIT = 16 * SECOND;
@@ -12,11 +14,16 @@ const LONGEST_WAIT = 16 * SECOND;
  */
 @Injectable()
 export class LinkAccessService {
-  constructor(private readonly tokens: LinkTokensService) {}
+  constructor(
+    private readonly jobs: Jobs,
+    private readonly tokens: LinkTokensService,
+  ) {}
 
   async forJob(shopId: string): Promise<LocationAccess> {
-    const { accountId, locationId } = await this.tokens.usableLink(shopId);
-    return { accountId, locationId, token: rejected => this.tokens.accessToken(shopId, rejected) };
+    return {
+      ...this.tokens.accessThrough(await this.tokens.usableLink(shopId)),
+      onDenied: () => this.jobs.enqueue(checkPermissionJob, { shopId }),
+    };
   }
 
   /** Ask once per request: all the calls made with the answer share one deadline. */

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { HOUR, MINUTE } from '@shopbell/shared/durations';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
+import type { LocationAccess } from '../integrations/google/google-access';
 import { GoogleError } from '../integrations/google/google-error';
 import { GoogleOAuth, type GoogleTokens } from '../integrations/google/google-oauth';
 import { LinkEntity } from './entities/link.entity';
@@ -31,6 +32,10 @@ export class LinkTokensService {
     return link;
   }
 
+  accessThrough({ shopId, accountId, locationId }: LinkEntity): LocationAccess {
+    return { accountId, locationId, token: rejected => this.accessToken(shopId, rejected) };
+  }
+
   async accessToken(shopId: string, rejected?: string): Promise<string> {
     const lookUp = () => this.lookups.run(shopId, () => this.storedOrRefreshed(shopId, rejected));
     const token = await lookUp();
@@ -58,7 +63,9 @@ export class LinkTokensService {
     const sealedTokens = this.vault.seal({ ...fresh, refreshToken });
     await this.database.transaction(async () => {
       const isCurrent = await this.update(link, { sealedTokens, failingSince: null });
-      if (isCurrent) await this.health.clearBroken(link.shopId);
+      const links = this.database.repository(LinkEntity);
+      if (isCurrent && (await links.existsBy({ id: link.id, denied: false })))
+        await this.health.clearBroken(link.shopId);
     });
     return fresh.accessToken;
   }

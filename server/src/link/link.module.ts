@@ -9,6 +9,7 @@ import { LinkTokensService } from './link-tokens.service';
 import { LinkController } from './link.controller';
 import { LinkJobs } from './link.jobs';
 import { LinkingService } from './linking.service';
+import { PermissionJobs } from './permission.jobs';
 import { TokenVault } from './token-vault';
 import { UnlinkingService } from './unlinking.service';
 
@@ -23,6 +24,7 @@ import { UnlinkingService } from './unlinking.service';
     LinkJobs,
     LinkTicketsService,
     LinkTokensService,
+    PermissionJobs,
     TokenVault,
     UnlinkingService,
   ],

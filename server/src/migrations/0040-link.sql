@@ -8,7 +8,8 @@ CREATE TABLE links (
   "newReviewUri" text,
   "sealedTokens" text NOT NULL,
   "failingSince" timestamptz,
-  refused boolean NOT NULL DEFAULT false
+  refused boolean NOT NULL DEFAULT false,
+  denied boolean NOT NULL DEFAULT false
 );
 CREATE INDEX ON links ("googleUserId");
 CREATE INDEX ON links ("failingSince") WHERE "failingSince" IS NOT NULL;

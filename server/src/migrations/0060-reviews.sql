@@ -55,12 +55,14 @@ CREATE TABLE review_imports (
   "polledAt" timestamptz NOT NULL,
   "succeededAt" timestamptz NOT NULL,
   "firstEndedAt" timestamptz,
+  "ratingsUnannounced" boolean NOT NULL DEFAULT true,
 
   "fullDueAt" timestamptz NOT NULL,
   phase text NOT NULL DEFAULT 'idle',
   "firstReading" bigint NOT NULL DEFAULT 0,
   "pageToken" text,
   attempts integer NOT NULL DEFAULT 0,
+  "partFailures" integer NOT NULL DEFAULT 0,
   "resumeAt" timestamptz
 );
 CREATE INDEX ON review_imports ("polledAt");

@@ -4,6 +4,7 @@ import { Access, type ShopCaller } from '../common/http/access';
 import { CalledBy, Input, Route } from '../common/http/route';
 import { LinkAccessService } from '../link/link-access.service';
 import { PollService } from './import/poll.service';
+import { RefreshAllowance } from './import/refresh-allowance';
 import { ReviewListService } from './review-list.service';
 import { ReviewSummaryService } from './review-summary.service';
 
@@ -14,6 +15,7 @@ export class ReviewsController {
     private readonly summaries: ReviewSummaryService,
     private readonly links: LinkAccessService,
     private readonly polls: PollService,
+    private readonly refreshes: RefreshAllowance,
   ) {}
 
   @Route(reviewsApi.list, Access.shop('reviews'))
@@ -33,7 +35,8 @@ export class ReviewsController {
 
   @Route(reviewsApi.refresh, Access.shop('reviews'))
   async refresh(@CalledBy() { shopId }: ShopCaller) {
-    await this.polls.poll(await this.links.forPerson(shopId), shopId);
+    if (await this.refreshes.take(shopId))
+      await this.polls.poll(await this.links.forPerson(shopId), shopId);
     return this.summaries.summary(shopId);
   }
 }

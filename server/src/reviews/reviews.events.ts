@@ -13,5 +13,5 @@ export const reviewEdited: EventKind<AboutReview> = { event: 'review-edited' };
 export const reviewFlagged: EventKind<AboutReview> = { event: 'review-flagged' };
 export const replyRejected: EventKind<AboutReview> = { event: 'reply-rejected' };
 export const firstImportEnded: EventKind<AboutShop> = { event: 'first-import-ended' };
-/** The first import ended, or reviews have been added, changed or deleted since. */
+/** The first import ended, or reviews have been added, changed or deleted since. Never in mid-import. */
 export const ratingsChanged: EventKind<AboutShop> = { event: 'ratings-changed' };

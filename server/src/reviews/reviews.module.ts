@@ -6,6 +6,7 @@ import { ImportHealthService } from './import/import-health.service';
 import { ImportSchedule } from './import/import-schedule';
 import { ImportJobs } from './import/import.jobs';
 import { PollService } from './import/poll.service';
+import { RefreshAllowance } from './import/refresh-allowance';
 import { ReviewMirror } from './import/review-mirror';
 import { ReviewReader } from './import/review-reader';
 import { RetentionJobs } from './retention.jobs';
@@ -23,6 +24,7 @@ import { ReviewsController } from './reviews.controller';
     ImportJobs,
     ImportSchedule,
     PollService,
+    RefreshAllowance,
     RetentionJobs,
     ReviewFlagsService,
     ReviewListService,

@@ -7,6 +7,8 @@ export interface GoogleAccess {
    * Their calls go ahead of background work, and all of them end by then.
    */
   deadline?: number;
+  /** Told when Google turns down a call although its token is fresh. */
+  onDenied?: () => Promise<void>;
 }
 
 export interface LocationAccess extends GoogleAccess {

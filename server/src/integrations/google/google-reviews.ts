@@ -47,6 +47,11 @@ export class GoogleReviews {
     };
   }
 
+  /** Tells a failure of the whole location from that of one page or review. */
+  async assertListable(access: LocationAccess): Promise<void> {
+    await this.transport.read(access, reviewsUrl(access), { pageSize: 1 });
+  }
+
   /** Null once the review has been deleted. */
   async get(access: LocationAccess, externalId: string): Promise<GoogleReview | null> {
     try {
@@ -56,7 +61,7 @@ export class GoogleReviews {
     } catch (error) {
       if (!isGoogleProblem(error, 'not_found')) throw error;
       // A whole location can give stray 404s, so one is believed only while listing works.
-      await this.transport.read(access, reviewsUrl(access), { pageSize: 1 });
+      await this.assertListable(access);
       return null;
     }
   }

@@ -51,8 +51,10 @@ export class GoogleTransport {
     if (response.status === 401) {
       response = await this.fetch(request, await this.getReady(access, token), access.deadline);
     }
-    if (!response.ok) throw await readFailure(response, isWrite(request));
-    return response.json().catch(noAnswerTo(request)) as Promise<Answer>;
+    if (response.ok) return response.json().catch(noAnswerTo(request)) as Promise<Answer>;
+    const failure = await readFailure(response, isWrite(request));
+    if (failure.problem === 'needs_relink') await access.onDenied?.();
+    throw failure;
   }
 
   /** Waits for a turn, and gives the token to use in it. */

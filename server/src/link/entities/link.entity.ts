@@ -16,4 +16,6 @@ export class LinkEntity {
   @Column('timestamptz', { nullable: true }) failingSince!: Date | null;
   /** The tokens are dead, and only relinking helps. */
   @Column('boolean', { default: false }) refused!: boolean;
+  /** The tokens work, but Google keeps their user out of the location. */
+  @Column('boolean', { default: false }) denied!: boolean;
 }

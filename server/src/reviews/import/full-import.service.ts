@@ -1,12 +1,13 @@
-import { Injectable } from '@nestjs/common';
-import { IsNull, LessThan } from 'typeorm';
+import { Injectable, Logger } from '@nestjs/common';
+import { IsNull, LessThan, MoreThan } from 'typeorm';
 import { DAY, HOUR, MINUTE } from '@shopbell/shared/durations';
 import { Clock } from '../../common/clock';
 import { Database } from '../../common/database/database';
 import type { JobKind } from '../../common/jobs/declarations';
 import { Jobs } from '../../common/jobs/jobs';
 import type { LocationAccess } from '../../integrations/google/google-access';
-import { isGoogleProblem } from '../../integrations/google/google-error';
+import { GoogleError, isGoogleProblem } from '../../integrations/google/google-error';
+import { GoogleReviews } from '../../integrations/google/google-reviews';
 import type { AboutShop } from '../../shops/shops.events';
 import { ReviewImportEntity } from '../entities/review-import.entity';
 import { ReviewEntity } from '../entities/review.entity';
@@ -17,6 +18,8 @@ import { ReviewReader } from './review-reader';
 
 const FULL_IMPORT_INTERVAL = 7 * DAY;
 const LONGEST_RETRY_WAIT = HOUR;
+/** About half an hour of retries. */
+const MAX_PART_FAILURES = 6;
 
 export const fullImportJob: JobKind<AboutShop> = {
   name: 'import-all-reviews',
@@ -31,6 +34,7 @@ export class FullImportService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly jobs: Jobs,
+    private readonly google: GoogleReviews,
     private readonly reader: ReviewReader,
     private readonly mirror: ReviewMirror,
     private readonly health: ImportHealthService,
@@ -82,7 +86,8 @@ export class FullImportService {
       // Page tokens expire, and the only way on is then from the first page.
       if (isGoogleProblem(error, 'refused'))
         await this.imports().update(shopId, { pageToken: null });
-      throw error;
+      await this.throwUnlessHopeless(access, shopId, error);
+      await this.imports().update(shopId, { phase: 'confirming' });
     }
   }
 
@@ -110,19 +115,50 @@ export class FullImportService {
       select: { shopId: true, externalId: true },
       where: { shopId, deletedAt: IsNull(), reading: LessThan(firstReading) },
     });
-    for (const review of unlisted) await this.reader.readOne(access, review);
+    for (const review of unlisted) {
+      await this.reader
+        .readOne(access, review)
+        .catch((error: unknown) => this.throwUnlessHopeless(access, shopId, error));
+    }
+  }
+
+  /**
+   * Google can fail one part for good, such as the pages beyond about 5,000 reviews. The import
+   * then goes on without it, and another follows in a day. An outage of the whole never counts.
+   */
+  private async throwUnlessHopeless(
+    access: LocationAccess,
+    shopId: string,
+    error: unknown,
+  ): Promise<void> {
+    if (!(error instanceof GoogleError)) throw error;
+    await this.google.assertListable(access);
+    await this.imports().increment({ shopId }, 'partFailures', 1);
+    if (await this.imports().existsBy({ shopId, partFailures: LessThan(MAX_PART_FAILURES) }))
+      throw error;
+    const tomorrow = this.clock.after(DAY);
+    await this.imports().update({ shopId, fullDueAt: MoreThan(tomorrow) }, { fullDueAt: tomorrow });
+    Logger.warn({ msg: 'An import left out what Google keeps failing', shopId, err: error });
   }
 
   private finish(shopId: string): Promise<void> {
     return this.database.transaction(async () => {
-      await this.imports().update(shopId, { phase: 'idle', attempts: 0, resumeAt: null });
+      await this.imports().update(shopId, {
+        phase: 'idle',
+        attempts: 0,
+        partFailures: 0,
+        resumeAt: null,
+      });
       const { affected: wasFirst } = await this.imports().update(
         { shopId, firstEndedAt: IsNull() },
         { firstEndedAt: this.clock.now() },
       );
-      if (!wasFirst) return;
-      await this.jobs.publish(firstImportEnded, { shopId });
-      await this.jobs.publish(ratingsChanged, { shopId });
+      const { affected: rerated } = await this.imports().update(
+        { shopId, ratingsUnannounced: true },
+        { ratingsUnannounced: false },
+      );
+      if (wasFirst) await this.jobs.publish(firstImportEnded, { shopId });
+      if (rerated) await this.jobs.publish(ratingsChanged, { shopId });
     });
   }
 

@@ -4,13 +4,11 @@ import { Clock } from '../../common/clock';
 import { Settings } from '../../common/config/settings';
 import { Database } from '../../common/database/database';
 import type { AboutShop } from '../../shops/shops.events';
+import { turnsPerMinute } from './budget';
 import type { ReviewAtGoogle } from './review-mirror';
 
 /** Turns are given out once a minute, a little early or late, so this is every second turn. */
 const POLL_AFTER = 90 * SECOND;
-
-/** Of each minute's requests to Google. A full import counts once here, but reads many pages. */
-const budgetShares = { polls: 0.5, moderation: 0.1, fullImports: 0.01 };
 
 const hasWorkingLink = `"shopId" IN (SELECT id FROM shops WHERE "linkState" IN ('linked', 'stalled'))`;
 
@@ -39,7 +37,7 @@ export class ImportSchedule {
          SELECT "shopId" FROM review_imports WHERE "polledAt" <= $2 AND ${hasWorkingLink}
          ORDER BY "polledAt" LIMIT $3))
        RETURNING "shopId"`,
-      [this.clock.now(), this.clock.before(POLL_AFTER), this.turnsFor('polls')],
+      [this.clock.now(), this.clock.before(POLL_AFTER), turnsPerMinute(this.settings, 'polls')],
     );
   }
 
@@ -48,7 +46,7 @@ export class ImportSchedule {
       `SELECT "shopId" FROM review_imports
        WHERE COALESCE("resumeAt", "fullDueAt") <= $1 AND ${hasWorkingLink}
        ORDER BY COALESCE("resumeAt", "fullDueAt") LIMIT $2`,
-      [this.clock.now(), this.turnsFor('fullImports')],
+      [this.clock.now(), turnsPerMinute(this.settings, 'fullImports')],
     );
   }
 
@@ -63,11 +61,7 @@ export class ImportSchedule {
            AND ("moderationCheckAt" IS NULL OR "moderationCheckAt" <= $1)
          ORDER BY "moderationCheckAt" NULLS FIRST LIMIT $2))
        RETURNING "shopId", "externalId"`,
-      [this.clock.now(), this.turnsFor('moderation')],
+      [this.clock.now(), turnsPerMinute(this.settings, 'moderation')],
     );
-  }
-
-  private turnsFor(work: keyof typeof budgetShares): number {
-    return Math.ceil(this.settings.GOOGLE_REQUESTS_PER_MINUTE * budgetShares[work]);
   }
 }

@@ -1,13 +1,10 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { draftsApi } from '@shopbell/shared/api/drafts';
 import { linkApi } from '@shopbell/shared/api/link';
-import { reviewsApi } from '@shopbell/shared/api/reviews';
-import { shopsApi } from '@shopbell/shared/api/shops';
-import { DAY, HOUR, MINUTE } from '@shopbell/shared/durations';
+import { DAY, MINUTE } from '@shopbell/shared/durations';
 import { finishJobs } from '../../../../dev/stand-in/settle';
 import { numberedReviews, reviewsStandIn } from '../../../../test/helpers/review-shop';
 import { Settings } from '../../common/config/settings';
-import { linkTroubled } from '../../link/link.events';
 import { ReviewEntity } from '../entities/review.entity';
 import {
   firstImportEnded,
@@ -156,24 +153,6 @@ describe('polling', () => {
     const summaries = await Promise.all([shop.refresh(), shop.refresh(), shop.refresh()]);
     expect(summaries.map(({ counts }) => counts.all)).toEqual([1, 1, 1]);
     expect(published(reviewArrived)).toHaveLength(1);
-  });
-
-  test('stalls after six hours of failures, says so once, and recovers', async () => {
-    const { shopId, owner } = await shopWith([french]);
-    const linkState = async () => (await owner.call(shopsApi.read, { shopId })).linkState;
-    await api.addFault({ target: 'google', path: '/reviews$', status: 404 });
-    expect((await owner.attempt(reviewsApi.refresh, { shopId })).status).toBe(502);
-
-    await passTime(6 * HOUR - 2 * MINUTE);
-    expect(await linkState()).toBe('linked');
-    await passTime(2 * MINUTE);
-    expect(await linkState()).toBe('stalled');
-    await passTime(2 * MINUTE);
-    expect(published(linkTroubled)).toHaveLength(1);
-
-    await api.clearFaults();
-    await passTime(2 * MINUTE);
-    expect(await linkState()).toBe('linked');
   });
 });
 

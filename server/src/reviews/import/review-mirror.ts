@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { Any, IsNull, LessThan, Not } from 'typeorm';
+import { Any, IsNull, LessThan, LessThanOrEqual, Not } from 'typeorm';
 import { Clock } from '../../common/clock';
 import { Database } from '../../common/database/database';
 import { Jobs } from '../../common/jobs/jobs';
@@ -144,10 +144,19 @@ export class ReviewMirror {
     }
   }
 
+  /** The mean of half an import could reach a rating goal that the whole doesn't. */
   private async announceRatings(shopId: string): Promise<void> {
-    const complete = await this.database
-      .repository(ReviewImportEntity)
-      .existsBy({ shopId, firstEndedAt: Not(IsNull()) });
+    const imports = this.database.repository(ReviewImportEntity);
+    const { affected: postponed } = await imports
+      .createQueryBuilder()
+      .update({ ratingsUnannounced: true })
+      .where([
+        { shopId, phase: Not('idle') },
+        { shopId, fullDueAt: LessThanOrEqual(this.clock.now()) },
+      ])
+      .execute();
+    const complete =
+      !postponed && (await imports.existsBy({ shopId, firstEndedAt: Not(IsNull()) }));
     if (complete) await this.jobs.publish(ratingsChanged, { shopId });
   }
 
