@@ -10,6 +10,8 @@ import { NoShopPage } from '../screens/shops/NoShopPage';
 import { session } from '../services/session';
 import { usePalette } from '../theme/PaletteScope';
 import { EntryStack } from './EntryStack';
+import { NotificationGateway } from './NotificationGateway';
+import { rootNavigation } from './rootNavigation';
 import { ShopTabs } from './ShopTabs';
 
 export function AppRoutes() {
@@ -25,6 +27,7 @@ export function AppRoutes() {
     <AccountProvider key={user.id} user={user}>
       <ShopsProvider fallback={query => <NoShopPage unloaded={query} />}>
         <SignedInRoutes />
+        <NotificationGateway />
       </ShopsProvider>
     </AccountProvider>
   );
@@ -50,7 +53,11 @@ function SignedInRoutes() {
 function Navigation({ children }: { children: ReactNode }) {
   const colors = { ...DefaultTheme.colors, background: usePalette().canvas };
   return (
-    <NavigationContainer theme={{ ...DefaultTheme, colors }} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={rootNavigation}
+      theme={{ ...DefaultTheme, colors }}
+      documentTitle={{ enabled: false }}
+    >
       {children}
     </NavigationContainer>
   );

@@ -4,6 +4,7 @@ import { CreateAccountScreen } from '../screens/auth/CreateAccountScreen';
 import { NewPasswordScreen } from '../screens/auth/NewPasswordScreen';
 import { RequestResetScreen } from '../screens/auth/RequestResetScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { AcceptInviteScreen } from '../screens/invites/AcceptInviteScreen';
 import type { EntryParams } from './types';
 
 const Stack = createNativeStackNavigator<EntryParams>();
@@ -16,6 +17,7 @@ export function EntryStack() {
       <Stack.Screen name="ConfirmAddress" component={ConfirmAddressScreen} />
       <Stack.Screen name="RequestReset" component={RequestResetScreen} />
       <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
+      <Stack.Screen name="AcceptInvite" component={AcceptInviteScreen} />
     </Stack.Navigator>
   );
 }

@@ -3,6 +3,7 @@ import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import House from 'lucide-react-native/icons/house';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
 import type { Permission } from '@shopbell/shared/api/shops';
@@ -18,6 +19,7 @@ const Tabs = createBottomTabNavigator<TabParams>();
 const allTabs: { root: TabRoot; icon: Glyph; needs?: Permission }[] = [
   { root: 'Home', icon: House },
   { root: 'Reviews', icon: MessageSquareText, needs: 'reviews' },
+  { root: 'Posts', icon: Megaphone, needs: 'posts' },
   { root: 'Analytics', icon: ChartColumn, needs: 'analytics' },
   { root: 'More', icon: Ellipsis },
 ];

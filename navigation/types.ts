@@ -10,9 +10,13 @@ export type EntryParams = {
   ConfirmAddress: CredentialsInput;
   RequestReset: AddressInput;
   NewPassword: AddressInput;
+  AcceptInvite: undefined;
 };
 
-export type SettingsTab = 'reply' | 'language';
+export type AnalyticsTab = 'overview' | 'meo' | 'aio' | 'improve';
+
+export type SettingsTab =
+  'autopilot' | 'reply' | 'posts' | 'language' | 'devices' | 'contact' | 'deletion';
 
 /** Every tab has its own stack of these, so an inner screen opens in whichever tab asked for it. */
 export type StackParams = {
@@ -24,16 +28,37 @@ export type StackParams = {
   >;
   /** Without a review, it starts at the first one of the queue. */
   Reply: { reviewId?: string; scope?: QueueScope };
-  Analytics: { metric?: 'views' | 'routes' | 'calls' | 'web' | 'reviews' } | undefined;
+  Analytics:
+    { tab?: AnalyticsTab; metric?: 'views' | 'routes' | 'calls' | 'web' | 'reviews' } | undefined;
   Simulation: { months?: 1 | 3 | 12 } | undefined;
   More: undefined;
   Keywords: undefined;
   Keyword: { keywordId: string };
   ShopDetails: undefined;
   Settings: { tab?: SettingsTab } | undefined;
+  Notifications: undefined;
+  GoogleLink: undefined;
+  AutopilotHistory: undefined;
+  Posts: undefined;
+  Post: { postId?: string } | undefined;
+  BasicInfo: undefined;
+  ListingField: { field: string };
+  SpecialDays: undefined;
+  Menu: undefined;
+  BulkMenu: undefined;
+  ChangeAlerts: undefined;
+  RankHistory: { keywordId: string };
+  MentionHistory: { keywordId: string };
+  Todos: undefined;
+  Consultation: undefined;
+  Surveys: undefined;
+  Survey: { surveyId: string };
+  SurveyEditor: { surveyId?: string } | undefined;
+  /** By default, of the current shop. */
+  Staff: { shopId: string } | undefined;
 };
 
-export type TabRoot = 'Home' | 'Reviews' | 'Analytics' | 'More';
+export type TabRoot = 'Home' | 'Reviews' | 'Posts' | 'Analytics' | 'More';
 
 export type TabParams = Record<`${TabRoot}Tab`, NavigatorScreenParams<StackParams> | undefined>;
 

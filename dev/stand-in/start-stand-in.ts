@@ -23,6 +23,8 @@ const UNLIMITED = '100000000';
 const standInSettings = {
   PORT: '0',
   LOG_LEVEL: 'warn',
+  SUPPORT_EMAIL: 'support@shopbell.test',
+  PLACES_API_KEY: 'stand-in',
   TOKEN_SECRET: 'stand-in-token-secret-not-for-real-use',
   ENCRYPTION_SECRET: 'stand-in-encryption-secret-not-for-real-use',
   REQUESTS_PER_MINUTE: UNLIMITED,

@@ -33,6 +33,7 @@ export const common = {
   tabs: {
     Home: 'Home',
     Reviews: 'Reviews',
+    Posts: 'Posts',
     Analytics: 'Analytics',
     More: 'More',
   },

@@ -33,6 +33,7 @@ export const common = {
   tabs: {
     Home: 'Inicio',
     Reviews: 'Reseñas',
+    Posts: 'Posts',
     Analytics: 'Análisis',
     More: 'Más',
   },

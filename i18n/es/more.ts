@@ -1,8 +1,24 @@
 export const more = {
-  keywords: 'Palabras clave',
-  settings: 'Ajustes',
+  rows: {
+    Consultation: 'Consulta con la IA',
+    Todos: 'Tareas',
+    Surveys: 'Encuestas',
+    Keywords: 'Palabras clave',
+    BasicInfo: 'Información básica',
+    Menu: 'Carta',
+    ChangeAlerts: 'Avisos de cambios',
+    ShopDetails: 'Perfil del negocio',
+    GoogleLink: 'Conexión con Google',
+    Staff: 'Equipo',
+    Settings: 'Ajustes',
+  },
   settingsTabs: {
+    autopilot: 'Piloto automático',
     reply: 'Respuestas',
+    posts: 'Posts',
     language: 'Idioma',
+    devices: 'Dispositivos',
+    contact: 'Contacto',
+    deletion: 'Eliminar cuenta',
   },
 };

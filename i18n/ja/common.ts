@@ -32,6 +32,7 @@ export const common = {
   tabs: {
     Home: 'ホーム',
     Reviews: '口コミ',
+    Posts: '投稿',
     Analytics: '分析',
     More: 'その他',
   },

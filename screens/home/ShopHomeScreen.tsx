@@ -9,7 +9,12 @@ import { monthAndDay } from '../../utils/format';
 import { RefreshFailure } from '../analytics/RefreshFailure';
 import { Loaded } from '../common/Loaded';
 import { Screen } from '../common/Screen';
+import { PendingInvites } from '../invites/PendingInvites';
+import { LinkBanner } from '../link/LinkBanner';
+import { NotificationBell } from '../notifications/NotificationBell';
 import { ShopSwitcher } from '../shops/ShopSwitcher';
+import { AgencyCorner } from '../skins/AgencyCorner';
+import { NextTodos } from '../todos/NextTodos';
 import { GoalCelebration } from './GoalCelebration';
 import { MonthSales } from './MonthSales';
 import { MonthTiles } from './MonthTiles';
@@ -23,8 +28,13 @@ export function ShopHomeScreen() {
   // A copy kept on the phone may still hold a goal that has been celebrated since.
   const confirmed = query.isFetchedAfterMount && query.isSuccess && !query.isStale;
   return (
-    <Screen title={<ShopSwitcher caption={useCaption(query.data)} />}>
+    <Screen
+      actions={<NotificationBell />}
+      title={<ShopSwitcher caption={useCaption(query.data)} />}
+    >
       <Scroll onRefresh={sync.refresh}>
+        <LinkBanner />
+        <PendingInvites />
         <Loaded query={query}>
           {home => (
             <View className="gap-3">
@@ -43,6 +53,8 @@ export function ShopHomeScreen() {
             </View>
           )}
         </Loaded>
+        <NextTodos />
+        <AgencyCorner />
       </Scroll>
     </Screen>
   );

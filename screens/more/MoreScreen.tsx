@@ -1,6 +1,3 @@
-import Settings from 'lucide-react-native/icons/settings';
-import Store from 'lucide-react-native/icons/store';
-import Tag from 'lucide-react-native/icons/tag';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Scroll } from '../../components/layout/Scroll';
@@ -13,6 +10,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { LogOutButton } from '../auth/LogOutButton';
 import { Screen } from '../common/Screen';
 import { ShopSheet } from '../shops/ShopSheet';
+import { destinationsFor } from './destinations';
 
 export function MoreScreen({ navigation }: ScreenProps<'More'>) {
   const { t } = useTranslation();
@@ -30,27 +28,18 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>) {
             onPress={() => setSwitching(true)}
           />
         </RowGroup>
-        <RowGroup>
-          {shop.canManage && (
-            <ListRow
-              icon={Tag}
-              label={t('more.keywords')}
-              onPress={() => navigation.navigate('Keywords')}
-            />
-          )}
-          {shop.canManage && (
-            <ListRow
-              icon={Store}
-              label={t('shops.details')}
-              onPress={() => navigation.navigate('ShopDetails')}
-            />
-          )}
-          <ListRow
-            icon={Settings}
-            label={t('more.settings')}
-            onPress={() => navigation.navigate('Settings')}
-          />
-        </RowGroup>
+        {destinationsFor(shop).map((group, place) => (
+          <RowGroup key={place}>
+            {group.map(({ screen, icon }) => (
+              <ListRow
+                key={screen}
+                icon={icon}
+                label={t(`more.rows.${screen}`)}
+                onPress={() => navigation.navigate(screen)}
+              />
+            ))}
+          </RowGroup>
+        ))}
         <LogOutButton variant="secondary" />
       </Scroll>
       <ShopSheet open={switching} onClose={() => setSwitching(false)} />

@@ -5,12 +5,22 @@ import { PageTabs } from '../../components/PageTabs';
 import { useShop } from '../../contexts/ShopsContext';
 import type { ScreenProps, SettingsTab } from '../../navigation/types';
 import { Screen } from '../common/Screen';
+import { ContactSettings } from './account/ContactSettings';
+import { DeletionSettings } from './account/DeletionSettings';
+import { DeviceSettings } from './account/DeviceSettings';
+import { AutopilotSettings } from './autopilot/AutopilotSettings';
 import { LanguageSettings } from './LanguageSettings';
+import { PostSettings } from './posts/PostSettings';
 import { ReplySettings } from './reply/ReplySettings';
 
 const panels: { tab: SettingsTab; Panel: ComponentType; forManagers?: boolean }[] = [
+  { tab: 'autopilot', Panel: AutopilotSettings, forManagers: true },
   { tab: 'reply', Panel: ReplySettings, forManagers: true },
+  { tab: 'posts', Panel: PostSettings, forManagers: true },
   { tab: 'language', Panel: LanguageSettings },
+  { tab: 'devices', Panel: DeviceSettings },
+  { tab: 'contact', Panel: ContactSettings },
+  { tab: 'deletion', Panel: DeletionSettings },
 ];
 
 export function SettingsScreen({ route }: ScreenProps<'Settings'>) {
@@ -26,10 +36,10 @@ export function SettingsScreen({ route }: ScreenProps<'Settings'>) {
   const options = offered.map(({ tab }) => ({ value: tab, label: t(`more.settingsTabs.${tab}`) }));
   return (
     <Screen
-      title={t('more.settings')}
+      title={t('more.rows.Settings')}
       header={
         <PageTabs
-          label={t('more.settings')}
+          label={t('more.rows.Settings')}
           options={options}
           value={shown}
           onChange={tab => setOpened([tab, ...opened])}

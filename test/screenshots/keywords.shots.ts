@@ -32,7 +32,7 @@ tour('keywords', async ({ page, snap, t, language }) => {
   async function openKeywords(shop) {
     await demo.openAs(page, shop);
     await tab(page, t('common.tabs.More')).click();
-    await tap('more.keywords');
+    await tap('more.rows.Keywords');
   }
 
   await openKeywords(await demo.api.addShop({ language }));
@@ -62,7 +62,7 @@ tour('reply settings', async ({ page, snap, t, language }) => {
   await demo.openAs(page, await shopWithKeywords(language));
   await tab(page, t('common.tabs.More')).click();
   await demo.api.addFault({ target: 'ai' });
-  await tap('more.settings');
+  await tap('more.rows.Settings');
   await button(page, t('common.retry')).waitFor();
   await snap('reply-settings-no-sample');
   await demo.api.clearFaults();

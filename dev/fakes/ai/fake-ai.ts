@@ -11,6 +11,19 @@ const tasks = Object.values(
   import.meta.glob<FakeTask>('./tasks/*.task.ts', { eager: true, import: 'task' }),
 );
 
+const apis = import.meta.glob<(ai: FakeAi) => void>('./apis/*.api.ts', {
+  eager: true,
+  import: 'addRoutes',
+});
+
+const servicePaths = {
+  AI: '/v1',
+  IMAGE: '/v1',
+  CHATGPT: '/chatgpt/v1',
+  GEMINI: '/gemini/v1beta',
+  AIMODE: '/aimode/v1',
+};
+
 const REQUESTS_KEPT = 1000;
 
 /** A promise holds the answer back until a test resolves it. */
@@ -29,7 +42,7 @@ export class FakeAi {
   pauseMs = 0;
 
   private readonly scripts = new Map<string, ScriptedAnswer[]>();
-  private readonly server = fastify({ forceCloseConnections: true });
+  readonly server = fastify({ forceCloseConnections: true });
 
   constructor(
     faults: Faults,
@@ -39,6 +52,7 @@ export class FakeAi {
     this.server.post<{ Body: CompletionBody }>('/v1/chat/completions', ({ body }, reply) =>
       this.complete(body, reply),
     );
+    for (const addRoutes of Object.values(apis)) addRoutes(this);
   }
 
   /** The task's next answers, the last one repeating. An empty list restores its own. */
@@ -59,7 +73,13 @@ export class FakeAi {
   /** Gives the settings that point the server here. */
   async start(): Promise<Record<string, string>> {
     const url = await this.server.listen({ port: 0, host: '127.0.0.1' });
-    return { AI_BASE_URL: `${url}/v1`, AI_MODEL: 'stand-in' };
+    return Object.fromEntries(
+      Object.entries(servicePaths).flatMap(([service, path]) => [
+        [`${service}_BASE_URL`, url + path],
+        [`${service}_MODEL`, 'stand-in'],
+        [`${service}_API_KEY`, 'stand-in'],
+      ]),
+    );
   }
 
   stop(): Promise<void> {

@@ -1,5 +1,6 @@
 import { Type } from 'class-transformer';
 import {
+  IsEmail,
   IsIn,
   IsInt,
   IsOptional,
@@ -51,6 +52,7 @@ export class Settings {
 
   @IsOptional() @Matches(/^smtps?:\/\//) SMTP_URL?: string;
   @OptionalText() MAIL_FROM?: string;
+  @IsOptional() @IsEmail() SUPPORT_EMAIL?: string;
 
   @OptionalText() GOOGLE_CLIENT_ID?: string;
   @OptionalText() GOOGLE_CLIENT_SECRET?: string;
@@ -65,4 +67,20 @@ export class Settings {
   @IsIn(['max_tokens', 'max_completion_tokens']) AI_TOKEN_LIMIT_FIELD = 'max_completion_tokens';
   @Count() AI_TOKEN_LIMIT = 4096;
   @Count() AI_TIMEOUT_MS = 20_000;
+
+  @IsOptional() @WebAddress() IMAGE_BASE_URL?: string;
+  @OptionalText() IMAGE_MODEL?: string;
+  @OptionalText() IMAGE_API_KEY?: string;
+
+  @OptionalText() PLACES_API_KEY?: string;
+
+  @WebAddress() CHATGPT_BASE_URL = 'https://api.openai.com/v1';
+  @OptionalText() CHATGPT_MODEL?: string;
+  @OptionalText() CHATGPT_API_KEY?: string;
+  @WebAddress() GEMINI_BASE_URL = 'https://generativelanguage.googleapis.com/v1beta';
+  @OptionalText() GEMINI_MODEL?: string;
+  @OptionalText() GEMINI_API_KEY?: string;
+  @IsOptional() @WebAddress() AIMODE_BASE_URL?: string;
+  @OptionalText() AIMODE_MODEL?: string;
+  @OptionalText() AIMODE_API_KEY?: string;
 }

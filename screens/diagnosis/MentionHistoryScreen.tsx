@@ -1,0 +1,3 @@
+export function MentionHistoryScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PendingInvites() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function GoogleLinkScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BasicInfoScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BulkMenuScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ChangeAlertsScreen() {
+  return null;
+}

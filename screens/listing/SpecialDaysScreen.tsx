@@ -1,0 +1,3 @@
+export function SpecialDaysScreen() {
+  return null;
+}

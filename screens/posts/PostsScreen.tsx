@@ -1,0 +1,3 @@
+export function PostsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ContactSettings() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DeletionSettings() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AutopilotHistoryScreen() {
+  return null;
+}

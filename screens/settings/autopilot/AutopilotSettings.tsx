@@ -1,0 +1,3 @@
+export function AutopilotSettings() {
+  return null;
+}

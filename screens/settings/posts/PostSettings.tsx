@@ -1,0 +1,3 @@
+export function PostSettings() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AgencyCorner() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SurveyEditorScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NextTodos() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TodosScreen() {
+  return null;
+}
