@@ -1,0 +1,5 @@
+import { Scroll } from '../../components/layout/Scroll';
+
+export function SkinEditor() {
+  return <Scroll>{null}</Scroll>;
+}
