@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import type { ColorRole } from '../theme/palettes';
 import { usePalette } from '../theme/PaletteScope';
 
@@ -12,7 +13,12 @@ interface Props {
 }
 
 /** Decoration only: the control around it carries the label. */
-export function Icon({ glyph: Shape, tone = 'strong', size = 20, filled = false }: Props) {
+export const Icon = memo(function Icon({
+  glyph: Shape,
+  tone = 'strong',
+  size = 20,
+  filled = false,
+}: Props) {
   const color = usePalette()[tone];
   return (
     <Shape
@@ -23,4 +29,4 @@ export function Icon({ glyph: Shape, tone = 'strong', size = 20, filled = false 
       style={{ flexShrink: 0 }}
     />
   );
-}
+});

@@ -9,8 +9,9 @@ import { Text } from '../Text';
 import type { OverlayProps } from './Overlay';
 import { Sheet } from './Sheet';
 
-const SEARCHABLE_FROM = 13;
 const MOST_SHOWN = 80;
+
+const isLong = (options: readonly unknown[]) => options.length > 12;
 
 /** Picks one option. A long list gets a search box, and starts with the current choice. */
 export function OptionSheet<Value>({
@@ -23,15 +24,15 @@ export function OptionSheet<Value>({
 }: OverlayProps & ChoiceProps<Value>) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const searchable = options.length >= SEARCHABLE_FROM;
-  const found = options.filter(option =>
-    matchesSearch(`${option.label} ${option.detail ?? ''}`, search),
-  );
-  if (searchable) found.sort((a, b) => Number(b.value === value) - Number(a.value === value));
 
   function close() {
     setSearch('');
     onClose();
+  }
+
+  function choose(chosen: Value) {
+    onChange(chosen);
+    close();
   }
 
   return (
@@ -40,9 +41,29 @@ export function OptionSheet<Value>({
       onClose={close}
       title={label}
       header={
-        searchable && <SearchBox label={t('common.search')} value={search} onChange={setSearch} />
+        isLong(options) && (
+          <SearchBox label={t('common.search')} value={search} onChange={setSearch} />
+        )
       }
     >
+      <FoundOptions search={search} options={options} value={value} onChange={choose} />
+    </Sheet>
+  );
+}
+
+function FoundOptions<Value>({
+  search,
+  options,
+  value,
+  onChange,
+}: Omit<ChoiceProps<Value>, 'label'> & { search: string }) {
+  const { t } = useTranslation();
+  const found = options.filter(option =>
+    matchesSearch(`${option.label} ${option.detail ?? ''}`, search),
+  );
+  if (isLong(options)) found.sort((a, b) => Number(b.value === value) - Number(a.value === value));
+  return (
+    <>
       <RowGroup>
         {found.slice(0, MOST_SHOWN).map(option => (
           <ChoiceRow
@@ -50,10 +71,7 @@ export function OptionSheet<Value>({
             label={option.label}
             detail={option.detail}
             selected={option.value === value}
-            onPress={() => {
-              onChange(option.value);
-              close();
-            }}
+            onPress={() => onChange(option.value)}
           />
         ))}
       </RowGroup>
@@ -62,6 +80,6 @@ export function OptionSheet<Value>({
           {t(found.length === 0 ? 'common.noMatches' : 'common.searchForMore')}
         </Text>
       )}
-    </Sheet>
+    </>
   );
 }

@@ -16,7 +16,7 @@ import { spawnServer } from '../../dev/stand-in/spawn-server';
 import { TEST_PASSWORD, TEST_TOKEN, testLogins } from '../../dev/stand-in/test-logins';
 import { Clock } from '../../server/src/common/clock';
 
-const SERVE = ['server/dist/cli.js', 'serve'];
+const SERVE = [process.env.SHOPBELL_COMMAND ?? 'server/dist/cli.js', 'serve'];
 const DATA_DIR = mkdtempSync(join(tmpdir(), 'shopbell-'));
 const google = new FakeGoogle(new Faults(), new Clock());
 const smtp = new FakeSmtp(new Faults());
