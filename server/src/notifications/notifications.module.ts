@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { NoticesService } from './notices.service';
 
-@Module({})
+@Module({ providers: [NoticesService], exports: [NoticesService] })
 export class NotificationsModule {}
