@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { ShopsModule } from '../shops/shops.module';
+import { ListingFacts } from './listing-facts';
 
-@Module({})
+@Module({ imports: [ShopsModule], providers: [ListingFacts], exports: [ListingFacts] })
 export class ListingModule {}

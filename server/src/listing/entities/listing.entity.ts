@@ -1,0 +1,20 @@
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+import type { ListingField, ListingValues } from '@shopbell/shared/listing/values';
+
+export interface Place {
+  locality: string;
+  regionCode: string;
+  latlng: { latitude: number; longitude: number } | null;
+}
+
+/** The listing as Google last showed it. */
+@Entity('listings')
+export class ListingEntity {
+  @PrimaryColumn('uuid') shopId!: string;
+  @Column('jsonb') values!: ListingValues;
+  @Column('text', { array: true }) inReview!: ListingField[];
+  @Column('jsonb') place!: Place;
+  @Column('text') menuKind!: 'food' | 'services' | 'none';
+  /** How many items the menu on Google has, those that the app cannot edit included. */
+  @Column('integer', { default: 0 }) menuSize!: number;
+}
