@@ -1,0 +1,3 @@
+export const audiences = {
+  managers: ['GET /shops/:shopId/autopilot', 'PATCH /shops/:shopId/autopilot'],
+};
