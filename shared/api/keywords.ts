@@ -55,6 +55,9 @@ export interface Keyword {
   /** The AI is about to add spellings for the languages that have none. */
   spellingsPending: boolean;
   usedInReplies: boolean;
+  /** Null before the first check, and when the search did not find the shop. */
+  rank: number | null;
+  rankCheckedAt: string | null;
 }
 
 export interface KeywordUsage {

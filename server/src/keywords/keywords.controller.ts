@@ -52,8 +52,19 @@ export class KeywordsController {
   }
 
   private present(keyword: KeywordEntity): Keyword {
-    const { id, shopId, text, lang, spellings, spellingsDueAt, usedInReplies } = keyword;
+    const { id, shopId, text, lang, spellings, spellingsDueAt, usedInReplies, rank } = keyword;
+    const rankCheckedAt = keyword.rankCheckedAt?.toISOString() ?? null;
     const spellingsPending = spellingsDueAt !== null && spellingsDueAt <= this.clock.now();
-    return { id, shopId, text, lang, spellings, spellingsPending, usedInReplies };
+    return {
+      id,
+      shopId,
+      text,
+      lang,
+      spellings,
+      spellingsPending,
+      usedInReplies,
+      rank,
+      rankCheckedAt,
+    };
   }
 }

@@ -7,6 +7,8 @@ CREATE TABLE keywords (
   spellings jsonb NOT NULL DEFAULT '[]',
   "spellingsDueAt" timestamptz,
   "usedInReplies" boolean NOT NULL DEFAULT true,
+  rank smallint,
+  "rankCheckedAt" timestamptz,
   "createdAt" timestamptz NOT NULL
 );
 CREATE INDEX ON keywords ("shopId", position);

@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { TodosController } from './todos.controller';
+import { TodosService } from './todos.service';
 
-@Module({})
+@Module({ controllers: [TodosController], providers: [TodosService] })
 export class TodosModule {}

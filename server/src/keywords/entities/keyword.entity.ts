@@ -14,5 +14,7 @@ export class KeywordEntity {
   /** When to ask the model for the missing spellings. Null once it has answered. */
   @Column('timestamptz', { nullable: true }) spellingsDueAt!: Date | null;
   @Column('boolean', { default: true }) usedInReplies!: boolean;
+  @Column('smallint', { nullable: true }) rank!: number | null;
+  @Column('timestamptz', { nullable: true }) rankCheckedAt!: Date | null;
   @Column('timestamptz') createdAt!: Date;
 }

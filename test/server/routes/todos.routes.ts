@@ -1,0 +1,3 @@
+export const audiences = {
+  managers: ['POST /shops/:shopId/todos'],
+};
