@@ -74,6 +74,13 @@ const endSessionIfDead = (tried: SignedIn) => async (error: unknown) => {
   throw error;
 };
 
+const asUpload = (file: unknown, token?: string) => ({
+  data: file,
+  headers: { ...headersFor(token), 'Content-Type': 'application/octet-stream' },
+  // axios takes a phone's Blob for a plain object, and would send it as JSON.
+  transformRequest: [],
+});
+
 async function exchange<E extends Endpoint>(
   { method, path }: E,
   args: ArgumentsOf<E>,
@@ -87,6 +94,7 @@ async function exchange<E extends Endpoint>(
       url: serverUrl + url,
       [method === 'GET' ? 'params' : 'data']: input,
       headers: headersFor(token),
+      ...('file' in input && asUpload(input.file, token)),
       timeout: CALL_TIMEOUT,
       transitional: { clarifyTimeoutError: true },
       signal,

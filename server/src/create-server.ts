@@ -48,6 +48,10 @@ export async function createServer(
       void parseJson(request, body || '{}', done);
     },
   );
+  // An upload stays unread until its handler asks for it, which is after the caller was admitted.
+  http.addContentTypeParser(/^(application\/octet-stream|image\/)/, (_request, _body, done) =>
+    done(null),
+  );
 
   const app = await NestFactory.create<NestFastifyApplication>(
     { module: AppModule, imports: [CommonModule.using(settings, database, clock)] },

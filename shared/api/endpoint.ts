@@ -44,6 +44,9 @@ export const put = declare('PUT');
 export const patch = declare('PATCH');
 export const remove = declare('DELETE');
 
+/** A POST whose body is the bytes of `file`, in place of JSON. */
+export const upload = <Path extends string>(path: Path) => post<Path, { file: Blob }>(path);
+
 /** Splits a call's arguments into the URL and what is left to send as its input. */
 export function fillPath(path: string, args: object): { url: string; input: object } {
   const input: Record<string, unknown> = { ...args };
