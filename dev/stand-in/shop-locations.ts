@@ -32,7 +32,9 @@ export async function locationOf(
 export async function linkShop(standIn: StandIn, shopId: string): Promise<void> {
   const { app, google } = standIn;
   const location = await locationOf(standIn, shopId);
-  const linker = { shopId, userId: (await findShop(standIn, shopId)).ownerId };
+  const { ownerId } = await findShop(standIn, shopId);
+  if (!ownerId) throw new AppError(commonErrors.not_found);
+  const linker = { shopId, userId: ownerId };
 
   const asked = new URL(await app.get(ConsentService).begin(linker));
   const answered = google.grants.answerConsent(

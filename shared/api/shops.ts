@@ -44,7 +44,7 @@ export interface Shop extends ShopRights {
   id: string;
   name: string;
   industry: Industry;
-  ownerId: string;
+  ownerId: string | null;
   agencyId: string | null;
   language: TextLanguage;
   timeZone: string;

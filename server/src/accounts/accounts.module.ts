@@ -5,6 +5,7 @@ import { AccountsController } from './accounts.controller';
 import { AccountsJobs } from './accounts.jobs';
 import { MailedCodesService } from './mailed-codes.service';
 import { SessionsService } from './sessions.service';
+import { ShortCodes } from './short-codes';
 import { SignInService } from './sign-in.service';
 import { SignUpService } from './sign-up.service';
 import { UserDirectory } from './user-directory';
@@ -17,10 +18,11 @@ import { UserDirectory } from './user-directory';
     AccountsJobs,
     MailedCodesService,
     SessionsService,
+    ShortCodes,
     SignInService,
     SignUpService,
     UserDirectory,
   ],
-  exports: [AccessTokens, UserDirectory],
+  exports: [AccessTokens, SessionsService, ShortCodes, SignInService, UserDirectory],
 })
 export class AccountsModule {}

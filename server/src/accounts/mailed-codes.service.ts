@@ -1,37 +1,32 @@
-import { createHmac, randomInt } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { LessThan, MoreThan } from 'typeorm';
-import { CODE_DIGITS, CODE_LIFETIME_MINUTES } from '@shopbell/shared/api/accounts';
+import { CODE_LIFETIME_MINUTES } from '@shopbell/shared/api/accounts';
 import { MINUTE } from '@shopbell/shared/durations';
 import { Clock } from '../common/clock';
-import { Settings } from '../common/config/settings';
 import { Database } from '../common/database/database';
 import { Mailer } from '../integrations/mail/mailer';
 import { codeLetter } from './account.letters';
 import { MailedCodeEntity, type CodePurpose } from './entities/mailed-code.entity';
 import type { UserEntity } from './entities/user.entity';
-
-const MAX_GUESSES = 5;
+import { MAX_GUESSES, ShortCodes } from './short-codes';
 
 @Injectable()
 export class MailedCodesService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly settings: Settings,
+    private readonly shortCodes: ShortCodes,
     private readonly mailer: Mailer,
   ) {}
 
   /** Voids the user's earlier code for the same purpose. */
   async send(user: UserEntity, purpose: CodePurpose): Promise<void> {
-    const code = String(randomInt(10 ** CODE_DIGITS)).padStart(CODE_DIGITS, '0');
+    const code = this.shortCodes.draw();
+    const codeHash = this.shortCodes.hash(code);
     const expiresAt = this.clock.after(CODE_LIFETIME_MINUTES * MINUTE);
     await this.database
       .repository(MailedCodeEntity)
-      .upsert({ userId: user.id, purpose, codeHash: this.hash(code), guesses: 0, expiresAt }, [
-        'userId',
-        'purpose',
-      ]);
+      .upsert({ userId: user.id, purpose, codeHash, guesses: 0, expiresAt }, ['userId', 'purpose']);
     await this.mailer.send(user.email, codeLetter(purpose, code)[user.language]);
   }
 
@@ -47,12 +42,7 @@ export class MailedCodesService {
     };
     const counted = await codes.increment(live, 'guesses', 1);
     if (!counted.affected) return false;
-    const used = await codes.delete({ userId, purpose, codeHash: this.hash(code) });
+    const used = await codes.delete({ userId, purpose, codeHash: this.shortCodes.hash(code) });
     return used.affected === 1;
-  }
-
-  // Keyed, because a million codes are quickly tried against a plain hash.
-  private hash(code: string): string {
-    return createHmac('sha256', this.settings.TOKEN_SECRET).update(code).digest('base64url');
   }
 }

@@ -1,5 +1,4 @@
 import { Module } from '@nestjs/common';
-import { AccountsModule } from '../accounts/accounts.module';
 import { AiModule } from '../integrations/ai/ai.module';
 import { KeywordsModule } from '../keywords/keywords.module';
 import { ReviewsModule } from '../reviews/reviews.module';
@@ -21,7 +20,7 @@ import { ReplyWriter } from './writing/reply-writer';
 import { ShopContexts } from './writing/shop-context';
 
 @Module({
-  imports: [AiModule, AccountsModule, ShopsModule, KeywordsModule, ReviewsModule],
+  imports: [AiModule, ShopsModule, KeywordsModule, ReviewsModule],
   controllers: [DraftsController, VoiceController],
   providers: [
     VoiceService,

@@ -2,7 +2,6 @@ import { Injectable, Logger } from '@nestjs/common';
 import { LessThanOrEqual } from 'typeorm';
 import { HOUR, MINUTE } from '@shopbell/shared/durations';
 import { isBlank } from '@shopbell/shared/text';
-import { UserDirectory } from '../accounts/user-directory';
 import { AppError } from '../common/app-error';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
@@ -26,7 +25,6 @@ export class PreparationService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly users: UserDirectory,
     private readonly shops: ShopsService,
     private readonly judge: ReviewJudge,
     private readonly translations: TranslationService,
@@ -62,8 +60,7 @@ export class PreparationService {
 
   /** Gives what the steps threw. The draft waits for the verdict, which decides its approach. */
   private async runSteps(review: ReviewEntity): Promise<unknown[]> {
-    const { ownerId } = await this.shops.get(review.shopId);
-    const { language } = await this.users.get(ownerId);
+    const language = await this.shops.ownerLanguage(await this.shops.get(review.shopId));
     try {
       await this.judge.judge(review, language);
     } catch (error) {

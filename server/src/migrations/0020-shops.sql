@@ -2,7 +2,7 @@ CREATE TABLE shops (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   name text NOT NULL,
   industry text NOT NULL,
-  "ownerId" uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  "ownerId" uuid REFERENCES users ON DELETE CASCADE,
   "agencyId" uuid REFERENCES agencies ON DELETE SET NULL,
   language text NOT NULL,
   "timeZone" text NOT NULL,

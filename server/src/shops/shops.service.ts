@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { NewShopInput, ShopChangesInput } from '@shopbell/shared/api/shops';
+import { matchDisplayLanguage, type DisplayLanguage } from '@shopbell/shared/languages';
 import { UserDirectory } from '../accounts/user-directory';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
@@ -20,12 +21,18 @@ export class ShopsService {
     return this.database.repository(ShopEntity).findOneByOrFail({ id });
   }
 
+  /** The language that the owner reads. A shop that has no owner yet goes by its own. */
+  async ownerLanguage(shop: Pick<ShopEntity, 'ownerId' | 'language'>): Promise<DisplayLanguage> {
+    if (shop.ownerId) return (await this.users.get(shop.ownerId)).language;
+    return matchDisplayLanguage(shop.language) ?? 'en';
+  }
+
   async create(
-    ownerId: string,
+    ownerId: string | null,
     input: NewShopInput,
     agencyId: string | null = null,
   ): Promise<ShopEntity> {
-    const { language } = await this.users.get(ownerId);
+    const language = await this.ownerLanguage({ ownerId, language: 'ja' });
     const defaults = { language, timeZone: 'Asia/Tokyo', currency: 'JPY' };
     return this.database
       .repository(ShopEntity)

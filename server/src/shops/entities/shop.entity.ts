@@ -7,7 +7,8 @@ export class ShopEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @Column('text') name!: string;
   @Column('text') industry!: Industry;
-  @Column('uuid') ownerId!: string;
+  /** Null for a shop that an agency made, until its owner accepts the invitation. */
+  @Column('uuid', { nullable: true }) ownerId!: string | null;
   @Column('uuid', { nullable: true }) agencyId!: string | null;
   @Column('text') language!: TextLanguage;
   @Column('text') timeZone!: string;
