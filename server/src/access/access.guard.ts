@@ -1,9 +1,9 @@
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { isUUID } from 'class-validator';
 import { commonErrors } from '@shopbell/shared/api/errors';
-import { AccessTokens } from '../accounts/access-tokens';
+import { AccessTokens, type TokenClaims } from '../accounts/access-tokens';
 import { AppError } from '../common/app-error';
-import type { ShopOwned } from '../common/http/access';
+import type { AccessRule, ShopOwned } from '../common/http/access';
 import { declarationOf, inputOf, requestOf } from '../common/http/route';
 import { admit } from './admit';
 import { StandingService } from './standing.service';
@@ -25,14 +25,18 @@ export class AccessGuard implements CanActivate {
     const claims = this.tokens.read(token);
     if (!claims) throw new AppError(commonErrors.unauthenticated);
 
-    const standing = await (rule.who === 'shop'
-      ? this.standings.resolve(claims, subjectId(context, rule.through), rule.through)
-      : this.standings.resolve(claims, null));
+    const standing = await this.standingFor(rule, claims, context);
     if (!standing) throw new AppError(commonErrors.unauthenticated);
 
     request.caller = admit(rule, standing);
     if (!request.caller) throw new AppError(commonErrors.not_permitted);
     return true;
+  }
+
+  private standingFor(rule: AccessRule, claims: TokenClaims, context: ExecutionContext) {
+    if (rule.who === 'listener') return this.standings.observe(claims);
+    if (rule.who !== 'shop') return this.standings.resolve(claims, null);
+    return this.standings.resolve(claims, subjectId(context, rule.through), rule.through);
   }
 }
 

@@ -9,6 +9,6 @@ import { StandingService } from './standing.service';
   imports: [AccountsModule],
   controllers: [OpenShopsController],
   providers: [AccessGuard, OpenShopsService, StandingService],
-  exports: [AccessGuard],
+  exports: [AccessGuard, StandingService],
 })
 export class AccessModule {}

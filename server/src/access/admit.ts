@@ -8,6 +8,7 @@ export function admit(rule: AccessRule, standing: Standing): Caller | undefined 
   switch (rule.who) {
     case 'anyone':
     case 'signedIn':
+    case 'listener':
       return caller;
     case 'accountHolder':
       return caller.proxy ? undefined : caller;

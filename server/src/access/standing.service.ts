@@ -1,10 +1,12 @@
 import { Injectable } from '@nestjs/common';
+import { MoreThan } from 'typeorm';
 import type { Permission } from '@shopbell/shared/api/shops';
 import { MINUTE } from '@shopbell/shared/durations';
 import type { TokenClaims } from '../accounts/access-tokens';
 import { Clock } from '../common/clock';
 import { Database, prepared, type PreparedQuery } from '../common/database/database';
 import type { Caller, ShopOwned } from '../common/http/access';
+import { ProxySessionEntity } from './entities/proxy-session.entity';
 
 export const PROXY_IDLE_LIFETIME = 60 * MINUTE;
 
@@ -63,6 +65,16 @@ export class StandingService {
       grant,
       overseesShop,
     };
+  }
+
+  /** Like `resolve` without a shop, but it does not count as use of the proxy. */
+  async observe({ sessionId, proxyId }: TokenClaims): Promise<Standing | undefined> {
+    const standing = await this.resolve({ sessionId }, null);
+    if (!standing || !proxyId) return standing;
+    const proxy = await this.database
+      .repository(ProxySessionEntity)
+      .findOneBy({ id: proxyId, lastUsedAt: MoreThan(this.clock.before(PROXY_IDLE_LIFETIME)) });
+    return proxy ? { ...standing, caller: { ...standing.caller, proxy } } : undefined;
   }
 
   private queryThrough(entity?: ShopOwned): PreparedQuery {

@@ -27,7 +27,7 @@ export class CommonModule {
         Worker,
         EmbeddedUpkeepJobs,
       ],
-      exports: [Settings, Database, Clock, Jobs],
+      exports: [Settings, Database, Clock, Jobs, PgBoss],
     };
   }
 }

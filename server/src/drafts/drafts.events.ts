@@ -5,3 +5,5 @@ import type { AboutShop } from '../shops/shops.events';
 export const voiceChanged: EventKind<AboutShop> = { event: 'voice-changed' };
 /** A draft that nobody has touched no longer keeps to the shop's settings. */
 export const draftOutdated: EventKind<AboutReview> = { event: 'draft-outdated' };
+/** The first attempt to judge and draft a new review has ended, well or not. */
+export const newReviewScreened: EventKind<AboutReview> = { event: 'new-review-screened' };

@@ -4,7 +4,7 @@ import { Jobs } from '../common/jobs/jobs';
 import { keywordsChanged } from '../keywords/keywords.events';
 import { reviewArrived, reviewEdited, type AboutReview } from '../reviews/reviews.events';
 import { keywordLevelChanged, type AboutShop } from '../shops/shops.events';
-import { draftOutdated, voiceChanged } from './drafts.events';
+import { draftOutdated, newReviewScreened, voiceChanged } from './drafts.events';
 import { OutdatedDrafts } from './outdated-drafts';
 import { PreparationService } from './preparation.service';
 
@@ -31,8 +31,12 @@ export class DraftsJobs {
   }
 
   @OnEvent(reviewArrived, { name: 'prepare-new-review', concurrency: 4 })
-  prepareNew(review: AboutReview): Promise<void> {
-    return this.prepare(review);
+  async prepareNew(review: AboutReview): Promise<void> {
+    try {
+      await this.prepare(review);
+    } finally {
+      await this.jobs.publish(newReviewScreened, review);
+    }
   }
 
   @OnEvent(reviewEdited, { name: 'prepare-edited-review' })

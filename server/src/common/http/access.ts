@@ -14,12 +14,14 @@ export type ShopNeed = Permission | 'member' | 'manage' | 'administer';
 export type ShopOwned = new () => { id: string; shopId: string };
 
 export type AccessRule =
-  | { who: 'anyone' | 'signedIn' | 'accountHolder' | 'agencyUser' }
+  | { who: 'anyone' | 'signedIn' | 'listener' | 'accountHolder' | 'agencyUser' }
   | { who: 'shop'; need: ShopNeed; through?: ShopOwned };
 
 export const Access = {
   anyone: { who: 'anyone' },
   signedIn: { who: 'signedIn' },
+  /** Signed in, on a call that the app makes by itself. It keeps no idle proxy alive. */
+  listener: { who: 'listener' },
   /** Signed in as oneself, not through a proxy. */
   accountHolder: { who: 'accountHolder' },
   /** An agency's or sub-agency's user, not through a proxy. */

@@ -1,5 +1,6 @@
 import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
 import type { NotificationKind } from '@shopbell/shared/api/notifications';
+import type { Figures } from './notification.entity';
 
 /** News of a shop that nobody has been told yet. Delivery turns it into notifications. */
 @Entity('notices')
@@ -9,5 +10,6 @@ export class NoticeEntity {
   @Column('text') kind!: NotificationKind;
   /** The review or post that it is about. */
   @Column('uuid', { nullable: true }) subjectId!: string | null;
+  @Column('jsonb', { default: {} }) figures!: Figures;
   @Column('timestamptz') dueAt!: Date;
 }
