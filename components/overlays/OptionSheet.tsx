@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { matchesSearch } from '../../utils/search';
+import { matchesSearch } from '@shopbell/shared/search';
 import type { ChoiceProps } from '../choices';
 import { SearchBox } from '../fields/SearchBox';
 import { ChoiceRow } from '../ListRow';

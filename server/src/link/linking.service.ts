@@ -6,6 +6,7 @@ import {
   type LocationChoiceInput,
   type LocationSearchInput,
 } from '@shopbell/shared/api/link';
+import { matchesSearch } from '@shopbell/shared/search';
 import { AppError } from '../common/app-error';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
@@ -16,7 +17,6 @@ import { ShopsService } from '../shops/shops.service';
 import { LinkEntity } from './entities/link.entity';
 import { linkTakenOver, shopLinked } from './link.events';
 import { LinkTicketsService, type Linker } from './link-tickets.service';
-import { matchesSearch } from './matches-search';
 import { LINKS_LOCK, UnlinkingService } from './unlinking.service';
 
 @Injectable()
@@ -37,7 +37,7 @@ export class LinkingService {
     const { locations } = await this.tickets.offer(linker, ticket);
     const shop = await this.shops.get(linker.shopId);
     const matches = locations.filter(
-      location => suits(shop, location) && matchesSearch(location, search),
+      location => suits(shop, location) && matchesSearch(location.title + location.address, search),
     );
     const holders = await this.otherHolders(shop, matches);
     const held = new Set(holders.map(holder => holder.gbpLocationId));
