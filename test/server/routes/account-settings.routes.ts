@@ -1,0 +1,4 @@
+export const audiences = {
+  signedIn: ['POST /support'],
+  accountHolders: ['GET /me/devices', 'DELETE /me/devices/others', 'DELETE /me'],
+};
