@@ -1,1 +1,26 @@
-export const consultation = {};
+export const consultation = {
+  intro: {
+    title: 'お店のことを相談しましょう',
+    message:
+      'AIがお店のデータをもとに答えます。設定などを変更することはありません。回答が間違っていることもあります。',
+  },
+  starters: {
+    month: '今月の調子はどうですか？',
+    rating: '評価を上げるには？',
+    next: '次に何をすればいいですか？',
+  },
+  question: '質問を入力',
+  send: '送信',
+  stop: '停止',
+  thinking: 'お店のデータを確認しています…',
+  nextActions: '次にやること',
+  addTodo: 'やることに追加',
+  added: 'やることリストに追加しました',
+  clear: {
+    action: '会話を削除',
+    title: 'この会話を削除しますか？',
+    message:
+      'このお店についての質問と回答をすべて削除します。元には戻せません。追加したやることは残ります。',
+    done: '会話を削除しました',
+  },
+};

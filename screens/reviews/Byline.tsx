@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { useFormats } from '../../hooks/useFormats';
 
 /** Who wrote a review, when, and with how many stars. */
-export function Byline({ review }: { review: Review }) {
+export function Byline({ review }: { review: Pick<Review, 'author' | 'createdAt' | 'stars'> }) {
   const { t } = useTranslation();
   const formats = useFormats();
   return (

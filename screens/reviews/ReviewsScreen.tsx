@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { useReviewSummary } from '../../hooks/reviews/useReviewSummary';
 import type { ScreenProps } from '../../navigation/types';
 import { Screen } from '../common/Screen';
+import { LinkBanner } from '../link/LinkBanner';
 import { FilterBar } from './list/FilterBar';
 import { GooglePageButton } from './list/GooglePageButton';
 import { ImportProgress } from './list/ImportProgress';
@@ -50,6 +51,7 @@ export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>) {
       <ReviewList
         selection={{ filter, search: words, stars: search?.stars }}
         scope="waiting"
+        header={<LinkBanner />}
         empty={
           <NoReviews
             filter={filter}

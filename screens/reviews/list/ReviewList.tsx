@@ -10,9 +10,10 @@ interface Props {
   /** The queue that Send moves on to from an unanswered review. */
   scope?: QueueScope;
   empty: ReactElement;
+  header?: ReactElement;
 }
 
-export function ReviewList({ selection, scope, empty }: Props) {
+export function ReviewList({ selection, scope, empty, header }: Props) {
   const navigation = useNavigation();
   const { query, prefetch, askGoogle } = useReviewList(selection);
   const open = ({ id, replyState }: Review) =>
@@ -27,6 +28,7 @@ export function ReviewList({ selection, scope, empty }: Props) {
       key={JSON.stringify(selection)}
       query={query}
       empty={empty}
+      header={header}
       onRefresh={askGoogle}
       row={review => (
         <ReviewRow

@@ -4,8 +4,10 @@ import {
   AutopilotChangesInput,
   type Autopilot,
 } from '@shopbell/shared/api/autopilot';
+import { PageQuery } from '@shopbell/shared/api/page';
 import { Access, type ShopCaller } from '../common/http/access';
 import { CalledBy, Input, Route } from '../common/http/route';
+import { AutopilotReports } from './autopilot-reports';
 import { AutopilotSettingsService } from './autopilot-settings.service';
 import type { AutopilotEntity } from './entities/autopilot.entity';
 
@@ -17,7 +19,10 @@ const present = ({ backfillSince, ...settings }: AutopilotEntity): Autopilot => 
 
 @Controller()
 export class AutopilotController {
-  constructor(private readonly settings: AutopilotSettingsService) {}
+  constructor(
+    private readonly settings: AutopilotSettingsService,
+    private readonly reports: AutopilotReports,
+  ) {}
 
   @Route(autopilotApi.read, Access.shop('manage'))
   async read(@CalledBy() caller: ShopCaller) {
@@ -27,5 +32,15 @@ export class AutopilotController {
   @Route(autopilotApi.update, Access.shop('manage'))
   async update(@CalledBy() caller: ShopCaller, @Input() changes: AutopilotChangesInput) {
     return present(await this.settings.update(caller, changes));
+  }
+
+  @Route(autopilotApi.status, Access.shop('manage'))
+  status(@CalledBy() caller: ShopCaller) {
+    return this.reports.status(caller.shopId);
+  }
+
+  @Route(autopilotApi.history, Access.shop('manage'))
+  history(@CalledBy() caller: ShopCaller, @Input() page: PageQuery) {
+    return this.reports.history(caller.shopId, page);
   }
 }

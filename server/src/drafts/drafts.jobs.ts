@@ -4,7 +4,7 @@ import { Jobs } from '../common/jobs/jobs';
 import { keywordsChanged } from '../keywords/keywords.events';
 import { reviewArrived, reviewEdited, type AboutReview } from '../reviews/reviews.events';
 import { keywordLevelChanged, type AboutShop } from '../shops/shops.events';
-import { draftOutdated, newReviewScreened, voiceChanged } from './drafts.events';
+import { draftOutdated, newReviewScreened, preparationEnded, voiceChanged } from './drafts.events';
 import { OutdatedDrafts } from './outdated-drafts';
 import { PreparationService } from './preparation.service';
 
@@ -26,8 +26,9 @@ export class DraftsJobs {
   ) {}
 
   @OnJob(prepareReviewJob)
-  prepare({ reviewId }: OneReview): Promise<void> {
-    return this.preparation.prepare(reviewId);
+  async prepare({ reviewId }: OneReview): Promise<void> {
+    await this.preparation.prepare(reviewId);
+    await this.jobs.publish(preparationEnded, { reviewId });
   }
 
   @OnEvent(reviewArrived, { name: 'prepare-new-review', concurrency: 4 })

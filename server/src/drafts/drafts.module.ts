@@ -37,6 +37,14 @@ import { ShopContexts } from './writing/shop-context';
     PreparationService,
     DraftsJobs,
   ],
-  exports: [DraftStore, ShopContexts, PreparationService, CheckedWriter],
+  exports: [
+    VoiceService,
+    ReplyHistory,
+    OutdatedDrafts,
+    DraftStore,
+    ShopContexts,
+    PreparationService,
+    CheckedWriter,
+  ],
 })
 export class DraftsModule {}

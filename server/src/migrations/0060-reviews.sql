@@ -35,6 +35,7 @@ CREATE TABLE reviews (
   "replyViolation" text,
   "moderationCheckAt" timestamptz,
   "sendFailure" text,
+  "everAnswered" boolean NOT NULL DEFAULT false,
   answered boolean NOT NULL GENERATED ALWAYS AS (
     "replyText" IS NOT NULL AND "replyModeration" IS DISTINCT FROM 'rejected'
   ) STORED,

@@ -18,9 +18,8 @@ CREATE TABLE autopilot_cases (
   "shopId" uuid NOT NULL REFERENCES shops ON DELETE CASCADE,
   "isBackfill" boolean NOT NULL,
   hold text,
-  attempts integer NOT NULL DEFAULT 0,
   "dueAt" timestamptz,
-  "createdAt" timestamptz NOT NULL
+  "openedAt" timestamptz NOT NULL
 );
-CREATE INDEX ON autopilot_cases ("shopId", "createdAt");
+CREATE INDEX ON autopilot_cases ("shopId", "openedAt");
 CREATE INDEX ON autopilot_cases ("shopId", "dueAt") WHERE "dueAt" IS NOT NULL;

@@ -15,6 +15,8 @@ import type { ReplyOrder } from './reply-order';
 /** Several times the deadline that a sender's calls to Google share. */
 const HOLD = MINUTE;
 
+export const mayHaveArrived: WriteState[] = ['writing', 'done', 'unconfirmed'];
+
 const isOpen = () => In<WriteState>(['checking', 'writing']);
 
 /** Every change of state names the state that it leaves, so that racing processes agree on one. */
@@ -30,7 +32,7 @@ export class WriteLog {
   wasEverAnswered(reviewId: string): Promise<boolean> {
     return this.writes().existsBy({
       reviewId,
-      state: In<WriteState>(['writing', 'done', 'unconfirmed']),
+      state: In(mayHaveArrived),
     });
   }
 

@@ -8,7 +8,6 @@ export class AutopilotCaseEntity {
   @Column('uuid') shopId!: string;
   @Column('boolean') isBackfill!: boolean;
   @Column('text', { nullable: true }) hold!: HoldReason | null;
-  @Column('integer', { default: 0 }) attempts!: number;
   @Column('timestamptz', { nullable: true }) dueAt!: Date | null;
-  @Column('timestamptz') createdAt!: Date;
+  @Column('timestamptz') openedAt!: Date;
 }

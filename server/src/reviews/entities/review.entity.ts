@@ -47,6 +47,8 @@ export class ReviewEntity {
   @Column('text', { nullable: true }) replyViolation!: string | null;
   @Column('timestamptz', { nullable: true }) moderationCheckAt!: Date | null;
   @Column('text', { nullable: true }) sendFailure!: SendFailure | null;
+  /** Google has held a reply to it, whoever wrote it and whatever became of it. */
+  @Column('boolean', { default: false }) everAnswered!: boolean;
   /** Computed by the database: Google holds a reply that it has not rejected. */
   @Column({ type: 'boolean', insert: false, update: false }) answered!: boolean;
 }

@@ -34,6 +34,7 @@ export const replyColumns = (reply: GoogleReply | null) =>
     repliedBy: null,
     repliedByUserId: null,
     sendFailure: null,
+    ...(reply && { everAnswered: true }),
     ...moderationColumns(reply),
   }) satisfies ReviewChanges;
 

@@ -1,0 +1,21 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { useTranslation } from 'react-i18next';
+import type { ButtonProps } from '../../components/Button';
+import { useShop } from '../../contexts/ShopsContext';
+import { useStartLink } from '../../hooks/setup/useGoogleLink';
+import { OnlineButton } from '../common/OnlineButton';
+
+export function ConnectButton(look: Pick<ButtonProps, 'variant' | 'size'>) {
+  const { t } = useTranslation();
+  const { id: shopId, linkState } = useShop();
+  const start = useStartLink();
+  return (
+    <OnlineButton
+      {...look}
+      icon={ExternalLink}
+      label={t(linkState === 'unlinked' ? 'link.connect' : 'link.reconnect')}
+      busy={start.busy}
+      onPress={() => start.run({ shopId })}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { AutopilotStatus } from '@shopbell/shared/api/autopilot';
+import { ListRow } from '../../../components/ListRow';
+import { RowGroup } from '../../../components/RowGroup';
+import { Section } from '../../../components/Section';
+import { Stars } from '../../../components/Stars';
+
+export function HeldReviews({ status: { held, heldCount } }: { status: AutopilotStatus }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Section
+      title={t('autopilot.held.title')}
+      detail={t('autopilot.held.detail', { count: heldCount })}
+    >
+      <RowGroup>
+        {held.map(({ reviewId, author, stars, reason }) => (
+          <ListRow
+            key={reviewId}
+            label={author || t('reviews.anonymous')}
+            detail={t(`autopilot.held.reasons.${reason}`)}
+            trailing={<Stars count={stars} size={12} />}
+            onPress={() => navigation.navigate('Reply', { reviewId })}
+          />
+        ))}
+        {heldCount > held.length && (
+          <ListRow
+            label={t('autopilot.held.seeAll')}
+            onPress={() => navigation.navigate('Reviews', { filter: 'unanswered' })}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}
