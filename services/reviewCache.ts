@@ -10,7 +10,7 @@ import { reviewsApi, type Review } from '@shopbell/shared/api/reviews';
 import { keyOf } from './cacheKeys';
 
 /** Every read that lists or counts reviews and their replies. */
-const overviews: Endpoint[] = [
+export const overviews: Endpoint[] = [
   reviewsApi.list,
   reviewsApi.summary,
   reviewsApi.queue,

@@ -1,11 +1,14 @@
 import { watchConnectivity } from './connectivity';
 import { restoreDisplayLanguage } from './displayLanguage';
 import { watchLinkReturns } from './linkReturn';
+import { watchPush } from './push/watchPush';
 import { restoreSession } from './session';
 
 /** Runs behind the splash screen. A keychain that cannot be read leads to the login, not to a hang. */
 export async function startUp(): Promise<void> {
   watchConnectivity();
   watchLinkReturns();
-  await Promise.allSettled([restoreSession(), restoreDisplayLanguage()]);
+  const restored = Promise.allSettled([restoreSession(), restoreDisplayLanguage()]);
+  watchPush(restored);
+  await restored;
 }

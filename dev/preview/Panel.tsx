@@ -1,6 +1,7 @@
 import axios from 'axios';
 import { useEffect, useState } from 'react';
 import { TEST_PASSWORD, testLogins } from '../stand-in/test-logins';
+import { Tray } from './Tray';
 
 const reviewKinds = {
   praise: 'Praise',
@@ -46,6 +47,8 @@ export function Panel() {
         </button>
       ))}
       {added > 0 && <p role="status">{added} added to every linked shop.</p>}
+
+      <Tray />
 
       <h2>Mail sent</h2>
       {mail.length === 0 && <p>None yet. Sign-up and reset codes appear here.</p>}

@@ -12,6 +12,8 @@ import { addTestUser } from './test-users';
 
 export interface TestShopOptions extends Partial<NewShopInput> {
   email?: string;
+  /** An earlier test shop's owner, who then has both, under the new shop's address. */
+  ownerId?: string;
   /** The owner's. By default the shop's language, or English if the app lacks it. */
   displayLanguage?: DisplayLanguage;
   keywords?: (string | (Partial<KeywordEntity> & { text: string }))[];
@@ -27,7 +29,11 @@ export async function addTestShop(
 ): Promise<TestShop> {
   const { email, language = 'ja', keywords = [], revoked } = options;
   const { displayLanguage = matchDisplayLanguage(language) ?? 'en' } = options;
-  const owner = await addTestUser(standIn, { language: displayLanguage, ...(email && { email }) });
+  const owner = await addTestUser(standIn, {
+    id: options.ownerId,
+    language: displayLanguage,
+    ...(email && { email }),
+  });
   const agency = options.agency ? await addAgency(standIn, displayLanguage) : undefined;
 
   const shop = await standIn.app

@@ -23,3 +23,26 @@ jest.mock('react-native-keychain', () => {
     resetGenericPassword: async () => (entry = false),
   };
 });
+
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('react-native-background-fetch', () => ({
+  configure: jest.fn(async () => {}),
+  registerHeadlessTask: jest.fn(),
+  finish: jest.fn(),
+}));
+
+jest.mock('react-native-image-picker', () => ({
+  launchCamera: jest.fn(async () => ({ didCancel: true })),
+  launchImageLibrary: jest.fn(async () => ({ didCancel: true })),
+}));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
+jest.mock('react-native-blob-util', () => ({
+  config: jest.fn().mockReturnThis(),
+  fetch: jest.fn(),
+  wrap: jest.fn(),
+  fs: { dirs: { CacheDir: '/cache' }, writeFile: jest.fn(), unlink: jest.fn() },
+}));
