@@ -1,1 +1,70 @@
-export const surveys = {};
+export const surveys = {
+  title: 'アンケート',
+  create: 'アンケートを作成',
+  new: '新しいアンケート',
+  edit: 'アンケートを編集',
+  answers_other: '回答{{count, number}}件',
+  empty: {
+    title: 'アンケートはまだありません',
+    message: 'お客様がQRコードから簡単な質問に答えると、そのまま口コミの投稿をご案内します。',
+  },
+  types: {
+    stars: '星で評価',
+    single: '1つ選択',
+    multi: '複数選択',
+    text: '自由記述',
+  },
+  ai: {
+    title: 'AIにおまかせ',
+    detail: 'お店に合った質問をAIが作ります。あとから自由に直せます。',
+    focus: '特に知りたいこと（任意）',
+    example: '例：待ち時間',
+    action: '質問を作る',
+  },
+  form: {
+    title: 'タイトル',
+    titleHint: '回答ページの一番上に表示されます。',
+    questions: '質問',
+    save: 'アンケートを保存',
+    answersKept:
+      '編集しても、これまでの回答と印刷済みのPOPはそのまま使えます。質問文を直すと回答も引き継がれるため、別のことを聞くときは質問を追加してください。',
+  },
+  question: {
+    title: '質問',
+    add: '質問を追加',
+    label: '質問文',
+    type: '回答の形式',
+    options: '選択肢',
+    optionsHint: '1行に1つずつ入力してください。',
+    moveUp: '上へ移動：{{label}}',
+    remove: 'この質問を削除しますか？',
+  },
+  sign: {
+    title: 'QRコード付きPOP',
+    detail:
+      '印刷して、テーブルやレジに置きましょう。回答したすべての方に、Googleの口コミをご案内します。',
+    unlinked: 'Googleと連携するまでは、回答後に口コミのリンクは表示されません。',
+    save: 'POPを保存・共有',
+    open: '回答ページを見る',
+  },
+  results: {
+    title: '集計結果',
+    none: '回答はまだありません。届きしだい、ここに表示されます。',
+    export: 'CSVで出力',
+    exportLimit: 'CSVには新しい順に{{most, number}}件まで出力されます。',
+    retired: '削除した質問',
+    retiredOption: '削除した選択肢',
+    showNewest: '最新の{{most}}件を表示',
+  },
+  ready: {
+    csv: 'CSVを作成しました',
+    pdf: 'POPを作成しました',
+  },
+  notSaved: 'ファイルを保存できませんでした。端末の空き容量をご確認ください。',
+  remove: {
+    action: 'アンケートを削除',
+    title: 'このアンケートを削除しますか？',
+    message: '回答もすべて削除され、印刷済みのPOPは使えなくなります。',
+    done: 'アンケートを削除しました',
+  },
+};

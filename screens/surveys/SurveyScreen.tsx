@@ -1,3 +1,49 @@
-export function SurveyScreen() {
-  return null;
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { surveysApi } from '@shopbell/shared/api/surveys';
+import { IconButton } from '../../components/IconButton';
+import { Scroll } from '../../components/layout/Scroll';
+import { useEndpoint } from '../../hooks/api/useEndpoint';
+import { useOnline } from '../../hooks/api/useOnline';
+import { useRefresh } from '../../hooks/api/useRefresh';
+import type { ScreenProps } from '../../navigation/types';
+import { Loaded } from '../common/Loaded';
+import { Screen } from '../common/Screen';
+import { DeleteSurveyButton } from './DeleteSurveyButton';
+import { Results } from './Results';
+import { SignCard } from './SignCard';
+
+export function SurveyScreen({ route: { params }, navigation }: ScreenProps<'Survey'>) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const refresh = useRefresh();
+  const query = useEndpoint(surveysApi.read, params, { staleTime: 0 });
+  const edit = (
+    <IconButton
+      icon={Pencil}
+      label={t('surveys.edit')}
+      raised
+      disabled={!online}
+      onPress={() => navigation.navigate('SurveyEditor', params)}
+    />
+  );
+  return (
+    <Screen title={query.data?.title ?? t('surveys.title')} actions={query.data && edit}>
+      <Scroll onRefresh={() => refresh(surveysApi.read, surveysApi.totals, surveysApi.list)}>
+        <Loaded query={query}>
+          {survey => (
+            <View className="gap-6">
+              <SignCard survey={survey} />
+              <Results survey={survey} />
+              <DeleteSurveyButton
+                survey={survey}
+                onDeleted={() => navigation.isFocused() && navigation.goBack()}
+              />
+            </View>
+          )}
+        </Loaded>
+      </Scroll>
+    </Screen>
+  );
 }

@@ -49,6 +49,7 @@ export class Settings {
   @Count() REQUESTS_PER_MINUTE = 600;
   @Count() AI_REQUESTS_PER_MINUTE = 60;
   @Count() SIGN_INS_PER_MINUTE = 60;
+  @Count() SURVEY_ANSWERS_PER_MINUTE = 60;
 
   @IsOptional() @Matches(/^smtps?:\/\//) SMTP_URL?: string;
   @OptionalText() MAIL_FROM?: string;

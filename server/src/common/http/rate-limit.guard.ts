@@ -25,6 +25,7 @@ export class RateLimitGuard implements CanActivate {
       ai: perMinute(settings.AI_REQUESTS_PER_MINUTE),
       credentials: signIns,
       mail: signIns,
+      survey: perMinute(settings.SURVEY_ANSWERS_PER_MINUTE),
     };
   }
 

@@ -12,8 +12,11 @@ import type { Endpoint } from '@shopbell/shared/api/endpoint';
 import type { AccessRule } from './access';
 import { readInput } from './read-input';
 
-/** `ai` calls a model, `credentials` checks a password or code, and `mail` writes to an address. */
-export type RateTier = 'ai' | 'credentials' | 'mail';
+/**
+ * `ai` calls a model, `credentials` checks a password or code, `mail` writes to an address, and
+ * `survey` stores what a guest sends.
+ */
+export type RateTier = 'ai' | 'credentials' | 'mail' | 'survey';
 
 export interface RouteDeclaration {
   endpoint: Endpoint;
