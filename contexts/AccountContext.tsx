@@ -1,22 +1,23 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
-import type { User } from '@shopbell/shared/api/accounts';
+import { createContext, useContext, useMemo, useState, type PropsWithChildren } from 'react';
 import { createCache } from '../services/cache';
-import { session } from '../services/session';
-import { openUserStorage, type UserStorage } from '../services/storage';
+import { session, type Session } from '../services/session';
+import { openProxyStorage, openUserStorage, type UserStorage } from '../services/storage';
 import { required } from '../utils/required';
 
-const AccountContext = createContext<{ user: User; storage: UserStorage } | undefined>(undefined);
+type Identity = Pick<Session, 'user' | 'proxy'>;
+
+const AccountContext = createContext<(Identity & { storage: UserStorage }) | undefined>(undefined);
 
 export const useAccount = () => required(useContext(AccountContext), 'AccountProvider');
 
-/** Give it the user's id as its key, so that each login starts with a cache and storage of its own. */
-export function AccountProvider({ user, children }: { user: User; children: ReactNode }) {
-  const [storage] = useState(() => openUserStorage(user.id));
+/** Key it by the proxy or else the user, so that each starts with a cache and storage of its own. */
+export function AccountProvider({ user, proxy, children }: PropsWithChildren<Identity>) {
+  const [storage] = useState(() => (proxy ? openProxyStorage() : openUserStorage(user.id)));
   const [cache] = useState(() =>
-    createCache(storage.cache, () => session.get()?.user.id === user.id),
+    createCache(storage.cache, () => !proxy && session.get()?.user.id === user.id),
   );
-  const account = useMemo(() => ({ user, storage }), [user, storage]);
+  const account = useMemo(() => ({ user, proxy, storage }), [user, proxy, storage]);
   return (
     <AccountContext value={account}>
       <PersistQueryClientProvider {...cache}>{children}</PersistQueryClientProvider>

@@ -5,6 +5,7 @@ import { ShopsProvider, useShops } from '../contexts/ShopsContext';
 import { useDraftSync } from '../hooks/replies/useDraftShelf';
 import { useLanguageSync } from '../hooks/session/useLanguageSync';
 import { useLinkReturn } from '../hooks/setup/useGoogleLink';
+import { ProxyBanner } from '../screens/agency/ProxyBanner';
 import { SetupWizard } from '../screens/setup/SetupWizard';
 import { NoShopPage } from '../screens/shops/NoShopPage';
 import { session } from '../services/session';
@@ -15,7 +16,7 @@ import { rootNavigation } from './rootNavigation';
 import { ShopTabs } from './ShopTabs';
 
 export function AppRoutes() {
-  const user = useSyncExternalStore(session.subscribe, session.get)?.user;
+  const { user, proxy } = useSyncExternalStore(session.subscribe, session.get) ?? {};
   if (!user) {
     return (
       <Navigation>
@@ -24,7 +25,8 @@ export function AppRoutes() {
     );
   }
   return (
-    <AccountProvider key={user.id} user={user}>
+    <AccountProvider key={proxy?.id ?? user.id} user={user} proxy={proxy}>
+      {proxy && <ProxyBanner shopName={proxy.shopName} />}
       <ShopsProvider fallback={query => <NoShopPage unloaded={query} />}>
         <SignedInRoutes />
         <NotificationGateway />

@@ -1,9 +1,9 @@
-import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient, type InfiniteData } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import { DAY, SECOND } from '@shopbell/shared/durations';
 import { version } from '../package.json';
+import type { KeyedStorage } from './storage';
 
 const KEPT_FOR = 7 * DAY;
 const PAGES_KEPT = 5;
@@ -17,7 +17,7 @@ function trimPages(data: unknown): unknown {
 
 /** One user's server data, in memory and on the device. It stops writing once `inUse` turns false. */
 export function createCache(
-  storage: AsyncStorage,
+  storage: KeyedStorage,
   inUse: () => boolean,
 ): PersistQueryClientProviderProps {
   const client = new QueryClient({

@@ -7,12 +7,14 @@ import {
   type OutputOf,
 } from '@shopbell/shared/api/endpoint';
 import { commonErrors, type ErrorBody } from '@shopbell/shared/api/errors';
+import type { ShopProxy } from '@shopbell/shared/api/proxy';
 import { SECOND } from '@shopbell/shared/durations';
 import { serverUrl } from '../config';
-import { currentLanguage } from '../i18n';
+import { currentLanguage, i18n } from '../i18n';
 import { ApiError } from './apiError';
 import { noteUnreachable } from './connectivity';
-import { dropSession, keepSession, session } from './session';
+import { amendSession, dropSession, session } from './session';
+import { toast } from './toast';
 
 export const CALL_TIMEOUT = 20 * SECOND;
 
@@ -30,11 +32,13 @@ export async function withSession<Result>(
   attempt: (token?: string) => Promise<Result>,
 ): Promise<Result> {
   const used = session.get();
+  // What a proxy asked is never repeated with the agency user's own token.
+  if (used?.proxy) return attempt(used.proxy.accessToken).catch(leaveProxyIfDead(used.proxy));
   try {
     return await attempt(used?.accessToken);
   } catch (error) {
     if (!used || !isDeadToken(error)) throw error;
-    if (session.get()?.accessToken === used.accessToken) await renewOnce(used);
+    if (isCurrent(used)) await renewOnce(used);
     const renewed = session.get();
     // One person's request is never repeated in another's name.
     if (renewed?.user.id !== used.user.id) throw error;
@@ -60,17 +64,27 @@ let renewal: Promise<void> | undefined;
 function renewOnce(stale: SignedIn): Promise<void> {
   renewal ??= exchange(accountsApi.refresh, { refreshToken: stale.refreshToken })
     .then(async tokens => {
-      if (session.get() === stale) await keepSession({ ...stale, ...tokens });
+      if (isCurrent(stale)) await amendSession(tokens);
     }, endSessionIfDead(stale))
     .finally(() => (renewal = undefined));
   return renewal;
 }
 
+const isCurrent = ({ refreshToken }: SignedIn) => session.get()?.refreshToken === refreshToken;
+
 const isDeadToken = (error: unknown) =>
   error instanceof ApiError && error.is(commonErrors.unauthenticated);
 
 const endSessionIfDead = (tried: SignedIn) => async (error: unknown) => {
-  if (isDeadToken(error) && session.get() === tried) await dropSession();
+  if (isDeadToken(error) && isCurrent(tried)) await dropSession();
+  throw error;
+};
+
+const leaveProxyIfDead = (tried: ShopProxy) => async (error: unknown) => {
+  if (isDeadToken(error) && session.get()?.proxy?.id === tried.id) {
+    toast.done(i18n.t('agency.proxy.ended'));
+    await amendSession({ proxy: undefined });
+  }
   throw error;
 };
 

@@ -30,12 +30,13 @@ export async function createServer(
 
   const http = adapter.getInstance();
   // The route's pattern is logged, never its URL, which can hold a code.
-  http.addHook('onResponse', ({ method, routeOptions }, reply, done) => {
+  http.addHook('onResponse', ({ method, routeOptions, caller }, reply, done) => {
     log.log({
       method,
       route: routeOptions.url,
       status: reply.statusCode,
       ms: Math.round(reply.elapsedTime),
+      ...(caller?.proxy && { userId: caller.userId, proxyFor: caller.proxy.shopId }),
     });
     done();
   });

@@ -1,8 +1,8 @@
-import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { QueryClient } from '@tanstack/react-query';
 import { draftsApi, type ReplyDraft } from '@shopbell/shared/api/drafts';
 import { callApi } from '../http';
 import { cacheDraft } from '../reviewCache';
+import type { KeyedStorage } from '../storage';
 import { streamApi } from '../stream';
 import { DraftKeeper } from './DraftKeeper';
 import { Redrafter } from './Redrafter';
@@ -19,7 +19,7 @@ export class DraftShelf {
   private readonly opened = new Map<string, OpenDraft>();
 
   constructor(
-    private readonly device: AsyncStorage,
+    private readonly device: KeyedStorage,
     private readonly cache: QueryClient,
   ) {}
 

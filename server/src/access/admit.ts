@@ -23,12 +23,13 @@ function admitToShop(need: ShopNeed, standing: Standing): ShopCaller | undefined
   const { caller, shopId, grant } = standing;
   if (!shopId) return undefined;
   if (caller.proxy && !(caller.proxy.shopId === shopId && standing.overseesShop)) return undefined;
-  if (caller.proxy || standing.ownsShop) return { ...caller, shopId, ...fullRights };
+  if (caller.proxy || standing.ownsShop)
+    return need === 'oversee' ? undefined : { ...caller, shopId, ...fullRights };
   return meetsNeed(need, standing) ? { ...caller, shopId, ...staffRights(grant ?? []) } : undefined;
 }
 
 function meetsNeed(need: ShopNeed, { grant, overseesShop }: Standing): boolean {
-  if (need === 'administer') return overseesShop;
+  if (need === 'administer' || need === 'oversee') return overseesShop;
   if (need === 'manage' || !grant) return false;
   return need === 'member' || grant.includes(need);
 }

@@ -7,9 +7,10 @@ import type { DisplayLanguage } from '@shopbell/shared/languages';
  * - a permission: its owner, a proxy, or staff who were granted it;
  * - `member`: its owner, a proxy, or any of its staff;
  * - `manage`: its owner or a proxy;
- * - `administer`: its owner, a proxy, or a user of an agency above it.
+ * - `administer`: its owner, a proxy, or a user of an agency above it;
+ * - `oversee`: a user of an agency above it, not through a proxy.
  */
-export type ShopNeed = Permission | 'member' | 'manage' | 'administer';
+export type ShopNeed = Permission | 'member' | 'manage' | 'administer' | 'oversee';
 
 export type ShopOwned = new () => { id: string; shopId: string };
 

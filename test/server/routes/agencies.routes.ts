@@ -1,0 +1,4 @@
+export const audiences = {
+  signedIn: ['POST /proxy/end'],
+  overseers: ['POST /proxy/start'],
+};
