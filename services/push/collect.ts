@@ -10,7 +10,8 @@ const MOST_SHOWN_AT_ONCE = 5;
 export const arrivalHandlers = new Set<PushHandler>();
 
 /** Whom this device receives for. It changes when a session or a proxy starts or ends. */
-export const addressee = (): string | undefined => session.get()?.user.id;
+export const addressee = (): string | undefined =>
+  session.get()?.proxy?.id ?? session.get()?.user.id;
 
 export async function announce(messages: Notification[]): Promise<void> {
   for (const message of messages) arrivalHandlers.forEach(handle => handle(message));

@@ -57,6 +57,13 @@ test('a logout clears the tray and drops what was on its way, and a renewed toke
   expect(notifee.displayNotification).not.toHaveBeenCalled();
 });
 
+test('the end of a proxy clears the tray', () => {
+  session.set({ ...signedIn, proxy: { id: 'visit' } });
+  notifee.cancelAllNotifications.mockClear();
+  session.set(signedIn);
+  expect(notifee.cancelAllNotifications).toHaveBeenCalledTimes(1);
+});
+
 test('the stream reconnects, makes up for a failed collection, and closes in the background', async () => {
   streamApi.mockRejectedValueOnce(new Error('dropped')).mockReturnValue(new Promise(() => {}));
   const unregister = pushChannel.register('device');

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { ArrayOverlap, LessThan, LessThanOrEqual } from 'typeorm';
+import { ArrayOverlap, LessThan } from 'typeorm';
 import { DAY } from '@shopbell/shared/durations';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';

@@ -7,6 +7,7 @@ import { notifyingStandIn, tokyo } from '../../../test/helpers/notified-shop';
 import { numberedReviews } from '../../../test/helpers/review-shop';
 import { DeliveryService } from './delivery.service';
 import { NoticesJobs } from './notices.jobs';
+import { NoticesService } from './notices.service';
 
 const { api, standIn, addShop, passTime } = await notifyingStandIn();
 
@@ -201,6 +202,17 @@ describe('mail', () => {
     expect(await shop.mail()).toHaveLength(1);
     await passTime(30 * MINUTE);
     expect((await shop.mail())[1].text).toContain('1 review arrived overnight');
+  });
+
+  test('withdrawn news is neither mailed nor told in the morning', async () => {
+    const [shop, postId] = [await addShop(), randomUUID()];
+    standIn.clock.hold(tokyo(10, '20:45'));
+    await shop.raise('post_failed', postId);
+    await passTime(HOUR);
+    await shop.raise('post_rejected', postId);
+    await standIn.app.get(NoticesService).withdraw(shop.shopId, postId);
+    await api.settle(tokyo(11, '09:00'));
+    expect([await shop.kinds(), await shop.mail()]).toEqual([['post_failed'], []]);
   });
 
   test('a letter that the mail server refuses is tried again', async () => {

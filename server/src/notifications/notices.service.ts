@@ -1,8 +1,10 @@
 import { Injectable } from '@nestjs/common';
+import { ArrayContains } from 'typeorm';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
 import { DeliveryService } from './delivery.service';
 import { NoticeEntity } from './entities/notice.entity';
+import { NotificationEntity } from './entities/notification.entity';
 
 type Notice = Pick<NoticeEntity, 'shopId' | 'kind'> &
   Partial<Pick<NoticeEntity, 'subjectId' | 'figures'>>;
@@ -24,6 +26,15 @@ export class NoticesService {
     });
   }
 
+  /** Call it once a subject is dealt with or deleted: what waits for the morning, or to be mailed, is dropped. */
+  async withdraw(shopId: string, subjectId: string): Promise<void> {
+    await this.database.repository(NoticeEntity).delete({ shopId, subjectId });
+    await this.database
+      .repository(NotificationEntity)
+      .update({ shopId, subjectIds: ArrayContains([subjectId]) }, { mailDueAt: null });
+  }
+
+  /** A notice for later. The sweep delivers it if it still holds then. */
   async plan(notice: Notice, dueAt: Date): Promise<void> {
     await this.database.repository(NoticeEntity).insert({ ...notice, dueAt });
   }
