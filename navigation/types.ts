@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AddressInput, CredentialsInput } from '@shopbell/shared/api/accounts';
+import type { EditableField } from '@shopbell/shared/api/listing';
 import type { QueueScope, ReviewFilter, ReviewListQuery } from '@shopbell/shared/api/reviews';
 
 /** The screens for someone who is not logged in. */
@@ -42,7 +43,7 @@ export type StackParams = {
   Posts: undefined;
   Post: { postId?: string } | undefined;
   BasicInfo: undefined;
-  ListingField: { field: string };
+  ListingField: { field: EditableField };
   SpecialDays: undefined;
   Menu: undefined;
   BulkMenu: undefined;

@@ -1,10 +1,11 @@
 import type { TFunction } from 'i18next';
 import moment from 'moment';
 import type { DisplayLanguage } from '@shopbell/shared/languages';
-import type { Span } from '@shopbell/shared/numbers/calendar';
+import { addDays, type Span } from '@shopbell/shared/numbers/calendar';
 import { minorDigits, toMajorUnits } from '@shopbell/shared/numbers/currency';
 
 const RECENT_DAYS = 30;
+const A_SUNDAY = '2023-12-31';
 
 /** Stands in for a figure that does not exist, such as a share of nothing. */
 export const NO_FIGURE = '–';
@@ -39,6 +40,11 @@ export function createFormats(
     hour: 'numeric',
     minute: '2-digit',
     timeZone,
+  });
+  const wallClock = new Intl.DateTimeFormat(language, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone: 'UTC',
   });
 
   /** A calendar day such as `2026-05-20`, which no zone may shift. */
@@ -77,7 +83,21 @@ export function createFormats(
       });
     },
 
+    /** From minor units, as it would be typed into a field. */
+    typedMoney: (amount: number, currency: string) =>
+      toMajorUnits(amount, currency).toLocaleString(language, {
+        useGrouping: false,
+        minimumFractionDigits: minorDigits(currency),
+      }),
+
     day,
+
+    /** 1 is Monday and 7 is Sunday. */
+    weekday: (number: number, weekday: 'long' | 'short') =>
+      day(addDays(A_SUNDAY, number), { weekday }),
+
+    /** A time on the wall clock, such as `18:30`. */
+    time: (value: string) => wallClock.format(new Date(`${A_SUNDAY}T${value}:00Z`)),
 
     span({ from, to }: Span, parts?: Intl.DateTimeFormatOptions): string {
       const ends = { from: day(from, parts), to: day(to, parts) };

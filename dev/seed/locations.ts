@@ -63,6 +63,7 @@ export async function restoreLocation(
     .repository(ReviewEntity)
     .findBy({ shopId, deletedAt: IsNull() });
   await locationOf(standIn, shopId, () => ({
+    ...story.profile,
     phone: story.phone,
     reviews: stored.map(asGoogleHadIt),
     ...figuresOf(standIn.clock, story.shop, story),

@@ -21,6 +21,7 @@ export async function seedShop(standIn: StandIn, story: ShopStory): Promise<Test
   const seeded = await addTestShop(standIn, {
     ...shop,
     ...figuresOf(clock, shop, story),
+    ...story.profile,
     email,
     phone,
     keywords: story.keywords.map(keyword => ({

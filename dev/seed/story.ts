@@ -2,6 +2,7 @@ import type { Spelling } from '@shopbell/shared/api/keywords';
 import type { ReviewTopic } from '@shopbell/shared/api/reviews';
 import type { Industry } from '@shopbell/shared/api/shops';
 import type { DisplayLanguage, Localized } from '@shopbell/shared/languages';
+import type { ListingChanges } from '../fakes/google/state/listing.state';
 
 export type GuestLanguage = DisplayLanguage | 'de' | 'fr' | 'ko' | 'zh-Hant';
 
@@ -64,5 +65,7 @@ export interface ShopStory extends Past {
     currency: string;
   };
   phone: string;
+  /** The rest of its listing on Google, and its menu there. */
+  profile: ListingChanges;
   keywords: { text: string; spellings: Spelling[]; usedInReplies?: boolean }[];
 }

@@ -2,9 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { homeApi } from '@shopbell/shared/api/home';
 import { simulationApi, type Simulation } from '@shopbell/shared/api/simulation';
-import type { DisplayLanguage } from '@shopbell/shared/languages';
 import { parseAssumptions, type Assumptions } from '@shopbell/shared/numbers/assumptions';
-import { minorDigits, toMajorUnits } from '@shopbell/shared/numbers/currency';
 import { simulate } from '@shopbell/shared/numbers/simulation';
 import { useAccount } from '../../contexts/AccountContext';
 import { useShop } from '../../contexts/ShopsContext';
@@ -34,16 +32,6 @@ function useEdit(currency: string) {
   return { edit, setEdit, isUnchanged: () => edits.get()[key] === edit };
 }
 
-function asTyped(saved: Simulation, language: DisplayLanguage): Typed {
-  const write = (value: number, minimumFractionDigits: number) =>
-    value.toLocaleString(language, { useGrouping: false, minimumFractionDigits });
-  const { averageSpend, conversionPercent, currency } = saved;
-  return {
-    averageSpend: write(toMajorUnits(averageSpend, currency), minorDigits(currency)),
-    conversionPercent: write(conversionPercent, 0),
-  };
-}
-
 function useSaveAssumptions() {
   const refresh = useRefresh();
   return useAction(simulationApi.save, {
@@ -63,7 +51,10 @@ export function useSalesForm(saved: Simulation) {
   const save = useSaveAssumptions();
   const { edit, setEdit, isUnchanged } = useEdit(currency);
 
-  const typed = edit?.typed ?? asTyped(saved, language);
+  const typed = edit?.typed ?? {
+    averageSpend: formats.typedMoney(saved.averageSpend, currency),
+    conversionPercent: formats.number(saved.conversionPercent),
+  };
   const parsed = parseAssumptions(typed, currency, language);
   const assumptions = parsed.ok ? parsed.value : (edit?.lastValid ?? saved);
   const problems = parsed.ok ? {} : parsed.problems;

@@ -1,1 +1,104 @@
-export const listing = {};
+export const listing = {
+  intro: 'Lo que la gente ve en Google. Allí no cambia nada hasta que lo apruebas.',
+  approve: 'Aprobar y enviar a Google',
+  sent: 'Enviado a Google',
+  alerts_one: 'Google ha cambiado uno de tus datos.',
+  alerts_other: 'Google ha cambiado {{count}} de tus datos.',
+  changedNotice: 'Google ha cambiado este dato.',
+  inReviewNotice:
+    'Google está revisando tu cambio. Hasta que termine, se sigue viendo el valor anterior.',
+  closingWarning:
+    'Google mostrará que el negocio ha cerrado para siempre, y puede que no te deje deshacerlo.',
+  readOnly: {
+    title: 'Se editan en Google',
+    detail:
+      'Cámbialos en tu Perfil de Empresa, porque Google puede pedirte que verifiques de nuevo el negocio.',
+  },
+  fields: {
+    name: 'Nombre',
+    address: 'Dirección',
+    category: 'Categoría',
+    openStatus: 'Estado',
+    description: 'Descripción',
+    phone: 'Teléfono',
+    website: 'Sitio web',
+    hours: 'Horario',
+    specialDays: 'Días especiales',
+  },
+  advice: {
+    description:
+      'Cuenta en unas frases qué ofreces, dónde estás y qué te distingue. No pongas enlaces, precios ni ofertas.',
+    hours:
+      'Toca un día para cambiarlo. Si abres 24 horas, pon la misma hora de apertura y de cierre.',
+    phone: 'Usa un número con el que se llame directamente a este negocio.',
+    website: 'Usa la página de este negocio. Déjalo vacío para no mostrar ninguna.',
+    name: 'Usa el nombre de tu rótulo, sin eslóganes ni palabras clave. Si lo cambias, Google puede pedirte otra verificación.',
+    openStatus: 'Si solo cierras unos días, usa los días especiales.',
+  },
+  checks: {
+    missing: 'Sin indicar',
+    short: 'Muy corta',
+    changed: 'Cambio de Google',
+    inReview: 'En revisión',
+    fixed: 'Resuelto',
+  },
+  statuses: {
+    open: 'En activo',
+    closedTemporarily: 'Cerrado temporalmente',
+    closedPermanently: 'Cerrado permanentemente',
+  },
+  description: {
+    length: '{{length}} / {{max}}',
+    suggest: 'Sugerir con IA',
+    suggestion: 'Sugerencia de la IA',
+    use: 'Usar este texto',
+  },
+  hours: {
+    open: 'Abierto',
+    closed: 'Cerrado',
+    allDay: '24 horas',
+    period: '{{open}}–{{close}}',
+    overnight: '{{open}}–{{close}}',
+    days: '{{first}}–{{last}}',
+    opens: 'Abre',
+    closes: 'Cierra',
+    nextDay: 'Al día siguiente',
+    add: 'Añadir otro turno',
+    remove: 'Quitar este turno',
+    everyDay: 'Usar todos los días',
+  },
+  special: {
+    intro: 'Festivos y horarios puntuales. Lo que guardes se envía directamente a Google.',
+    empty: 'No hay días especiales previstos',
+    add: 'Añadir un día',
+    date: 'Fecha',
+    replaces: 'Sustituirá a lo que ya hay para ese día.',
+    deleteQuestion: '¿Volver al horario habitual el {{date}}?',
+  },
+  changes: {
+    review: 'Ver los cambios',
+    empty: 'Sin cambios',
+    intro: 'Si Google cambia tus datos, te avisamos y aquí puedes revertirlo o aceptarlo.',
+    by: {
+      platform: 'Cambio de Google · {{when}}',
+      app: 'Cambio desde la aplicación · {{when}}',
+    },
+    states: {
+      pending: 'Pendiente',
+      accepted: 'Aceptado',
+      reverted: 'Revertido',
+      outdated: 'Sustituido',
+    },
+    oldValue: 'Antes',
+    newValue: 'Después',
+    revert: 'Revertir',
+    accept: 'Aceptar',
+    acceptQuestion: '¿Mantener la versión de Google?',
+    acceptMessage: 'Sustituirá a la tuya y ya no se podrá revertir.',
+    acceptConfirm: 'Mantenerla',
+    done: {
+      revert: 'Restaurado en Google',
+      accept: 'Se mantiene la versión de Google',
+    },
+  },
+};

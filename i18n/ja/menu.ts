@@ -1,1 +1,34 @@
-export const menu = {};
+export const menu = {
+  empty: 'メニューはまだありません',
+  intro: '料理やサービスを1件ずつ追加するか、一覧をまとめて貼り付けてください。',
+  keptInApp: 'この業種はGoogleにメニューを掲載できないため、アプリ内にのみ保存されます。',
+  add: '1件追加',
+  edit: 'メニューを編集',
+  name: '品名',
+  price: '価格',
+  description: '説明（任意）',
+  delete: 'このメニューを削除',
+  deleteQuestion: 'このメニューを削除しますか？',
+  deleted: '削除しました',
+  states: {
+    new: '新規・未反映',
+    edited: '変更あり・未反映',
+    fixed: 'Googleに反映済み',
+  },
+  waiting: {
+    added_other: '追加{{count}}件',
+    edited_other: '変更{{count}}件',
+    removed_other: '削除{{count}}件',
+  },
+  bulk: {
+    title: 'まとめて入力',
+    label: '1行に1品ずつ',
+    placeholder: '品名　価格　説明',
+    hint: '手入力のほか、表計算ソフトからの貼り付けもできます。説明は省略できます。',
+    preview: 'プレビュー',
+    tooMany: '{{max}}行以内で入力してください。',
+    unread_other: '{{count}}行は追加できません。修正できるよう入力欄に残ります。',
+    add_other: '{{count}}件を追加',
+    added_other: '{{count}}件を追加しました',
+  },
+};

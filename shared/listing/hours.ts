@@ -37,9 +37,9 @@ export const isOvernight = (period: Period): boolean =>
 export const startInWeek = ({ weekday, open }: WeeklyPeriod): number =>
   (weekday - 1) * DAY_MINUTES + minutesOf(open);
 
-/** A period that opens while another still runs. Sunday night reaches into Monday. */
-export const findOverlap = (periods: WeeklyPeriod[]): WeeklyPeriod | undefined =>
-  periods.find((period, place) =>
+/** Whether a period opens while another still runs. Sunday night reaches into Monday. */
+export const hasOverlap = (periods: WeeklyPeriod[]): boolean =>
+  periods.some((period, place) =>
     periods.some(
       (other, otherPlace) =>
         place !== otherPlace &&
@@ -50,3 +50,6 @@ export const findOverlap = (periods: WeeklyPeriod[]): WeeklyPeriod | undefined =
 /** Google takes special hours that last under a day and end before the next noon. */
 export const fitsSpecialDay = (period: Period): boolean =>
   lengthOf(period) < DAY_MINUTES && !(isOvernight(period) && period.close >= '12:00');
+
+export const periodsOn = (week: WeeklyPeriod[], day: number): WeeklyPeriod[] =>
+  week.filter(({ weekday }) => weekday === day);

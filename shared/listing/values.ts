@@ -24,3 +24,10 @@ const SHORT_DESCRIPTION_BYTES = 150;
 
 export const isShortDescription = (description: string): boolean =>
   countBytes(description) < SHORT_DESCRIPTION_BYTES;
+
+/** A change holds its values as text, and so hours as JSON. */
+export const asText = (value: ListingValues[ListingField]): string =>
+  typeof value === 'string' ? value : JSON.stringify(value);
+
+export const fromText = <Field extends ListingField>(field: Field, text: string) =>
+  (field === 'hours' || field === 'specialDays' ? JSON.parse(text) : text) as ListingValues[Field];

@@ -2,6 +2,7 @@ import { testLogins } from '../../stand-in/test-logins';
 import type { ShopStory } from '../story';
 import { foodPraise } from './food-praise';
 import { grievances } from './grievances';
+import { profile } from './profile';
 import { visitPraise } from './visit-praise';
 import { waiting } from './waiting';
 
@@ -15,6 +16,7 @@ export const kyoto: ShopStory = {
     currency: 'JPY',
   },
   phone: '075-555-0142',
+  profile,
   linkedDaysAgo: 220,
   keywords: [
     {

@@ -2,6 +2,7 @@ import { testLogins } from '../../stand-in/test-logins';
 import { anyShop } from '../any-shop';
 import type { ShopStory } from '../story';
 import { praise } from './praise';
+import { profile } from './profile';
 
 export const madrid: ShopStory = {
   email: testLogins.madrid.email,
@@ -13,6 +14,7 @@ export const madrid: ShopStory = {
     currency: 'EUR',
   },
   phone: '915 55 01 42',
+  profile,
   linkedDaysAgo: 130,
   keywords: [
     {

@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { MetricName, WeekdayAverages } from '@shopbell/shared/api/analytics';
-import { addDays } from '@shopbell/shared/numbers/calendar';
 import { BarChart } from '../../../components/charts/BarChart';
 import { Panel } from '../../../components/charts/Panel';
 import { useFormats } from '../../../hooks/useFormats';
-
-const A_SUNDAY = '2023-12-31';
 
 export function BusiestWeekdays({
   weekdays,
@@ -17,9 +14,8 @@ export function BusiestWeekdays({
   const { t } = useTranslation();
   const formats = useFormats();
   const points = weekdays.map(({ weekday, [metric]: value }) => {
-    const day = addDays(A_SUNDAY, weekday);
-    const name = formats.day(day, { weekday: 'long' });
-    const axisLabel = formats.day(day, { weekday: 'short' });
+    const name = formats.weekday(weekday, 'long');
+    const axisLabel = formats.weekday(weekday, 'short');
     return { key: name, value, axisLabel, readout: `${name} · ${formats.decimal(value, 1)}` };
   });
   const [first, second] = [...points].sort((one, other) => other.value - one.value);

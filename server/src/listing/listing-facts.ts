@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { ListingValues } from '@shopbell/shared/listing/values';
+import type { Day } from '@shopbell/shared/numbers/calendar';
 import { dayIn } from '../analytics/shop-days';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
@@ -21,8 +22,12 @@ export class ListingFacts {
     const listing = await this.database.repository(ListingEntity).findOneBy({ shopId });
     if (!listing) return null;
     const { values, ...rest } = listing;
-    const today = dayIn((await this.shops.get(shopId)).timeZone, this.clock.now());
+    const today = await this.today(shopId);
     const specialDays = values.specialDays.filter(({ date }) => date >= today);
     return { ...rest, ...values, specialDays };
+  }
+
+  async today(shopId: string): Promise<Day> {
+    return dayIn((await this.shops.get(shopId)).timeZone, this.clock.now());
   }
 }

@@ -10,13 +10,14 @@ CREATE TABLE listings (
 CREATE TABLE listing_syncs (
   "shopId" uuid PRIMARY KEY REFERENCES shops ON DELETE CASCADE,
   "dueAt" timestamptz,
-  writes integer NOT NULL DEFAULT 0,
-  "writingUntil" timestamptz
+  edits integer NOT NULL DEFAULT 0,
+  "editingUntil" timestamptz
 );
 
 CREATE TABLE field_changes (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   "shopId" uuid NOT NULL REFERENCES shops ON DELETE CASCADE,
+  position bigint GENERATED ALWAYS AS IDENTITY,
   field text NOT NULL,
   "oldValue" text NOT NULL,
   "newValue" text NOT NULL,
@@ -27,7 +28,7 @@ CREATE TABLE field_changes (
   "decidedBy" uuid REFERENCES users ON DELETE SET NULL,
   "createdAt" timestamptz NOT NULL
 );
-CREATE INDEX ON field_changes ("shopId", "createdAt", id);
+CREATE INDEX ON field_changes ("shopId", position);
 CREATE UNIQUE INDEX ON field_changes ("shopId", field) WHERE state = 'pending' AND NOT outdated;
 
 CREATE TABLE menu_items (

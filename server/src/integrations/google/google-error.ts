@@ -16,6 +16,7 @@ export type GoogleProblem = keyof typeof errorKinds;
 interface Circumstances {
   outcomeUnknown?: boolean;
   unanswered?: boolean;
+  reasons?: string[];
   cause?: unknown;
 }
 
@@ -24,16 +25,19 @@ export class GoogleError extends AppError {
   readonly outcomeUnknown: boolean;
   /** The request timed out or was cut off, so Google may still be working on it. */
   readonly unanswered: boolean;
+  /** Google's codes for what it refused, such as `INVALID_PHONE_NUMBER`. */
+  readonly reasons: string[];
 
   /** `summary` is logged, so it holds statuses and reason codes, never a token or anyone's text. */
   constructor(
     readonly problem: GoogleProblem,
     summary: string,
-    { outcomeUnknown = false, unanswered = false, cause }: Circumstances = {},
+    { outcomeUnknown = false, unanswered = false, reasons = [], cause }: Circumstances = {},
   ) {
     super(errorKinds[problem], { cause: new Error(summary, { cause }) });
     this.outcomeUnknown = outcomeUnknown;
     this.unanswered = unanswered;
+    this.reasons = reasons;
   }
 }
 

@@ -24,7 +24,7 @@ interface WireAccount {
   role?: string;
 }
 
-interface WireAddress {
+export interface WireAddress {
   languageCode?: string;
   administrativeArea?: string;
   locality?: string;
@@ -46,7 +46,7 @@ interface WireLists {
 type WirePage = { [List in keyof WireLists]?: WireLists[List][] };
 
 const ACCOUNTS_URL = 'https://mybusinessaccountmanagement.googleapis.com/v1/accounts';
-const INFORMATION_URL = 'https://mybusinessbusinessinformation.googleapis.com/v1';
+export const INFORMATION_URL = 'https://mybusinessbusinessinformation.googleapis.com/v1';
 const LOCATIONS_QUERY = { pageSize: 100, readMask: 'name,title,storefrontAddress,metadata' };
 
 @Injectable()
@@ -109,7 +109,7 @@ function readLocation(
   };
 }
 
-function formatAddress({
+export function formatAddress({
   languageCode,
   administrativeArea,
   locality,

@@ -28,8 +28,10 @@ function problemOf(status: number, error?: WireError): GoogleProblem {
 export async function readFailure(response: Response, isWrite: boolean): Promise<GoogleError> {
   const body = (await response.json().catch(() => null)) as { error?: WireError } | null;
   const error = body?.error;
-  const words = ['Google answered', response.status, error?.status, ...reasonsOf(error ?? {})];
+  const reasons = reasonsOf(error ?? {});
+  const words = ['Google answered', response.status, error?.status, ...reasons];
   return new GoogleError(problemOf(response.status, error), words.filter(Boolean).join(' '), {
     outcomeUnknown: isWrite && response.status >= 500,
+    reasons,
   });
 }

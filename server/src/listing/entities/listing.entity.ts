@@ -1,4 +1,5 @@
 import { Column, Entity, PrimaryColumn } from 'typeorm';
+import type { MenuKind } from '@shopbell/shared/api/menu';
 import type { ListingField, ListingValues } from '@shopbell/shared/listing/values';
 
 export interface Place {
@@ -14,7 +15,7 @@ export class ListingEntity {
   @Column('jsonb') values!: ListingValues;
   @Column('text', { array: true }) inReview!: ListingField[];
   @Column('jsonb') place!: Place;
-  @Column('text') menuKind!: 'food' | 'services' | 'none';
+  @Column('text') menuKind!: MenuKind;
   /** How many items the menu on Google has, those that the app cannot edit included. */
   @Column('integer', { default: 0 }) menuSize!: number;
 }

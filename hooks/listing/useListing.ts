@@ -1,0 +1,19 @@
+import { changesApi, listingApi } from '@shopbell/shared/api/listing';
+import { menuApi } from '@shopbell/shared/api/menu';
+import { useShop } from '../../contexts/ShopsContext';
+import type { ApiError } from '../../services/apiError';
+import { toast } from '../../services/toast';
+import { useAction } from '../api/useAction';
+import { useEndpoint } from '../api/useEndpoint';
+
+/** Everything that shows, or is worked out from, what Google has. */
+export const listingReads = [listingApi.read, changesApi.list, menuApi.list, menuApi.status];
+
+export const useListing = () => useEndpoint(listingApi.read, { shopId: useShop().id });
+
+/** For a pull to refresh. */
+export function useAskGoogle() {
+  const shopId = useShop().id;
+  const { perform } = useAction(listingApi.refresh, { refreshes: listingReads });
+  return () => perform({ shopId }).catch(({ reason }: ApiError) => toast.failed(reason));
+}

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  periodsOn,
+  weekdays,
+  type Period,
+  type WeeklyPeriod,
+} from '@shopbell/shared/listing/hours';
+import { Button } from '../../../components/Button';
+import { ListRow } from '../../../components/ListRow';
+import { Notice } from '../../../components/Notice';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { RowGroup } from '../../../components/RowGroup';
+import { useValueWording } from '../../../hooks/listing/useValueWording';
+import { useFormats } from '../../../hooks/useFormats';
+import { PeriodsInput } from './PeriodsInput';
+
+interface Props {
+  value: WeeklyPeriod[];
+  error?: string;
+  onChange: (week: WeeklyPeriod[]) => void;
+}
+
+export function WeekInput({ value: week, error, onChange }: Props) {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const wording = useValueWording();
+  const [sheet, setSheet] = useState({ open: false, weekday: 1 });
+  const close = () => setSheet({ ...sheet, open: false });
+  const edited = periodsOn(week, sheet.weekday);
+
+  const setDays = (days: number[], periods: Period[]) =>
+    onChange(
+      weekdays.flatMap(weekday =>
+        days.includes(weekday)
+          ? periods.map(period => ({ ...period, weekday }))
+          : periodsOn(week, weekday),
+      ),
+    );
+
+  function copyToEveryDay() {
+    setDays(weekdays, edited);
+    close();
+  }
+
+  return (
+    <>
+      {error ? <Notice mood="danger" message={error} /> : null}
+      <RowGroup>
+        {weekdays.map(weekday => (
+          <ListRow
+            key={weekday}
+            label={formats.weekday(weekday, 'long')}
+            detail={wording.periods(periodsOn(week, weekday))}
+            onPress={() => setSheet({ open: true, weekday })}
+          />
+        ))}
+      </RowGroup>
+      <Sheet
+        open={sheet.open}
+        onClose={close}
+        title={formats.weekday(sheet.weekday, 'long')}
+        footer={<Button label={t('common.done')} onPress={close} />}
+      >
+        <PeriodsInput value={edited} onChange={periods => setDays([sheet.weekday], periods)} />
+        {edited.length > 0 && (
+          <Button
+            label={t('listing.hours.everyDay')}
+            variant="secondary"
+            size="small"
+            onPress={copyToEveryDay}
+          />
+        )}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { Injectable, Logger } from '@nestjs/common';
+import { Not } from 'typeorm';
+import { HOUR } from '@shopbell/shared/durations';
+import { Clock } from '../../common/clock';
+import { Database } from '../../common/database/database';
+import { OnEvent, Sweep, type JobKind } from '../../common/jobs/declarations';
+import { Jobs } from '../../common/jobs/jobs';
+import type { LocationAccess } from '../../integrations/google/google-access';
+import { GoogleError } from '../../integrations/google/google-error';
+import { GoogleListings } from '../../integrations/google/google-listings';
+import { GoogleMenus } from '../../integrations/google/google-menus';
+import { LinkAccessService } from '../../link/link-access.service';
+import { shopLinked } from '../../link/link.events';
+import { ShopEntity } from '../../shops/entities/shop.entity';
+import type { AboutShop } from '../../shops/shops.events';
+import { ListingSyncEntity } from '../entities/listing-sync.entity';
+import { MenuMirror } from '../menu/menu-mirror';
+import { ListingMirror } from './listing-mirror';
+import { ListingTurns } from './listing-turns';
+
+export const syncListingJob: JobKind<AboutShop> = {
+  name: 'sync-listing',
+  uniqueBy: ({ shopId }) => shopId,
+};
+
+const SHOPS_PER_SWEEP = 15;
+
+@Injectable()
+export class ListingSyncJobs {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly jobs: Jobs,
+    private readonly links: LinkAccessService,
+    private readonly googleListings: GoogleListings,
+    private readonly googleMenus: GoogleMenus,
+    private readonly turns: ListingTurns,
+    private readonly listingMirror: ListingMirror,
+    private readonly menuMirror: MenuMirror,
+  ) {}
+
+  async refresh(shopId: string): Promise<void> {
+    await this.readGoogle(shopId, await this.links.forPerson(shopId));
+  }
+
+  @OnEvent(shopLinked, syncListingJob)
+  async sync({ shopId }: AboutShop): Promise<void> {
+    const shops = this.database.repository(ShopEntity);
+    if (!(await shops.existsBy({ id: shopId, linkState: Not('unlinked') }))) return;
+    await this.database
+      .repository(ListingSyncEntity)
+      .upsert({ shopId, dueAt: this.clock.after(HOUR) }, ['shopId']);
+    try {
+      await this.readGoogle(shopId, await this.links.forJob(shopId));
+    } catch (err) {
+      if (!(err instanceof GoogleError)) throw err;
+      Logger.warn({ msg: 'The listing could not be read', shopId, err });
+    }
+  }
+
+  @Sweep('sync-due-listings')
+  async syncDue(): Promise<void> {
+    const due = await this.database.rows<AboutShop>(
+      `SELECT id AS "shopId" FROM shops LEFT JOIN listing_syncs ON "shopId" = id
+       WHERE "linkState" IN ('linked', 'stalled') AND ("dueAt" IS NULL OR "dueAt" <= $1)
+       ORDER BY "dueAt" NULLS FIRST LIMIT $2`,
+      [this.clock.now(), SHOPS_PER_SWEEP],
+    );
+    await this.jobs.enqueue(syncListingJob, ...due);
+  }
+
+  /** Each part is stored as it comes, so that a failing menu holds no alert back. */
+  private async readGoogle(shopId: string, access: LocationAccess): Promise<void> {
+    const keep = await this.turns.beginRead(shopId);
+    const listing = await this.googleListings.read(access);
+    await keep(() => this.listingMirror.store(shopId, listing));
+    const menu = await this.googleMenus.read(access, listing.current);
+    if (menu) await keep(() => this.menuMirror.store(shopId, menu.entries));
+  }
+}

@@ -1,0 +1,15 @@
+import type { WireAddress } from '../../integrations/google/google-locations';
+import type { WireListing } from '../../integrations/google/listing-fields';
+import type { Place } from '../entities/listing.entity';
+
+// A Japanese address has no locality: its city and ward open the first line.
+const JAPANESE_CITY = /^[^区]+?市市?(.{1,4}?区)?|^.+?[区町村]/;
+
+const localityOf = ({ locality, addressLines = [], administrativeArea = '' }: WireAddress) =>
+  locality ?? addressLines[0]?.match(JAPANESE_CITY)?.[0] ?? administrativeArea;
+
+export const placeOf = ({ storefrontAddress: address = {}, latlng }: WireListing): Place => ({
+  locality: localityOf(address),
+  regionCode: address.regionCode ?? '',
+  latlng: latlng ? { latitude: 0, longitude: 0, ...latlng } : null,
+});
