@@ -1,1 +1,115 @@
-export const posts = {};
+export const posts = {
+  title: 'Publicación',
+  newTitle: 'Nueva publicación',
+  add: 'Crear',
+  filterLabel: 'Qué publicaciones mostrar',
+  filters: {
+    all: 'Todas',
+    draft: 'Borradores',
+    scheduled: 'Programadas',
+    published: 'Publicadas',
+    failed: 'Fallidas o rechazadas',
+    external: 'Creadas en Google',
+  },
+  states: {
+    draft: 'Borrador',
+    scheduled: 'Programada',
+    publishing: 'Publicando',
+    published: 'Publicada',
+    failed: 'Fallida',
+    rejected: 'Rechazada',
+    external: 'Creada en Google',
+  },
+  awaitingApproval: 'Por aprobar',
+  automatic: 'Automática',
+  noText: 'Sin texto',
+  openOnGoogle: 'Abrir en Google',
+  empty: {
+    title: 'Aún no hay publicaciones',
+    message:
+      'Las publicaciones aparecen en tu perfil de Google. Cuenta tus novedades o deja que la IA redacte una a partir de tus reseñas.',
+    action: 'Escribir una publicación',
+    filtered: 'Aquí no hay publicaciones',
+    showAll: 'Ver todas',
+  },
+  problems: {
+    google_refused:
+      'Google no ha aceptado esta publicación. Revisa el texto y la imagen y vuelve a intentarlo.',
+    google_not_configured:
+      'Este servidor no está configurado para publicar en Google. Contacta con quien lo administra.',
+    google_unavailable:
+      'Google no ha confirmado esta publicación. Puedes reintentarlo: Shopbell comprueba antes que no esté ya publicada.',
+    link_broken: 'La conexión con Google estaba rota. Cuando se restablezca, vuelve a intentarlo.',
+    overdue:
+      'No se ha publicado porque llevaba más de 24 horas de retraso. Comprueba que sigue vigente y vuelve a intentarlo.',
+    rejected:
+      'Google ha rechazado esta publicación sin dar el motivo. Suele deberse a teléfonos, enlaces o imágenes poco claras. Modifícala y vuelve a publicarla.',
+    removed_on_google: 'Esta publicación se eliminó en Google. Se conserva aquí como borrador.',
+  },
+  readOnly: {
+    external: 'Esta publicación se creó en Google, así que modifícala o elimínala allí.',
+    publishing: 'Esta publicación se está enviando a Google. Te avisaremos si falla.',
+  },
+  text: {
+    label: 'Texto de la publicación',
+    placeholder: 'Escribe tus novedades o apunta unas palabras para que la IA las redacte.',
+    writing: 'Redactando…',
+    tooLong: 'Google admite hasta {{limit}} caracteres.',
+    draft: 'Redactar con IA',
+    redraft: 'Redactar otra',
+    undo: 'Recuperar mi texto',
+  },
+  picture: {
+    title: 'Imagen',
+    label: 'Imagen de la publicación',
+    choosePhoto: 'Elegir una foto',
+    remove: 'Quitar la imagen',
+  },
+  illustration: {
+    switch: 'Ilustración con IA',
+    headline: 'Titular',
+    headlineHint: 'Aparece sobre la imagen. Hasta {{limit}} caracteres.',
+    draw: 'Crear ilustración',
+    redraw: 'Crear otra',
+    drawing: 'Dibujando. Puede tardar un minuto; mientras, puedes seguir escribiendo.',
+  },
+  publishNow: 'Publicar ya',
+  retry: 'Reintentar',
+  sending: 'Enviando a Google',
+  update: 'Actualizar en Google',
+  updated: 'Actualizada en Google',
+  schedule: {
+    open: 'Programar',
+    change: 'Otra fecha',
+    title: '¿Cuándo se publica?',
+    date: 'Fecha',
+    time: 'Hora',
+    hint: 'En la hora local de tu negocio, con al menos {{minutes}} minutos de antelación.',
+    confirm: 'Programar publicación',
+    done: 'Publicación programada',
+    cancel: 'Anular la programación',
+    cancelled: 'Ha vuelto a borradores',
+  },
+  remove: {
+    action: 'Eliminar publicación',
+    title: '¿Eliminar esta publicación?',
+    fromGoogle: 'También se eliminará de Google. No se puede deshacer.',
+    forGood: 'No se puede deshacer.',
+    done: 'Publicación eliminada',
+  },
+  auto: {
+    title: 'Publicaciones semanales',
+    detail:
+      'La IA escribe a partir de los datos de tu negocio, tus palabras clave y tus buenas reseñas.',
+    create: 'Crear automáticamente',
+    createDetail: 'Una por semana. La primera llega en unos minutos.',
+    approve: 'Aprobar por mí',
+    approveOn: 'Las nuevas se publican en Google sin que las revises.',
+    approveOff: 'Cada una queda como borrador hasta que la publiques.',
+    confirmTitle: '¿Publicar sin tu revisión?',
+    confirmMessage:
+      'Cada semana se publicará en Google, en nombre de tu negocio, un texto escrito por IA sin que nadie lo haya leído. Puedes desactivarlo cuando quieras.',
+    confirm: 'Aceptar y activar',
+    draftsOnly: 'Crear solo borradores',
+  },
+};

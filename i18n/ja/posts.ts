@@ -1,1 +1,115 @@
-export const posts = {};
+export const posts = {
+  title: '投稿',
+  newTitle: '新しい投稿',
+  add: '作成',
+  filterLabel: '表示する投稿',
+  filters: {
+    all: 'すべて',
+    draft: '下書き',
+    scheduled: '予約済み',
+    published: '公開中',
+    failed: '失敗・不承認',
+    external: 'Googleで作成',
+  },
+  states: {
+    draft: '下書き',
+    scheduled: '予約済み',
+    publishing: '公開処理中',
+    published: '公開中',
+    failed: '公開失敗',
+    rejected: '不承認',
+    external: 'Googleで作成',
+  },
+  awaitingApproval: '承認待ち',
+  automatic: '自動作成',
+  noText: '本文なし',
+  openOnGoogle: 'Googleで開く',
+  empty: {
+    title: '投稿はまだありません',
+    message:
+      '投稿はGoogleのお店のページに表示されます。口コミをもとに、AIが下書きを作ることもできます。',
+    action: '投稿を書く',
+    filtered: '該当する投稿はありません',
+    showAll: 'すべての投稿を見る',
+  },
+  problems: {
+    google_refused:
+      'Googleに受け付けられませんでした。本文と画像を確認して、もう一度お試しください。',
+    google_not_configured:
+      'このサーバーではGoogleへの投稿の設定が完了していません。運営者にお問い合わせください。',
+    google_unavailable:
+      'Googleで公開を確認できませんでした。もう一度お試しください。二重投稿にならないよう、確認してから送信します。',
+    link_broken:
+      'Googleとの連携が切れていたため、公開できませんでした。再連携してから、もう一度お試しください。',
+    overdue:
+      '予定の時刻から24時間以上過ぎたため、公開を見送りました。内容を確認して、もう一度お試しください。',
+    rejected:
+      'この投稿はGoogleに承認されませんでした。理由は通知されませんが、電話番号やURL、不鮮明な画像がよくある原因です。修正して、もう一度公開してください。',
+    removed_on_google: 'この投稿はGoogle上で削除されました。下書きとして残しています。',
+  },
+  readOnly: {
+    external: 'Googleで作成された投稿です。変更や削除はGoogle上で行ってください。',
+    publishing: 'Googleに送信しています。公開できなかった場合はお知らせします。',
+  },
+  text: {
+    label: '投稿の本文',
+    placeholder: 'お知らせを入力してください。短いメモから、AIに下書きを作らせることもできます。',
+    writing: '作成しています…',
+    tooLong: 'Googleに投稿できるのは{{limit}}文字までです。',
+    draft: 'AIで下書き',
+    redraft: '別の案を作る',
+    undo: '元の文章に戻す',
+  },
+  picture: {
+    title: '画像',
+    label: '投稿の画像',
+    choosePhoto: '写真を選ぶ',
+    remove: '画像を外す',
+  },
+  illustration: {
+    switch: 'AIイラスト',
+    headline: '見出し',
+    headlineHint: '画像に入る文字です（{{limit}}文字まで）。',
+    draw: 'イラストを作成',
+    redraw: '作り直す',
+    drawing: '作成しています。1分ほどかかることがあります。その間も本文を編集できます。',
+  },
+  publishNow: '今すぐ公開',
+  retry: '再送信する',
+  sending: 'Googleに送信しています',
+  update: 'Googleに反映',
+  updated: 'Googleに反映しました',
+  schedule: {
+    open: '予約',
+    change: '日時変更',
+    title: '公開する日時',
+    date: '日付',
+    time: '時刻',
+    hint: 'お店の現地時間で、{{minutes}}分以上先を選んでください。',
+    confirm: 'この日時で予約',
+    done: '投稿を予約しました',
+    cancel: '予約を取り消す',
+    cancelled: '下書きに戻しました',
+  },
+  remove: {
+    action: '投稿を削除',
+    title: 'この投稿を削除しますか？',
+    fromGoogle: 'Googleからも削除されます。元に戻すことはできません。',
+    forGood: '元に戻すことはできません。',
+    done: '投稿を削除しました',
+  },
+  auto: {
+    title: '毎週の投稿',
+    detail: 'お店の情報、キーワード、高評価の口コミをもとに、AIが投稿を書きます。',
+    create: '投稿を自動作成',
+    createDetail: '週に1件。初回は数分以内に作成します。',
+    approve: '承認をおまかせ',
+    approveOn: '新しい投稿は、確認なしでGoogleに公開されます。',
+    approveOff: '公開するまで、下書きとして保存されます。',
+    confirmTitle: '確認なしで公開しますか？',
+    confirmMessage:
+      '毎週、AIが書いた投稿が、誰も確認しないままお店の名前でGoogleに公開されます。いつでもオフにできます。',
+    confirm: '同意してオンにする',
+    draftsOnly: '下書きの作成だけオンにする',
+  },
+};

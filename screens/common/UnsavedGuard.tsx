@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 
 /** Asks before a screen with unsaved changes is left. */
-export function UnsavedGuard({ when }: { when: boolean }) {
+export function UnsavedGuard({ when, onDiscard }: { when: boolean; onDiscard?: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
@@ -17,7 +17,10 @@ export function UnsavedGuard({ when }: { when: boolean }) {
       message={t('common.unsaved.message')}
       confirmLabel={t('common.unsaved.discard')}
       destructive
-      onConfirm={() => leaving && navigation.dispatch(leaving)}
+      onConfirm={() => {
+        onDiscard?.();
+        if (leaving) navigation.dispatch(leaving);
+      }}
     />
   );
 }

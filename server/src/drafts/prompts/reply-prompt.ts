@@ -20,7 +20,7 @@ const approaches: Record<Approach, string> = {
     'The reviewer left a low or middling rating and no text. In two short sentences, thank them for rating, say that you are sorry not to have done better, and that you would welcome hearing why. Do not guess what went wrong.',
 };
 
-const tones: Record<Voice['tone'], string> = {
+export const tones: Record<Voice['tone'], string> = {
   friendly: 'Sound friendly and relaxed, like an owner talking to a regular.',
   polite: 'Sound warm and polite, like an owner seeing a guest to the door.',
   formal: 'Sound formal and composed. Use the formal form of address and no exclamation marks.',
@@ -32,7 +32,7 @@ const lengths: Record<Voice['length'], string> = {
   long: 'Write three to five sentences, and fewer if the review says little.',
 };
 
-const registers: Partial<Record<TextLanguage, string>> = {
+export const registers: Partial<Record<TextLanguage, string>> = {
   ja: 'Whatever the tone, use polite です・ます Japanese, without stacked honorifics and without あなた.',
   ko: 'Whatever the tone, use polite Korean (합니다 or 해요 endings).',
   'zh-Hans': 'Use Simplified characters only.',
@@ -45,7 +45,7 @@ const rewrites: Record<Rewrite, string> = {
   formal: `Make it more formal, at about the same length. ${tones.formal}`,
 };
 
-const section = (title: string, lines: Line[]) =>
+export const section = (title: string, lines: Line[]) =>
   [`${title}:`, ...lines.filter(Boolean).map(line => `- ${line}`)].join('\n');
 
 function whatToSay({ approach, isLate, draft, rewrite, ownerRequest, facts }: ReplyBrief): Line[] {

@@ -55,7 +55,7 @@ function approachTo({ stars, text, isComplaint }: ReviewToAnswer): Approach {
   return stars === 3 || isComplaint ? 'mixed' : 'thanks';
 }
 
-const excerpts = (texts: string[], { count, length }: typeof EXAMPLES) =>
+export const excerpts = (texts: string[], { count, length }: typeof EXAMPLES) =>
   [...new Set(texts.map(text => [...text].slice(0, length).join('')))].slice(0, count);
 
 /** The first sentence, past a greeting such as "Hello," on a line of its own. */
