@@ -3,6 +3,7 @@ import { useSyncExternalStore, type ReactNode } from 'react';
 import { AccountProvider, useAccount } from '../contexts/AccountContext';
 import { ShopsProvider, useShops } from '../contexts/ShopsContext';
 import { useDraftSync } from '../hooks/replies/useDraftShelf';
+import { useAccessSync } from '../hooks/session/useAccessSync';
 import { useLanguageSync } from '../hooks/session/useLanguageSync';
 import { useLinkReturn } from '../hooks/setup/useGoogleLink';
 import { ProxyBanner } from '../screens/agency/ProxyBanner';
@@ -39,6 +40,7 @@ function SignedInRoutes() {
   const { user } = useAccount();
   const shop = useShops().current;
   const backFromGoogle = useLinkReturn();
+  useAccessSync();
   useLanguageSync();
   useDraftSync();
 

@@ -7,6 +7,7 @@ import {
   NewPasswordInput,
   SignUpInput,
 } from '@shopbell/shared/api/accounts';
+import { invitesApi, JoinInput } from '@shopbell/shared/api/invites';
 import type { ApiError } from '../../services/apiError';
 import { callApi } from '../../services/http';
 import { signInThrough } from '../../services/signIn';
@@ -60,5 +61,14 @@ export function useNewPasswordForm(email: string) {
     shape: NewPasswordInput,
     initialValues: { email, code: '', password: '' },
     submit: input => signInThrough(accountsApi.setNewPassword, input),
+  });
+}
+
+export function useJoinForm() {
+  const language = useDisplayLanguage();
+  return useForm({
+    shape: JoinInput,
+    initialValues: { email: '', code: '', password: '' },
+    submit: input => signInThrough(invitesApi.join, { ...input, language }),
   });
 }

@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { accountsApi } from '@shopbell/shared/api/accounts';
 import { useAccount } from '../../contexts/AccountContext';
 import { callApi } from '../../services/http';
-import { linkReturn } from '../../services/linkReturn';
-import { dropSession } from '../../services/session';
-import { clearUserStorage } from '../../services/storage';
+import { useClearDevice } from './useClearDevice';
 
 /** Logging out in two steps, the first of which finds out whether it would lose a draft. */
 export function useLogOut() {
   const { storage } = useAccount();
+  const clearDevice = useClearDevice();
   const [stage, setStage] = useState<'idle' | 'asking' | 'leaving'>('idle');
   const [unsyncedDrafts, setUnsyncedDrafts] = useState(0);
 
@@ -21,8 +20,7 @@ export function useLogOut() {
     setStage('leaving');
     // The phone is logged out even when the server cannot be told.
     await Promise.allSettled([callApi(accountsApi.logOut, {})]);
-    await Promise.all([dropSession(), clearUserStorage(storage)]);
-    linkReturn.set(null);
+    await clearDevice();
   }
 
   return {

@@ -1,1 +1,41 @@
-export const staff = {};
+export const staff = {
+  invite: 'Invitar a alguien',
+  sendInvite: 'Enviar invitación',
+  intro: 'Quién puede trabajar en {{name}} y en qué.',
+  edit: 'Negocios y permisos',
+  addressHint: 'Tendrá acceso cuando acepte.',
+  empty: {
+    title: 'Aún no hay nadie en el equipo',
+    message:
+      'Invita a alguien para que te ayude con las reseñas, los posts o la carta. Tú decides qué puede hacer.',
+  },
+  addShop: 'Añadir otro negocio',
+  dropShop: 'Quitar {{name}}',
+  alsoAt: 'También en {{shops}}',
+  remove: {
+    action: 'Quitar',
+    title: '¿Quitar del equipo?',
+    message: '{{email}} ya no podrá abrir {{shop}}.',
+    done: 'Se ha quitado del equipo',
+  },
+  permissions: {
+    reviews: {
+      name: 'Reseñas',
+      detail: 'Leer reseñas y enviar respuestas',
+    },
+    posts: {
+      name: 'Posts',
+      detail: 'Escribir y publicar posts',
+    },
+    shopInfo: {
+      menu: {
+        name: 'Carta',
+        detail: 'Añadir y cambiar artículos',
+      },
+    },
+    analytics: {
+      name: 'Análisis',
+      detail: 'Ver cifras y ventas estimadas',
+    },
+  },
+};

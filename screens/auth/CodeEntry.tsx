@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { CODE_DIGITS } from '@shopbell/shared/api/accounts';
-import { InputField, type InputFieldProps } from '../../components/fields/InputField';
+import type { InputFieldProps } from '../../components/fields/InputField';
 import { useResendCode, type CodePurpose } from '../../hooks/session/useResendCode';
 import { SubmitButton } from '../common/SubmitButton';
+import { CodeInput } from './CodeInput';
 
 interface Props extends Omit<InputFieldProps, 'label'> {
   email: string;
@@ -15,13 +15,7 @@ export function CodeEntry({ email, purpose, ...field }: Props) {
   const resend = useResendCode(email, purpose);
   return (
     <View className="gap-1">
-      <InputField
-        label={t('auth.code.label', { digits: CODE_DIGITS })}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        {...field}
-      />
+      <CodeInput autoFocus {...field} />
       <SubmitButton
         form={resend}
         variant="quiet"

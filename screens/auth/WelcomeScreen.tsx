@@ -45,11 +45,17 @@ export function WelcomeScreen({ navigation }: EntryScreenProps<'Welcome'>) {
             onPress={() => navigation.navigate('RequestReset', { email: form.values.email })}
           />
         </View>
-        <View className="grow justify-end">
+        <View className="grow justify-end gap-2">
           <Button
             variant="secondary"
             label={t('auth.createAccount')}
             onPress={() => navigation.navigate('CreateAccount')}
+          />
+          <Button
+            variant="quiet"
+            size="small"
+            label={t('invites.haveOne')}
+            onPress={() => navigation.navigate('AcceptInvite')}
           />
         </View>
       </Scroll>

@@ -9,12 +9,13 @@ import { SubmitButton } from './SubmitButton';
 
 interface Props extends OverlayProps {
   title: string;
+  submitLabel?: string;
   form: ComponentProps<typeof SubmitButton>['form'] & { changed: boolean };
   children: ReactNode;
 }
 
 /** A short form in a sheet, which asks before it closes over unsaved changes. */
-export function FormSheet({ open, onClose, title, form, children }: Props) {
+export function FormSheet({ open, onClose, title, submitLabel, form, children }: Props) {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   if (asking && !open) setAsking(false);
@@ -40,7 +41,7 @@ export function FormSheet({ open, onClose, title, form, children }: Props) {
           />
         </Notice>
       )}
-      <SubmitButton form={form} label={t('common.save')} />
+      <SubmitButton form={form} label={submitLabel ?? t('common.save')} />
     </>
   );
   return (

@@ -2,8 +2,9 @@ import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PageTabs } from '../../components/PageTabs';
-import { useShop } from '../../contexts/ShopsContext';
-import type { ScreenProps, SettingsTab } from '../../navigation/types';
+import { useAccount } from '../../contexts/AccountContext';
+import { useShops } from '../../contexts/ShopsContext';
+import type { SettingsTab, StackParams } from '../../navigation/types';
 import { Screen } from '../common/Screen';
 import { ContactSettings } from './account/ContactSettings';
 import { DeletionSettings } from './account/DeletionSettings';
@@ -13,20 +14,21 @@ import { LanguageSettings } from './LanguageSettings';
 import { PostSettings } from './posts/PostSettings';
 import { ReplySettings } from './reply/ReplySettings';
 
-const panels: { tab: SettingsTab; Panel: ComponentType; forManagers?: boolean }[] = [
-  { tab: 'autopilot', Panel: AutopilotSettings, forManagers: true },
-  { tab: 'reply', Panel: ReplySettings, forManagers: true },
-  { tab: 'posts', Panel: PostSettings, forManagers: true },
+const panels: { tab: SettingsTab; Panel: ComponentType; needs?: 'canManage' | 'ownAccount' }[] = [
+  { tab: 'autopilot', Panel: AutopilotSettings, needs: 'canManage' },
+  { tab: 'reply', Panel: ReplySettings, needs: 'canManage' },
+  { tab: 'posts', Panel: PostSettings, needs: 'canManage' },
   { tab: 'language', Panel: LanguageSettings },
-  { tab: 'devices', Panel: DeviceSettings },
+  { tab: 'devices', Panel: DeviceSettings, needs: 'ownAccount' },
   { tab: 'contact', Panel: ContactSettings },
-  { tab: 'deletion', Panel: DeletionSettings },
+  { tab: 'deletion', Panel: DeletionSettings, needs: 'ownAccount' },
 ];
 
-export function SettingsScreen({ route }: ScreenProps<'Settings'>) {
+/** In an agency's console there is no current shop, and only the account's tabs show. */
+export function SettingsScreen({ route }: { route: { params?: StackParams['Settings'] } }) {
   const { t } = useTranslation();
-  const { canManage } = useShop();
-  const offered = panels.filter(panel => canManage || !panel.forManagers);
+  const has = { canManage: useShops().current?.canManage, ownAccount: !useAccount().proxy };
+  const offered = panels.filter(({ needs }) => !needs || has[needs]);
   // A tab that was opened stays mounted, so that what was typed there outlasts a look at another.
   const [opened, setOpened] = useState([
     (offered.find(({ tab }) => tab === route.params?.tab) ?? offered[0])?.tab,

@@ -8,9 +8,12 @@ import { Page } from '../../components/layout/Page';
 import { Scroll } from '../../components/layout/Scroll';
 import { TitleBar } from '../../components/layout/TitleBar';
 import { Text } from '../../components/Text';
+import { useAccount } from '../../contexts/AccountContext';
 import { useShops } from '../../contexts/ShopsContext';
 import { dismissLinkReturn } from '../../hooks/setup/useGoogleLink';
 import { LogOutButton } from '../auth/LogOutButton';
+import { PendingInvites } from '../invites/PendingInvites';
+import { DeleteAccountLink } from '../settings/account/DeleteAccountLink';
 
 const steps = ['language', 'shop', 'connect', 'location', 'keywords'] as const;
 
@@ -22,7 +25,11 @@ interface Props {
 
 export function StepPage({ step, footer, children }: Props) {
   const { t } = useTranslation();
-  const relinking = useShops().current?.setupComplete;
+  const { proxy } = useAccount();
+  const { shops, current } = useShops();
+  const relinking = current?.setupComplete;
+  // Without a finished shop, neither Home nor Settings can be reached.
+  const onlyScreen = !proxy && !shops.some(shop => shop.setupComplete);
   const number = steps.indexOf(step) + 1;
 
   const progress = (
@@ -44,6 +51,7 @@ export function StepPage({ step, footer, children }: Props) {
   return (
     <Page header={<TitleBar title={!relinking && progress} actions={<WayOut />} />} footer={footer}>
       <Scroll>
+        {onlyScreen && <PendingInvites />}
         <View className="gap-1.5 pb-1">
           <Text role="heading" variant="title">
             {t(`setup.${step}.title`)}
@@ -51,6 +59,7 @@ export function StepPage({ step, footer, children }: Props) {
           <Text tone="muted">{t(`setup.${step}.intro`)}</Text>
         </View>
         {children}
+        {onlyScreen && (step === 'shop' || step === 'connect') && <DeleteAccountLink />}
       </Scroll>
     </Page>
   );

@@ -1,5 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
+import { invitesApi } from '@shopbell/shared/api/invites';
 import { shopsApi } from '@shopbell/shared/api/shops';
 import { Page } from '../../components/layout/Page';
 import { Scroll } from '../../components/layout/Scroll';
@@ -8,6 +9,8 @@ import { useRefresh } from '../../hooks/api/useRefresh';
 import { LogOutButton } from '../auth/LogOutButton';
 import { OnlineButton } from '../common/OnlineButton';
 import { Unloaded, type Reading } from '../common/Unloaded';
+import { PendingInvites } from '../invites/PendingInvites';
+import { DeleteAccountLink } from '../settings/account/DeleteAccountLink';
 
 /** For someone with no shop to open: their list has not loaded, or they are staff without a grant. */
 export function NoShopPage({ unloaded }: { unloaded?: Reading }) {
@@ -19,13 +22,21 @@ export function NoShopPage({ unloaded }: { unloaded?: Reading }) {
         {unloaded ? (
           <Unloaded query={unloaded} />
         ) : (
-          <Placard icon={KeyRound} title={t('shops.none.title')} message={t('shops.none.message')}>
-            <OnlineButton
-              variant="secondary"
-              label={t('shops.none.checkAgain')}
-              onPress={() => void refresh(shopsApi.list)}
-            />
-          </Placard>
+          <>
+            <PendingInvites />
+            <Placard
+              icon={KeyRound}
+              title={t('shops.none.title')}
+              message={t('shops.none.message')}
+            >
+              <OnlineButton
+                variant="secondary"
+                label={t('shops.none.checkAgain')}
+                onPress={() => void refresh(shopsApi.list, invitesApi.pending)}
+              />
+            </Placard>
+            <DeleteAccountLink />
+          </>
         )}
       </Scroll>
     </Page>

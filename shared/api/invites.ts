@@ -17,6 +17,7 @@ export type InviteState = 'sent' | 'unsent' | 'expired';
 export interface Invite {
   id: string;
   kind: InviteKind;
+  shopId: string | null;
   /** The shop's name, or the agency's. */
   name: string;
   permissions: Permission[];

@@ -1,3 +1,10 @@
+import { Scroll } from '../../../components/layout/Scroll';
+import { DeletionForm } from './DeletionForm';
+
 export function DeletionSettings() {
-  return null;
+  return (
+    <Scroll>
+      <DeletionForm />
+    </Scroll>
+  );
 }

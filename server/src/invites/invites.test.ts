@@ -110,7 +110,7 @@ describe('an existing user', () => {
     expect((await api.attempt(invitesApi.join, offered)).body.code).toBe('account_exists');
     expect(await shopsOf(token)).toEqual([]);
     expect((await api.as(token).call(invitesApi.pending)).items).toEqual([
-      { id: offered.inviteId, kind: 'staff', name: 'Suzuya', permissions: ['reviews'] },
+      { ...asStaff, id: offered.inviteId, name: 'Suzuya' },
     ]);
 
     await api.as(token).call(invitesApi.accept, offered);

@@ -10,7 +10,7 @@ CREATE INDEX ON agencies ("parentId", "createdAt", id);
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   email text NOT NULL UNIQUE,
-  "passwordHash" text,
+  "passwordHash" text NOT NULL,
   role text NOT NULL,
   "agencyId" uuid REFERENCES agencies ON DELETE SET NULL,
   language text NOT NULL,

@@ -6,8 +6,7 @@ import type { DisplayLanguage } from '@shopbell/shared/languages';
 export class UserEntity {
   @PrimaryGeneratedColumn('uuid') id!: string;
   @Column('text') email!: string;
-  /** Null for an account that someone else made, until its holder chooses a password. */
-  @Column('text', { nullable: true }) passwordHash!: string | null;
+  @Column('text') passwordHash!: string;
   @Column('text') role!: Role;
   @Column('uuid', { nullable: true }) agencyId!: string | null;
   @Column('text') language!: DisplayLanguage;

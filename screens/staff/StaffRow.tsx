@@ -1,0 +1,85 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { StaffMember } from '@shopbell/shared/api/staff';
+import { IconButton } from '../../components/IconButton';
+import { Monogram } from '../../components/Monogram';
+import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useOnline } from '../../hooks/api/useOnline';
+import { useStaffActions } from '../../hooks/staff/useStaffActions';
+import { OnlineButton } from '../common/OnlineButton';
+import { InviteBadge } from '../invites/InviteBadge';
+import { PermissionSummary } from './PermissionSummary';
+
+export function StaffRow({
+  member: { email, places },
+  onEdit,
+}: {
+  member: StaffMember;
+  onEdit: () => void;
+}) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const { resend, remove } = useStaffActions();
+  const [asking, setAsking] = useState(false);
+  const [here, ...elsewhere] = places;
+  if (!here) return null;
+
+  const { shopId, shopName, permissions, invite } = here;
+  return (
+    <View className="py-3">
+      <View className="flex-row gap-1">
+        <Touchable
+          accessibilityHint={t('staff.edit')}
+          onPress={() => onEdit()}
+          className="flex-1 flex-row gap-3"
+        >
+          <Monogram name={email} />
+          <View className="flex-1">
+            <Text weight="semibold">{email}</Text>
+            <PermissionSummary granted={permissions} />
+            {elsewhere.length > 0 && (
+              <Text variant="small" tone="muted" numberOfLines={2}>
+                {t('staff.alsoAt', { shops: elsewhere.map(place => place.shopName).join(' · ') })}
+              </Text>
+            )}
+          </View>
+        </Touchable>
+        <IconButton
+          icon={Trash2}
+          tone="muted"
+          label={`${t('staff.remove.action')}: ${email}`}
+          disabled={!online || remove.busy}
+          onPress={() => setAsking(true)}
+          className="-mr-3"
+        />
+      </View>
+      {invite && (
+        <View className="-mb-2 flex-row flex-wrap items-center pl-14">
+          <View>
+            <InviteBadge state={invite} />
+          </View>
+          <OnlineButton
+            variant="quiet"
+            size="small"
+            label={t('invites.resend')}
+            busy={resend.busy}
+            onPress={() => resend.run({ shopId, email })}
+          />
+        </View>
+      )}
+      <ConfirmDialog
+        open={asking}
+        onClose={() => setAsking(false)}
+        title={t('staff.remove.title')}
+        message={t('staff.remove.message', { email, shop: shopName })}
+        confirmLabel={t('staff.remove.action')}
+        destructive
+        onConfirm={() => remove.run({ shopId, email })}
+      />
+    </View>
+  );
+}

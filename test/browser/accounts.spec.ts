@@ -1,0 +1,208 @@
+import { TEST_PASSWORD } from '../../dev/stand-in/test-logins';
+import { button, expect, field, ownDemo, shown, tab, test } from '../helpers/browser';
+import { storedOnDevice } from '../helpers/device-storage';
+import { expectNoOverflow } from '../helpers/overflow';
+import { addStaff } from '../helpers/staff';
+
+const demo = ownDemo();
+const reviews = [{ externalId: 'a', stars: 5, author: 'Camille', comment: 'Lovely broth.' }];
+const inDialog = (page, name) => button(page.getByRole('dialog').last(), name);
+
+async function logIn(page, email) {
+  await field(page, 'E-mail').fill(email);
+  await field(page, 'Password').fill(TEST_PASSWORD);
+  await button(page, 'Log in').click();
+}
+
+async function openSettings(page, name) {
+  await tab(page, 'More').click();
+  await button(page, 'Settings').click();
+  await tab(page, name).click();
+}
+
+test('an owner invites staff through a mail failure, changes their shops and removes them', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  const shop = await demo.api.addShop({ name: 'Honten' });
+  const email = 'haruka.yamamoto.part.time.weekends@example.com';
+  await demo.openAs(page, shop);
+  await tab(page, 'More').click();
+  await shop.owner.send('POST', '/shops', { name: 'Ekimae', industry: 'cafe' });
+  await button(page, 'Staff').click();
+  await expect(shown(page, 'No staff yet')).toBeVisible();
+
+  await button(page, 'Invite staff').click();
+  await field(page, 'E-mail').fill(email);
+  await page.getByRole('switch', { name: 'Reviews' }).click();
+  await button(page, 'Send invitation').click();
+  await expect(shown(page, 'Choose at least one permission')).toBeVisible();
+  await page.getByRole('switch', { name: 'Menu' }).click();
+  await demo.api.addFault({ target: 'smtp', times: 1 });
+  await button(page, 'Send invitation').click();
+  await expect(shown(page, 'E-mail not sent')).toBeVisible();
+  await button(page, 'Resend').click();
+  await expect(shown(page, /^Invited$/)).toBeVisible();
+  expect(await demo.api.mailTo(email)).toHaveLength(1);
+  await expectNoOverflow(page);
+
+  await button(page, /^haruka/).click();
+  await page.getByRole('switch', { name: 'Posts' }).click();
+  await button(page, 'Add another shop').click();
+  await page.getByRole('radio', { name: 'Ekimae' }).click();
+  await button(page, 'Save').click();
+  await expect(button(page, /^haruka/)).toContainText(/Posts · Menu.*Also at Ekimae/);
+
+  await button(page, `Remove: ${email}`).click();
+  await button(page, 'Remove').click();
+  await expect(shown(page, 'No staff yet')).toBeVisible();
+});
+
+test('a new person accepts with the code, loses their grant, and deletes their account', async ({
+  page,
+}) => {
+  const { owner, shopId } = await demo.api.addShop({ name: 'Honten', reviews });
+  const member = { email: 'aki@example.com', grants: [{ shopId, permissions: ['reviews'] }] };
+  await owner.send('POST', `/shops/${shopId}/staff`, member);
+  await demo.open(page);
+  await button(page, 'I have an invitation').click();
+  await field(page, 'E-mail').fill('ben@example.com');
+  await field(page, '6-digit code').fill(await demo.api.lastCodeFor(member.email));
+  await field(page, 'New password').fill('correct horse');
+  await button(page, 'Accept and log in').click();
+  await expect(shown(page, 'This code is wrong or has expired.')).toBeVisible();
+  await field(page, 'E-mail').fill(member.email);
+  await button(page, 'Accept and log in').click();
+  await expect(shown(page, /1 review is waiting/)).toBeVisible();
+
+  await owner.send('DELETE', `/shops/${shopId}/staff`, member);
+  await tab(page, 'Reviews').click();
+  await expect(shown(page, 'Ask the owner for access')).toBeVisible();
+
+  await button(page, 'Delete account').click();
+  await field(page, 'Retype your e-mail').fill(member.email);
+  await button(page, 'Delete my account').click();
+  await expect(button(page, 'Log in')).toBeVisible();
+});
+
+test('an owner with no shop declines one invitation and accepts another', async ({ page }) => {
+  const login = { email: 'chie@example.com', password: TEST_PASSWORD };
+  await demo.api.send('POST', '/auth/signup', login);
+  await demo.api.send('POST', '/auth/confirm', {
+    ...login,
+    code: await demo.api.lastCodeFor(login.email),
+  });
+  for (const name of ['Honten', 'Unwanted']) {
+    const { owner, shopId } = await demo.api.addShop({ name });
+    await owner.send('POST', `/shops/${shopId}/staff`, {
+      ...login,
+      grants: [{ shopId, permissions: ['posts'] }],
+    });
+  }
+  await demo.openAs(page, login);
+  await button(page, 'Decline').first().click();
+  await inDialog(page, 'Decline').click();
+  await expect(shown(page, 'Unwanted')).toHaveCount(0);
+  await button(page, 'Accept').click();
+  await expect(page.getByRole('tab')).toHaveText(['Home', 'Posts', 'More']);
+  await expect(button(page, /Honten/)).toBeVisible();
+});
+
+for (const { permission, tabs = [], rows = [] } of [
+  { permission: 'reviews', tabs: ['Reviews'] },
+  { permission: 'posts', tabs: ['Posts'] },
+  { permission: 'shopInfo.menu', rows: ['Menu'] },
+  { permission: 'analytics', tabs: ['Analytics'] },
+]) {
+  test(`staff with only ${permission} are offered only that, and refused nothing`, async ({
+    page,
+  }) => {
+    const refused = [];
+    page.on('response', response => response.status() === 403 && refused.push(response.url()));
+    const loaded = () => expect(page.getByRole('progressbar')).toHaveCount(0);
+    const shop = await demo.api.addShop({ name: 'Honten', reviews, keywords: ['ramen'] });
+    await demo.openAs(page, await addStaff(demo.api, shop, [permission]));
+
+    await expect(page.getByRole('tab')).toHaveText(['Home', ...tabs, 'More']);
+    await expect(shown(page, 'Rating goal')).toBeVisible();
+    await expect(shown(page, /^Calls$/)).toHaveCount(permission === 'analytics' ? 1 : 0);
+    await tab(page, 'More').click();
+    const offered = ['AI consultation', ...rows, 'Settings'];
+    await expect(page.getByRole('button')).toHaveText([/Honten/, ...offered, 'Log out']);
+    for (const row of offered) {
+      await button(page, row).click();
+      await button(page, 'Back').waitFor();
+      await loaded();
+      if (row === 'Settings')
+        await expect(page.getByRole('tab')).toHaveText([
+          'Language',
+          'Devices',
+          'Contact',
+          'Delete account',
+        ]);
+      await button(page, 'Back').click();
+    }
+    for (const name of tabs) {
+      await tab(page, name).click();
+      await loaded();
+    }
+    expect(refused).toEqual([]);
+  });
+}
+
+test('an owner logs other devices out, writes to support, and deletes everything', async ({
+  page,
+}) => {
+  const shop = await demo.api.addShop({ name: 'Honten' });
+  await demo.openAs(page, shop);
+  await openSettings(page, 'Devices');
+  await expect(shown(page, 'This device')).toBeVisible();
+  await button(page, 'Log out of other devices').click();
+  await inDialog(page, 'Log out of other devices').click();
+  await expect(shown(page, 'Test token')).toHaveCount(0);
+  await expect.poll(async () => (await shop.owner.send('GET', '/me')).status).toBe(401);
+
+  await tab(page, 'Contact').click();
+  await field(page, 'Message').fill('How do I add a second shop?');
+  await demo.api.addFault({ target: 'smtp', times: 1 });
+  await button(page, 'Send to support').click();
+  await expect(shown(page, 'The e-mail could not be sent')).toBeVisible();
+  await button(page, 'Send to support').click();
+  await expect(field(page, 'Message')).toHaveValue('');
+  expect((await demo.api.mailTo('support@shopbell.test'))[0].text).toContain('a second shop?');
+
+  await tab(page, 'Delete account').click();
+  await field(page, 'Retype your e-mail').fill('other@example.com');
+  await button(page, 'Delete my account').click();
+  await expect(shown(page, 'This isn’t the address of this account.')).toBeVisible();
+  await field(page, 'Retype your e-mail').fill(shop.email);
+  await button(page, 'Delete my account').click();
+  await expect(shown(page, /holds for Honten/)).toBeVisible();
+  await expect.poll(() => storedOnDevice(page)).toContain('Honten');
+  await button(page, 'Delete everything').click();
+  await expect(button(page, 'Log in')).toBeVisible();
+  await expect.poll(() => storedOnDevice(page)).not.toMatch(new RegExp(`Honten|${shop.email}`));
+  await logIn(page, shop.email);
+  await expect(shown(page, 'The e-mail address or password is wrong.')).toBeVisible();
+});
+
+test('after a logout and another login, offline, nothing of the first user shows', async ({
+  page,
+}) => {
+  const first = await demo.api.addShop({ name: 'Honten', reviews });
+  const second = await demo.api.addShop({ name: 'Kissa' });
+  await demo.openAs(page, first);
+  await tab(page, 'Reviews').click();
+  await expect.poll(() => storedOnDevice(page)).toContain('Camille');
+  await tab(page, 'More').click();
+  await button(page, 'Log out').click();
+  await inDialog(page, 'Log out').click();
+  await logIn(page, second.email);
+  await expect(button(page, /Kissa/)).toBeVisible();
+
+  await page.context().setOffline(true);
+  await tab(page, 'Reviews').click();
+  await expect(shown(page, 'Offline. You can read what is saved.')).toBeVisible();
+  await expect(page.getByText(/Camille|Honten/)).toHaveCount(0);
+  expect(await storedOnDevice(page)).not.toMatch(new RegExp(`Camille|Honten|${first.email}`));
+});
