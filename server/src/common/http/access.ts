@@ -47,6 +47,11 @@ export interface ShopCaller extends Caller, ShopRights {
   shopId: string;
 }
 
+/** The caller of a route that only an agency's users may call. */
+export interface AgencyCaller extends Caller {
+  agencyId: string;
+}
+
 declare module 'fastify' {
   interface FastifyRequest {
     caller?: Caller;

@@ -1,0 +1,54 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Contact } from '@shopbell/shared/api/agencies';
+import { Badge } from '../../components/Badge';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { useOnline } from '../../hooks/api/useOnline';
+import { OnlineButton } from '../common/OnlineButton';
+import { InviteBadge } from '../invites/InviteBadge';
+
+interface Props {
+  name: string;
+  details: (string | null | undefined)[];
+  /** The person whose invitation or change of address the row shows. */
+  contact: Contact | null;
+  resend: { to: (email: string) => void; busy: boolean };
+  onEdit: () => void;
+  onRemove?: () => void;
+  badges?: ReactNode;
+  /** Small buttons. */
+  actions?: ReactNode;
+}
+
+export function DirectoryRow({ name, details, contact, resend, onEdit, onRemove, badges, actions }: Props) {
+  const { t } = useTranslation();
+  const tool = { tone: 'muted', disabled: !useOnline() } as const;
+  const detail = details.filter(Boolean).join(' · ');
+  return (
+    <View testID="directory-row" className="gap-2 py-3">
+      <View className="-mr-3 flex-row items-start">
+        <View className="min-h-11 flex-1 justify-center">
+          <Text weight="semibold">{name}</Text>
+          {detail ? <Text variant="small" tone="muted">{detail}</Text> : null}
+        </View>
+        <IconButton {...tool} icon={Pencil} label={`${t('common.edit')}: ${name}`} onPress={onEdit} />
+        {onRemove && <IconButton {...tool} icon={Trash2} label={`${t('agency.removal.action')}: ${name}`} onPress={onRemove} />}
+      </View>
+      {badges ? <View className="flex-row flex-wrap gap-1.5">{badges}</View> : null}
+      {contact?.invite ? (
+        <View className="-my-2 flex-row flex-wrap items-center">
+          <View>
+            <InviteBadge state={contact.invite} />
+          </View>
+          <OnlineButton variant="quiet" size="small" label={t('invites.resend')} disabled={resend.busy} onPress={() => resend.to(contact.email)} />
+        </View>
+      ) : null}
+      {contact?.requestedEmail ? <Badge mood="caution" label={t('agency.contact.awaiting', { email: contact.requestedEmail })} /> : null}
+      {actions ? <View className="flex-row flex-wrap gap-1.5 py-1">{actions}</View> : null}
+    </View>
+  );
+}
