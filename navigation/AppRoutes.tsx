@@ -11,6 +11,7 @@ import { SetupWizard } from '../screens/setup/SetupWizard';
 import { NoShopPage } from '../screens/shops/NoShopPage';
 import { session } from '../services/session';
 import { usePalette } from '../theme/PaletteScope';
+import { AgencyConsole } from './AgencyConsole';
 import { EntryStack } from './EntryStack';
 import { NotificationGateway } from './NotificationGateway';
 import { rootNavigation } from './rootNavigation';
@@ -37,13 +38,16 @@ export function AppRoutes() {
 }
 
 function SignedInRoutes() {
-  const { user } = useAccount();
+  const { user, proxy } = useAccount();
   const shop = useShops().current;
   const backFromGoogle = useLinkReturn();
   useAccessSync();
   useLanguageSync();
   useDraftSync();
 
+  if (user.agencyId && !proxy) {
+ return (<Navigation><AgencyConsole /></Navigation>);
+}
   if (!shop) return user.role === 'owner' ? <SetupWizard /> : <NoShopPage />;
   if (shop.canManage && (backFromGoogle || !shop.setupComplete)) return <SetupWizard />;
   // Keyed, so that no screen of one shop stays open under another.

@@ -58,6 +58,15 @@ test('a call is not repeated for someone who logged in meanwhile', async () => {
   expect(session.get()).toEqual(mei);
 });
 
+test('a dead proxy is left, with its user logged in and its call not repeated', async () => {
+  await keepSession({ ...aki, proxy: { id: 'ended', accessToken: 'proxied' } });
+  serve(() => renewed);
+  await expect(callApi(accountsApi.me, {})).rejects.toMatchObject({ status: 401 });
+  expect(requests.map(({ headers }) => headers.Authorization)).toEqual(['Bearer proxied']);
+  await restoreSession();
+  expect(session.get()).toEqual(aki);
+});
+
 test('a call is given 20 seconds, and its timing out does not mean offline', async () => {
   serve(() => Promise.reject(new AxiosError('', AxiosError.ETIMEDOUT)));
   await expect(callApi(accountsApi.me, {})).rejects.toMatchObject({ code: 'timeout' });

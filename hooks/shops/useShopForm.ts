@@ -8,21 +8,26 @@ import { useCreateShop, useUpdateShop } from './useShopChanges';
 
 const usualCurrency: Localized = { ja: 'JPY', en: 'USD', es: 'EUR' };
 
-/** Edits a shop. Without one it creates a shop, proposing what the device says of its place. */
-export function useShopForm(shop?: Shop) {
-  const { t } = useTranslation();
+/** A shop's values for its form. Without a shop, it proposes what the device says of its place. */
+export function useShopValues(shop?: Shop) {
   const language = useDisplayLanguage();
-  const create = useCreateShop();
-  const update = useUpdateShop(t('common.saved'));
-  return useForm({
-    shape: NewShopInput,
-    initialValues: {
+  return {
       name: shop?.name ?? '',
       industry: shop?.industry,
       language: shop?.language ?? language,
       timeZone: shop?.timeZone ?? device.timeZone(),
       currency: shop?.currency ?? device.currency() ?? usualCurrency[language],
-    },
+    };
+}
+
+/** Edits a shop, or creates one if none is given. */
+export function useShopForm(shop?: Shop) {
+  const { t } = useTranslation();
+  const create = useCreateShop();
+  const update = useUpdateShop(t('common.saved'));
+  return useForm({
+    shape: NewShopInput,
+    initialValues: useShopValues(shop),
     submit: input => (shop ? update.perform({ shopId: shop.id, ...input }) : create.perform(input)),
   });
 }

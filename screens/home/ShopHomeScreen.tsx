@@ -6,6 +6,7 @@ import { useFreshFigures } from '../../hooks/analytics/useFreshFigures';
 import { useHome } from '../../hooks/analytics/useHome';
 import { useFormats } from '../../hooks/useFormats';
 import { monthAndDay } from '../../utils/format';
+import { AddressChangeNotice } from '../agency/AddressChangeNotice';
 import { RefreshFailure } from '../analytics/RefreshFailure';
 import { Loaded } from '../common/Loaded';
 import { Screen } from '../common/Screen';
@@ -35,6 +36,7 @@ export function ShopHomeScreen() {
       <Scroll onRefresh={sync.refresh}>
         <LinkBanner />
         <PendingInvites />
+<AddressChangeNotice />
         <Loaded query={query}>
           {home => (
             <View className="gap-3">

@@ -6,7 +6,7 @@ import { useLocaleOptions } from '../../hooks/shops/useLocaleOptions';
 import type { useShopForm } from '../../hooks/shops/useShopForm';
 import { useLanguageOptions } from '../../hooks/useLanguageOptions';
 
-export function ShopFields({ form }: { form: ReturnType<typeof useShopForm> }) {
+export function ShopFields({ form }: { form: Pick<ReturnType<typeof useShopForm>, 'field'> }) {
   const { t } = useTranslation();
   const languages = useLanguageOptions();
   const { timeZones, currencies } = useLocaleOptions();

@@ -1,10 +1,12 @@
-import { execSync, spawnSync } from 'node:child_process';
+import { execFile, execSync, spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { accountsApi } from '@shopbell/shared/api/accounts';
 import { draftsApi } from '@shopbell/shared/api/drafts';
+import { invitesApi } from '@shopbell/shared/api/invites';
 import { linkApi } from '@shopbell/shared/api/link';
 import { reviewsApi } from '@shopbell/shared/api/reviews';
 import { shopsApi } from '@shopbell/shared/api/shops';
@@ -16,7 +18,8 @@ import { spawnServer } from '../../dev/stand-in/spawn-server';
 import { TEST_PASSWORD, TEST_TOKEN, testLogins } from '../../dev/stand-in/test-logins';
 import { Clock } from '../../server/src/common/clock';
 
-const SERVE = [process.env.SHOPBELL_COMMAND ?? 'server/dist/cli.js', 'serve'];
+const COMMAND = process.env.SHOPBELL_COMMAND ?? 'server/dist/cli.js';
+const SERVE = [COMMAND, 'serve'];
 const DATA_DIR = mkdtempSync(join(tmpdir(), 'shopbell-'));
 const google = new FakeGoogle(new Faults(), new Clock());
 const smtp = new FakeSmtp(new Faults());
@@ -112,6 +115,21 @@ test('has no test login, token or control route, and names the services that it 
   expect(output()).toMatch(/SMTP_URL.*GOOGLE_CLIENT_ID.*AI_BASE_URL/s);
   expect(refusalWith({})).toContain('Another Shopbell process');
 });
+
+test('invites an agency’s first user by command, and no second one', async () => {
+  const inviteAgency = email =>
+    promisify(execFile)(process.execPath, [COMMAND, 'invite-agency', 'Plaza', email], { env: { DATA_DIR, ...services } });
+  const email = 'ana@example.com';
+  await expect(inviteAgency('ana')).rejects.toThrow('email: ');
+  expect((await inviteAgency(' Ana@Example.com')).stdout).toContain(`Invited ${email}`);
+
+  const [code] = smtp.inbox.at(-1).text.match(/\d{6}/);
+  const server = await serve();
+  const { user } = await server.api.call(invitesApi.join, { email, code, password: 'correct horse' });
+  expect(user.role).toBe('agency');
+  await server.stop();
+  await expect(inviteAgency('other@example.com')).rejects.toThrow('already has users');
+}, 120_000);
 
 test('refuses unsafe settings', () => {
   expect(refusalWith({ HOST: '0.0.0.0' })).toContain('loopback only');

@@ -1,10 +1,9 @@
 import { expect, test, vi } from 'vitest';
+import { proxyApi } from '@shopbell/shared/api/proxy';
 import { permissions, shopsApi } from '@shopbell/shared/api/shops';
-import { DAY, MINUTE } from '@shopbell/shared/durations';
+import { MINUTE } from '@shopbell/shared/durations';
 import { addTestUser } from '../../dev/stand-in/test-users';
-import { ProxySessionEntity } from '../../server/src/access/entities/proxy-session.entity';
 import { StaffGrantEntity } from '../../server/src/access/entities/staff-grant.entity';
-import { AccessTokens } from '../../server/src/accounts/access-tokens';
 import { AgencyEntity } from '../../server/src/accounts/entities/agency.entity';
 import { AppError } from '../../server/src/common/app-error';
 import { RateLimitGuard } from '../../server/src/common/http/rate-limit.guard';
@@ -26,12 +25,15 @@ async function staffWith(granted) {
   return token;
 }
 
-async function proxyOf(token, shopId, idle = 0) {
-  const { sessionId } = app.get(AccessTokens).read(token);
-  const proxy = await database
-    .repository(ProxySessionEntity)
-    .save({ sessionId, shopId, lastUsedAt: clock.before(idle) });
-  return app.get(AccessTokens).issue({ sessionId, proxyId: proxy.id }, DAY);
+const proxyOf = async ({ agencyToken, shopId }) =>
+  (await api.as(agencyToken).call(proxyApi.start, { shopId })).accessToken;
+
+async function deadProxies(parentAgency) {
+  const endedProxy = await proxyOf(shop);
+  await api.as(endedProxy).call(proxyApi.end);
+  const idleProxy = await proxyOf({ ...shop, agencyToken: parentAgency });
+  clock.hold(clock.after(60 * MINUTE));
+  return { endedProxy, idleProxy };
 }
 
 /** Puts a parent above the shop's agency, and a sibling beside it. */
@@ -58,16 +60,17 @@ const accountHolders = {
   ...(await addAgencyRelatives()),
   otherOwner: elsewhere.token,
 };
+const dead = await deadProxies(accountHolders.parentAgency);
 const signedIn = {
   ...accountHolders,
-  proxy: await proxyOf(shop.agencyToken, shop.shopId),
-  otherProxy: await proxyOf(elsewhere.agencyToken, elsewhere.shopId),
+  proxy: await proxyOf(shop),
+  otherProxy: await proxyOf(elsewhere),
 };
 const callers = {
   ...signedIn,
   nobody: undefined,
   forged: `${shop.token}x`,
-  endedProxy: await proxyOf(shop.agencyToken, shop.shopId, 60 * MINUTE),
+  ...dead,
 };
 
 const managers = ['owner', 'proxy'];
