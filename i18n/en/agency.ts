@@ -12,6 +12,7 @@ export const agency = {
     "actingAs": "Acting as",
     "end": "End proxy",
     "ended": "The proxy login has ended",
+    "notSaved": "Not saved yet",
     "unsynced": {
       "title": "Lose unsaved drafts?",
       "message": "Some edits haven’t reached the server. Nothing of this shop stays on the phone once the proxy ends.",

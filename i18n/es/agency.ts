@@ -12,6 +12,7 @@ export const agency = {
     "actingAs": "En nombre de",
     "end": "Terminar acceso",
     "ended": "El acceso delegado ha terminado",
+    "notSaved": "Sin guardar",
     "unsynced": {
       "title": "¿Perder los borradores sin guardar?",
       "message": "Algunos cambios no han llegado al servidor. Al terminar el acceso, no queda nada de este negocio en el teléfono.",

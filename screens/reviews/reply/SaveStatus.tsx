@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { useAccount } from '../../../contexts/AccountContext';
 import type { Draft } from '../../../hooks/replies/useDraft';
 
 const looks = {
@@ -24,12 +25,14 @@ function statusOf({ writing, unsaved, saveFailed, blank }: Draft) {
 export function SaveStatus({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
   const status = statusOf(draft);
+  // A proxy keeps nothing on the phone.
+  const onlyInMemory = useAccount().proxy && status === 'onDevice';
   if (!status) return null;
   return (
     <View className="max-w-[50%] flex-row items-center gap-1">
       <Icon {...looks[status]} size={14} />
       <Text variant="caption" tone={looks[status].tone} className="shrink">
-        {t(`reply.editor.status.${status}`)}
+        {t(onlyInMemory ? 'agency.proxy.notSaved' : `reply.editor.status.${status}`)}
       </Text>
     </View>
   );
