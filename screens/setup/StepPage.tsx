@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { useAccount } from '../../contexts/AccountContext';
 import { useShops } from '../../contexts/ShopsContext';
 import { dismissLinkReturn } from '../../hooks/setup/useGoogleLink';
+import { AddressChangeNotice } from '../agency/AddressChangeNotice';
 import { LogOutButton } from '../auth/LogOutButton';
 import { PendingInvites } from '../invites/PendingInvites';
 import { DeleteAccountLink } from '../settings/account/DeleteAccountLink';
@@ -52,6 +53,7 @@ export function StepPage({ step, footer, children }: Props) {
     <Page header={<TitleBar title={!relinking && progress} actions={<WayOut />} />} footer={footer}>
       <Scroll>
         {onlyScreen && <PendingInvites />}
+        {onlyScreen && <AddressChangeNotice />}
         <View className="gap-1.5 pb-1">
           <Text role="heading" variant="title">
             {t(`setup.${step}.title`)}
