@@ -6,9 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/Icon';
 import { ToastHost } from '../../components/overlays/ToastHost';
 import { Text } from '../../components/Text';
+import { SkinProvider } from '../../contexts/SkinContext';
 import { useOnline } from '../../hooks/api/useOnline';
-import { darkPalette, lightPalette } from '../../theme/palettes';
-import { PaletteScope } from '../../theme/PaletteScope';
 
 /** What surrounds every screen: colours, room for the status bar and keyboard, the offline banner, toasts. */
 export function AppFrame({ children }: { children: ReactNode }) {
@@ -17,7 +16,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
   const dark = useColorScheme() === 'dark';
   const online = useOnline();
   return (
-    <PaletteScope palette={dark ? darkPalette : lightPalette} className="flex-1">
+    <SkinProvider dark={dark}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <View
         className="flex-1 bg-canvas"
@@ -36,6 +35,6 @@ export function AppFrame({ children }: { children: ReactNode }) {
         </KeyboardAvoidingView>
       </View>
       <ToastHost />
-    </PaletteScope>
+    </SkinProvider>
   );
 }

@@ -1,3 +1,7 @@
+import { useShopSkin } from '../../hooks/skins/useAppliedSkin';
+import { AgencyCard } from './AgencyCard';
+
 export function AgencyCorner() {
-  return null;
+  const skin = useShopSkin();
+  return skin ? <AgencyCard skin={skin} /> : null;
 }

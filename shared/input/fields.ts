@@ -126,11 +126,14 @@ const ListOf = (most: number) =>
   );
 
 /** Short texts, trimmed, without blanks or repeats. */
-export const TextListField = ({ most, max }: { most: number; max: number }) =>
+export const TextListField = (
+  { most, max }: { most: number; max: number },
+  tidy = (text: string) => text,
+) =>
   field(
     Transform(({ value }: { value: unknown }) =>
       Array.isArray(value) && value.every(item => typeof item === 'string')
-        ? [...new Set(value.map(item => item.trim()))].filter(item => !isBlank(item))
+        ? [...new Set(value.map(item => tidy(item.trim())))].filter(item => !isBlank(item))
         : value,
     ),
     ListOf(most),

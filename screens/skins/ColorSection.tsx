@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { makeReadable, unreadableColor } from '@shopbell/shared/skins/colors';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Section } from '../../components/Section';
+import { ColorPicker, type ColorsProps } from './ColorPicker';
+import { ColorPreview } from './ColorPreview';
+
+export function ColorSection({ value: colors, onChange }: ColorsProps) {
+  const { t } = useTranslation();
+  const culprit = unreadableColor(colors);
+  return (
+    <Section title={t('skins.colors.title')} detail={t('skins.colors.detail')}>
+      <ColorPreview colors={colors} />
+      <ColorPicker value={colors} onChange={onChange} />
+      {culprit ? (
+        <Notice mood="danger" message={t(`skins.unreadable.${culprit}`)}>
+          <Button
+            label={t('skins.unreadable.fix')}
+            variant="secondary"
+            size="small"
+            onPress={() => onChange(makeReadable(colors))}
+          />
+        </Notice>
+      ) : null}
+    </Section>
+  );
+}

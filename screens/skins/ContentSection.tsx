@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { skinLimits, type Skin } from '@shopbell/shared/api/skins';
+import { InputField } from '../../components/fields/InputField';
+import { LinesField } from '../../components/fields/LinesField';
+import { Section } from '../../components/Section';
+import type { SkinForm } from '../../hooks/skins/useSkinForm';
+import { AgencyCard } from './AgencyCard';
+import { ArtworkField } from './ArtworkField';
+
+export function ContentSection({ form, preview }: { form: SkinForm; preview: Skin }) {
+  const { t } = useTranslation();
+  const logo = form.field('logoId');
+  const banners = form.field('bannerIds');
+  return (
+    <Section title={t('skins.content.title')} detail={t('skins.content.detail')}>
+      <AgencyCard skin={preview} inert />
+      <ArtworkField
+        kind="logo"
+        most={1}
+        urls={preview.logoUrl ? [preview.logoUrl] : []}
+        onAdd={logo.onChange}
+        onRemove={() => logo.onChange(null)}
+      />
+      <InputField {...form.field('subtitle')} label={t('skins.content.subtitle')} />
+      <LinesField
+        {...form.field('notices')}
+        label={t('skins.content.notices')}
+        hint={t('skins.content.lines', { most: skinLimits.notices })}
+      />
+      <LinesField
+        {...form.field('links')}
+        label={t('skins.content.links')}
+        hint={t('skins.content.lines', { most: skinLimits.links })}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <ArtworkField
+        kind="banner"
+        most={skinLimits.banners}
+        urls={preview.banners}
+        onAdd={id => banners.onChange([...banners.value, id])}
+        onRemove={removed =>
+          banners.onChange(banners.value.filter((_, place) => place !== removed))
+        }
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,72 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { skinsApi, type SkinProposal } from '@shopbell/shared/api/skins';
+import { skinColorNames, type SkinColors } from '@shopbell/shared/skins/colors';
+import { InputField } from '../../components/fields/InputField';
+import { ChoiceRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { useAction } from '../../hooks/api/useAction';
+import type { SkinForm } from '../../hooks/skins/useSkinForm';
+import { OnlineButton } from '../common/OnlineButton';
+
+export function Proposals({ form: { values, field } }: { form: SkinForm }) {
+  const { t } = useTranslation();
+  const [wish, setWish] = useState('');
+  const [proposals, setProposals] = useState<SkinProposal[]>([]);
+  const propose = useAction(skinsApi.propose, {
+    onSuccess: answer => setProposals(answer.proposals),
+  });
+
+  function tryOn({ colors, subtitle }: SkinProposal) {
+    const ownWords =
+      values.subtitle && proposals.every(other => other.subtitle !== values.subtitle);
+    field('colors').onChange(colors);
+    if (!ownWords) field('subtitle').onChange(subtitle);
+  }
+
+  return (
+    <Section title={t('skins.ai.title')}>
+      <InputField
+        label={t('skins.ai.wish')}
+        placeholder={t('skins.ai.example')}
+        value={wish}
+        onChange={setWish}
+      />
+      <OnlineButton
+        label={t('skins.ai.action')}
+        icon={Sparkles}
+        variant="accent"
+        busy={propose.busy}
+        onPress={() => propose.run({ wish })}
+      />
+      <RowGroup>
+        {proposals.map((proposal, place) => (
+          <ChoiceRow
+            key={place}
+            label={proposal.name}
+            detail={proposal.subtitle}
+            leading={<ColorStrip colors={proposal.colors} />}
+            selected={skinColorNames.every(name => proposal.colors[name] === values.colors[name])}
+            onPress={() => tryOn(proposal)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function ColorStrip({ colors }: { colors: SkinColors }) {
+  return (
+    <View className="h-11 w-16 flex-row overflow-hidden rounded-field border border-rule">
+      {skinColorNames.map(name => (
+        <View
+          key={name}
+          style={{ flex: name === 'brand' ? 2 : 1, backgroundColor: colors[name] }}
+        />
+      ))}
+    </View>
+  );
+}
