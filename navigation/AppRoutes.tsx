@@ -6,6 +6,7 @@ import { useDraftSync } from '../hooks/replies/useDraftShelf';
 import { useAccessSync } from '../hooks/session/useAccessSync';
 import { useLanguageSync } from '../hooks/session/useLanguageSync';
 import { useLinkReturn } from '../hooks/setup/useGoogleLink';
+import { useAppliedSkin } from '../hooks/skins/useAppliedSkin';
 import { ProxyBanner } from '../screens/agency/ProxyBanner';
 import { SetupWizard } from '../screens/setup/SetupWizard';
 import { NoShopPage } from '../screens/shops/NoShopPage';
@@ -43,11 +44,16 @@ function SignedInRoutes() {
   const backFromGoogle = useLinkReturn();
   useAccessSync();
   useLanguageSync();
+  useAppliedSkin();
   useDraftSync();
 
   if (user.agencyId && !proxy) {
- return (<Navigation><AgencyConsole /></Navigation>);
-}
+    return (
+      <Navigation>
+        <AgencyConsole />
+      </Navigation>
+    );
+  }
   if (!shop) return user.role === 'owner' ? <SetupWizard /> : <NoShopPage />;
   if (shop.canManage && (backFromGoogle || !shop.setupComplete)) return <SetupWizard />;
   // Keyed, so that no screen of one shop stays open under another.
