@@ -17,7 +17,7 @@ const joinPages = <Item>({ pages }: InfiniteData<Page<Item>>) => pages.flatMap(p
 export function usePages<E extends ListEndpoint>(
   endpoint: E,
   args: ArgumentsOf<E>,
-  options?: { refetchInterval?: number | false },
+  options?: { refetchInterval?: number | false; enabled?: boolean; staleTime?: number },
 ): UseInfiniteQueryResult<ItemOf<E>[]> {
   return useInfiniteQuery({
     queryKey: pagesKeyOf(endpoint, args),

@@ -1,1 +1,136 @@
-export const diagnosis = {};
+export const diagnosis = {
+  tabs: {
+    overview: 'Overview',
+    meo: 'MEO',
+    aio: 'AIO',
+    improve: 'Improve',
+  },
+  notMeasured: 'Not measured',
+  fixed: 'Fixed',
+  fact: '{{label}}: {{value}}',
+  history: 'History',
+  noHistory: 'Each measurement will be listed here.',
+  noKeywords: 'No keywords yet',
+  obstacles: {
+    not_configured: 'This server isn’t set up for this diagnosis. Ask its operator.',
+    not_located: 'The shop must be connected to Google and appear on Google Maps.',
+  },
+  attempts: {
+    running: 'Measuring…',
+    failed: 'The last try failed. It will be tried again.',
+  },
+  meo: {
+    title: 'Rank on Google Maps',
+    detail: 'Measured weekly, and as soon as a keyword is added.',
+    empty: 'With a keyword, you can see where the shop ranks on Google Maps.',
+    method:
+      'From Google’s place search around the shop. What a customer sees also depends on where they are.',
+    history: 'Rank history',
+    rank: '#{{rank}}',
+    beyond: 'Below #{{rank}}',
+    up: 'Up {{places}}',
+    down: 'Down {{places}}',
+    entered: 'Now ranked',
+    droppedOut: 'Dropped out',
+  },
+  aio: {
+    title: 'Named by AI assistants',
+    detail: 'The share of answers that name the shop, measured weekly.',
+    empty: 'With a keyword, you can see how often AI assistants name the shop.',
+    method:
+      'Each assistant gets three questions about the keyword in your area, without the shop’s name. Answers vary, so go by the trend.',
+    history: 'AIO history',
+    points: '{{points}} pts',
+    run: 'Measure now (1 run)',
+    runFree: 'Measure now (free)',
+    started: 'Measuring has started',
+    wasFree: 'First run, free of the quota',
+  },
+  assistants: {
+    chatgpt: 'ChatGPT',
+    gemini: 'Gemini',
+    aimode: 'AI Mode',
+  },
+  quota: {
+    title: 'Runs left this month',
+    left: '{{left}} of {{total}}',
+    renews: 'Renews on {{date}}. Weekly runs count; failed runs and a keyword’s first don’t.',
+    short:
+      'This won’t cover every keyword each week until the month ends. Those measured longest ago go first.',
+  },
+  improve: {
+    title_one: '{{count}} thing to improve',
+    title_other: '{{count}} things to improve',
+    inOrder: 'Already in order',
+    allFixed: 'Everything that was checked is in order.',
+    empty: 'Suggestions appear once the shop’s listing and reviews have been read from Google.',
+  },
+  checks: {
+    unanswered: {
+      name: 'Unanswered reviews',
+      why: 'A prompt reply shows the next customer that you listen.',
+      figure: 'Reviews waiting',
+      action: 'Answer reviews',
+    },
+    replyRate: {
+      name: 'Reply rate',
+      why: 'Many recent reviews have no reply.',
+      figure: 'Answered in 3 months',
+      action: 'Answer reviews',
+    },
+    complaints: {
+      name: 'Complaints: {{subject}}',
+      why: 'Reviews keep bringing this up.',
+      figure: 'Complaints in 3 months',
+      action: 'Read these reviews',
+    },
+    description: {
+      name: 'Description',
+      why: 'A few sentences tell customers why to choose you.',
+      figure: 'Characters on Google',
+      action: 'Edit the description',
+    },
+    hours: {
+      name: 'Opening hours',
+      why: 'Without hours, customers can’t tell whether you are open.',
+      figure: 'Open days on Google',
+      action: 'Add opening hours',
+    },
+    phone: {
+      name: 'Phone number',
+      why: 'With a number, customers can call straight from Maps.',
+      figure: 'Numbers on Google',
+      action: 'Add a phone number',
+    },
+    website: {
+      name: 'Website',
+      why: 'A link lets customers learn more before they come.',
+      figure: 'Links on Google',
+      action: 'Add a website',
+    },
+    menu: {
+      name: 'Menu',
+      why: 'Customers look at what you offer, and its price, before choosing.',
+      figure: 'Items on Google',
+      action: 'Add menu items',
+    },
+    posts: {
+      name: 'Recent posts',
+      why: 'Nothing has been posted in the last two weeks.',
+      figure: 'Days since the last post',
+      action: 'Write a post',
+    },
+    rank: {
+      name: 'Rank for “{{subject}}”',
+      why: 'Other places come first in this search.',
+      figure: 'Rank on Google Maps',
+      action: 'Write a post',
+    },
+    mentions: {
+      name: 'AI answers on “{{subject}}”',
+      why: 'Assistants seldom name the shop when asked about this.',
+      figure: 'Named in AI answers',
+      action: 'Edit the description',
+    },
+  },
+};

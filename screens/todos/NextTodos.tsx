@@ -1,3 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useTranslation } from 'react-i18next';
+import type { Todo } from '@shopbell/shared/api/todos';
+import { Button } from '../../components/Button';
+import { ListRow } from '../../components/ListRow';
+import { RowGroup } from '../../components/RowGroup';
+import { Section } from '../../components/Section';
+import { useShop } from '../../contexts/ShopsContext';
+import { useOpenFix } from '../../hooks/diagnosis/useOpenFix';
+import { useOpenTarget } from '../../hooks/todos/useOpenTarget';
+import { useTodoPlan } from '../../hooks/todos/useTodos';
+
+const SHOWN = 3;
+
 export function NextTodos() {
-  return null;
+  return useShop().canManage ? <NextInPlan /> : null;
+}
+
+function NextInPlan() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openFix = useOpenFix();
+  const openTarget = useOpenTarget();
+  const next = useTodoPlan().data?.unfinished.slice(0, SHOWN);
+  // Home shows its own loading and failure.
+  if (!next) return null;
+
+  const seeAll = () => navigation.navigate('Todos');
+  function open({ finding, target }: Todo) {
+    if (finding) openFix(finding);
+    else if (target) openTarget(target);
+    else seeAll();
+  }
+
+  return (
+    <Section
+      title={t('todos.next.title')}
+      aside={
+        <Button
+          label={t('todos.next.all')}
+          variant="quiet"
+          size="small"
+          onPress={seeAll}
+          className="-my-2 -mr-4"
+        />
+      }
+    >
+      <RowGroup>
+        {next.length === 0 && (
+          <ListRow icon={Sparkles} label={t('todos.next.none')} onPress={seeAll} />
+        )}
+        {next.map(todo => (
+          <ListRow
+            key={todo.id}
+            label={todo.title}
+            detail={`${t(`todos.effect.${todo.effect}`)} · ${t(`todos.effort.${todo.effort}`)}`}
+            onPress={() => open(todo)}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
 }

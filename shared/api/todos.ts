@@ -1,6 +1,8 @@
 import { ChoiceField, Optional, TextField, WholeNumberField } from '../input/fields';
-import { post } from './endpoint';
+import type { Finding } from './diagnosis';
+import { get, patch, post, remove } from './endpoint';
 import { defineErrors } from './errors';
+import { PageQuery, type Page } from './page';
 import type { Permission, ShopRights } from './shops';
 
 export const MAX_UNFINISHED_TODOS = 50;
@@ -46,6 +48,16 @@ export interface Todo {
   effort: Grade;
   state: TodoState;
   target: Target | null;
+  /** What the diagnosis last said about it. Null for one that a person added. */
+  finding: Finding | null;
+  /** Once it is done, the finding's figure before and after, as `14 → 6`. */
+  result: string | null;
+}
+
+export interface TodoPlan {
+  /** Those under way first, then the most effect for the least effort. */
+  unfinished: Todo[];
+  doneCount: number;
 }
 
 const GradeField = () => WholeNumberField({ min: 1, max: 3 });
@@ -58,9 +70,23 @@ export class NewTodoInput {
   @Optional() @ChoiceField(targets) target?: Target;
 }
 
+export class TodoChangesInput {
+  @ChoiceField(todoStates) state!: TodoState;
+}
+
+export class TodoListQuery extends PageQuery {
+  @Optional() @ChoiceField(todoStates) state?: TodoState;
+}
+
 export const todosApi = {
+  plan: get('/shops/:shopId/todos/plan').returns<TodoPlan>(),
+  list: get('/shops/:shopId/todos', TodoListQuery).returns<Page<Todo>>(),
+  /** Has the AI write to-dos for the improvable items that have none. */
+  build: post('/shops/:shopId/todos/build').returns<{ added: number }>(),
   /** Where an unfinished to-do has this title already, it answers that one and adds nothing. */
   add: post('/shops/:shopId/todos', NewTodoInput).creates<Todo>(),
+  update: patch('/todos/:todoId', TodoChangesInput).returns<Todo>(),
+  remove: remove('/todos/:todoId').returnsNothing(),
 };
 
 export const todoErrors = defineErrors({

@@ -36,5 +36,6 @@ import { SyncJobs } from './sync/sync.jobs';
     ReviewAnalyticsService,
     SimulationService,
   ],
+  exports: [HomeService, MetricsService, SearchTermsService, ReviewAnalyticsService],
 })
 export class AnalyticsModule {}

@@ -32,6 +32,6 @@ import { ReviewsController } from './reviews.controller';
     ReviewReader,
     ReviewSummaryService,
   ],
-  exports: [ReviewFlagsService, ReviewMirror, ReviewReader],
+  exports: [ReviewFlagsService, ReviewMirror, ReviewReader, ReviewSummaryService],
 })
 export class ReviewsModule {}

@@ -1,30 +1,50 @@
 import { Injectable } from '@nestjs/common';
-import { Not } from 'typeorm';
-import { MAX_UNFINISHED_TODOS, todoErrors, type NewTodoInput } from '@shopbell/shared/api/todos';
-import { foldKeyword } from '@shopbell/shared/keywords/fold';
+import { commonErrors } from '@shopbell/shared/api/errors';
+import type { Page } from '@shopbell/shared/api/page';
+import type {
+  NewTodoInput,
+  Todo,
+  TodoListQuery,
+  TodoPlan,
+  TodoState,
+} from '@shopbell/shared/api/todos';
 import { AppError } from '../common/app-error';
-import { Clock } from '../common/clock';
-import { Database } from '../common/database/database';
-import { TodoEntity } from './entities/todo.entity';
+import { pageNewestFirst } from '../common/database/paging';
+import { presentTodo } from './present-todo';
+import { TodoStore } from './todo-store';
 
 @Injectable()
 export class TodosService {
-  constructor(
-    private readonly database: Database,
-    private readonly clock: Clock,
-  ) {}
+  constructor(private readonly store: TodoStore) {}
 
-  add(shopId: string, todo: NewTodoInput): Promise<TodoEntity> {
-    return this.database.exclusively(`todos:${shopId}`, async () => {
-      const unfinished = await this.rows().findBy({ shopId, state: Not('done') });
-      const twin = unfinished.find(({ title }) => foldKeyword(title) === foldKeyword(todo.title));
-      if (twin) return twin;
-      if (unfinished.length >= MAX_UNFINISHED_TODOS) throw new AppError(todoErrors.too_many_todos);
-      return this.rows().save({ ...todo, shopId, createdAt: this.clock.now() });
-    });
+  async plan(shopId: string): Promise<TodoPlan> {
+    const live = await this.store.catchUp(shopId);
+    const inState = (state: TodoState) => live.filter(todo => todo.state === state);
+    return {
+      unfinished: [...inState('doing'), ...inState('open')].map(presentTodo),
+      doneCount: await this.store.rows().countBy({ shopId, state: 'done' }),
+    };
   }
 
-  private rows() {
-    return this.database.repository(TodoEntity);
+  async list(shopId: string, { state, ...paging }: TodoListQuery): Promise<Page<Todo>> {
+    await this.store.catchUp(shopId);
+    const todos = this.store.rows().createQueryBuilder('todo');
+    const page = await pageNewestFirst(todos.where({ shopId, ...(state && { state }) }), paging);
+    return { ...page, items: page.items.map(presentTodo) };
+  }
+
+  async add(shopId: string, input: NewTodoInput): Promise<Todo> {
+    return presentTodo((await this.store.addOnce(shopId, input)).todo);
+  }
+
+  async move(id: string, state: TodoState): Promise<Todo> {
+    await this.store.rows().update(id, { state });
+    const todo = await this.store.rows().findOneBy({ id });
+    if (!todo) throw new AppError(commonErrors.not_found);
+    return presentTodo(todo);
+  }
+
+  async remove(id: string): Promise<void> {
+    await this.store.rows().delete(id);
   }
 }

@@ -1,4 +1,5 @@
 import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
+import type { Finding } from '@shopbell/shared/api/diagnosis';
 import type { Grade, Target, TodoState } from '@shopbell/shared/api/todos';
 
 @Entity('todos')
@@ -11,5 +12,8 @@ export class TodoEntity {
   @Column('smallint', { default: 2 }) effort!: Grade;
   @Column('text', { default: 'open' }) state!: TodoState;
   @Column('text', { nullable: true }) target!: Target | null;
+  /** Follows the diagnosis until the to-do is both done and fixed. */
+  @Column('jsonb', { nullable: true }) finding!: Finding | null;
+  @Column('integer', { nullable: true }) figureBefore!: number | null;
   @Column('timestamptz') createdAt!: Date;
 }
