@@ -26,8 +26,7 @@ export const account = {
     shops: {
       title_one: 'Delete your shop too?',
       title_other: 'Delete your {{count}} shops too?',
-      message:
-        'Everything that Shopbell holds for {{names}} will be gone, for staff and agencies too.',
+      message: 'All the data goes, for staff and agencies too.',
       confirm: 'Delete everything',
     },
     done: 'Your account was deleted',

@@ -1,4 +1,5 @@
 export const invites = {
+  waiting: 'You’re invited',
   haveOne: 'I have an invitation',
   join: {
     title: 'Accept your invitation',

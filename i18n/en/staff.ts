@@ -1,7 +1,7 @@
 export const staff = {
   invite: 'Invite staff',
   sendInvite: 'Send invitation',
-  intro: 'Who can work in {{name}}, and on what.',
+  tapToEdit: 'Tap someone to change their shops or permissions.',
   edit: 'Shops and permissions',
   addressHint: 'They get access once they accept.',
   empty: {
@@ -10,6 +10,7 @@ export const staff = {
   },
   addShop: 'Add another shop',
   dropShop: 'Leave out {{name}}',
+  pendingAt: '{{name}} ({{state}})',
   alsoAt: 'Also at {{shops}}',
   remove: {
     action: 'Remove',

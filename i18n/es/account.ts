@@ -27,8 +27,7 @@ export const account = {
     shops: {
       title_one: '¿Eliminar también tu negocio?',
       title_other: '¿Eliminar también tus {{count}} negocios?',
-      message:
-        'Se borrará todo lo que Shopbell guarda de {{names}}, también para el equipo y las agencias.',
+      message: 'Se borrarán todos los datos, también para el equipo y las agencias.',
       confirm: 'Eliminar todo',
     },
     done: 'Tu cuenta se ha eliminado',

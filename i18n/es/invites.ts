@@ -1,4 +1,5 @@
 export const invites = {
+  waiting: 'Te han invitado',
   haveOne: 'Tengo una invitación',
   join: {
     title: 'Acepta tu invitación',

@@ -1,7 +1,7 @@
 export const staff = {
   invite: 'Invitar a alguien',
   sendInvite: 'Enviar invitación',
-  intro: 'Quién puede trabajar en {{name}} y en qué.',
+  tapToEdit: 'Toca a alguien para cambiar sus negocios o permisos.',
   edit: 'Negocios y permisos',
   addressHint: 'Tendrá acceso cuando acepte.',
   empty: {
@@ -11,6 +11,7 @@ export const staff = {
   },
   addShop: 'Añadir otro negocio',
   dropShop: 'Quitar {{name}}',
+  pendingAt: '{{name}} ({{state}})',
   alsoAt: 'También en {{shops}}',
   remove: {
     action: 'Quitar',

@@ -23,8 +23,8 @@ export const account = {
     retype: 'メールアドレスを再入力',
     submit: 'アカウントを削除する',
     shops: {
-      title_other: 'お店（{{count}}件）も削除しますか？',
-      message: '{{names}} のデータはすべて消え、スタッフや代理店も使えなくなります。',
+      title_other: '{{count}}件のお店も削除します',
+      message: 'データはすべて消え、スタッフや代理店も使えなくなります。',
       confirm: 'すべて削除する',
     },
     done: 'アカウントを削除しました',

@@ -1,4 +1,5 @@
 export const invites = {
+  waiting: '招待が届いています',
   haveOne: '招待を受けた方',
   join: {
     title: '招待を承諾する',

@@ -1,7 +1,7 @@
 export const staff = {
   invite: 'スタッフを招待',
   sendInvite: '招待を送る',
-  intro: '「{{name}}」のスタッフと、それぞれの権限です。',
+  tapToEdit: 'タップすると、お店と権限を変更できます。',
   edit: 'お店と権限',
   addressHint: '相手が承諾すると使えるようになります。',
   empty: {
@@ -10,6 +10,7 @@ export const staff = {
   },
   addShop: 'ほかのお店を追加',
   dropShop: '「{{name}}」を外す',
+  pendingAt: '{{name}}（{{state}}）',
   alsoAt: 'ほかの担当：{{shops}}',
   remove: {
     action: '外す',

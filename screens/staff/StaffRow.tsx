@@ -2,7 +2,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { StaffMember } from '@shopbell/shared/api/staff';
+import type { StaffMember, StaffPlace } from '@shopbell/shared/api/staff';
 import { IconButton } from '../../components/IconButton';
 import { Monogram } from '../../components/Monogram';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
@@ -13,6 +13,8 @@ import { useStaffActions } from '../../hooks/staff/useStaffActions';
 import { OnlineButton } from '../common/OnlineButton';
 import { InviteBadge } from '../invites/InviteBadge';
 import { PermissionSummary } from './PermissionSummary';
+
+const breakable = (email: string) => email.replace('@', '\u200b@');
 
 export function StaffRow({
   member: { email, places },
@@ -39,13 +41,9 @@ export function StaffRow({
         >
           <Monogram name={email} />
           <View className="flex-1">
-            <Text weight="semibold">{email}</Text>
+            <Text weight="semibold">{breakable(email)}</Text>
             <PermissionSummary granted={permissions} />
-            {elsewhere.length > 0 && (
-              <Text variant="small" tone="muted" numberOfLines={2}>
-                {t('staff.alsoAt', { shops: elsewhere.map(place => place.shopName).join(' · ') })}
-              </Text>
-            )}
+            {elsewhere.length > 0 && <OtherShops places={elsewhere} />}
           </View>
         </Touchable>
         <IconButton
@@ -57,17 +55,20 @@ export function StaffRow({
           className="-mr-3"
         />
       </View>
-      {invite && (
+      {places.some(place => place.invite) && (
         <View className="-mb-2 flex-row flex-wrap items-center pl-14">
-          <View>
-            <InviteBadge state={invite} />
-          </View>
+          {invite && (
+            <View className="mr-4">
+              <InviteBadge state={invite} />
+            </View>
+          )}
           <OnlineButton
             variant="quiet"
             size="small"
             label={t('invites.resend')}
             busy={resend.busy}
             onPress={() => resend.run({ shopId, email })}
+            className="-ml-4"
           />
         </View>
       )}
@@ -81,5 +82,17 @@ export function StaffRow({
         onConfirm={() => remove.run({ shopId, email })}
       />
     </View>
+  );
+}
+
+function OtherShops({ places }: { places: StaffPlace[] }) {
+  const { t } = useTranslation();
+  const names = places.map(({ shopName: name, invite }) =>
+    invite ? t('staff.pendingAt', { name, state: t(`invites.states.${invite}`) }) : name,
+  );
+  return (
+    <Text variant="small" tone="muted" numberOfLines={3}>
+      {t('staff.alsoAt', { shops: names.join(' · ') })}
+    </Text>
   );
 }

@@ -27,11 +27,18 @@ export function StaffScreen({ route }: { route: { params?: StackParams['Staff'] 
   return (
     <Screen
       title={t('more.rows.Staff')}
-      header={shop && <Text tone="muted">{t('staff.intro', { name: shop.name })}</Text>}
+      header={shop && <Text weight="bold">{shop.name}</Text>}
       footer={<OnlineButton icon={UserPlus} label={t('staff.invite')} onPress={editor.open} />}
     >
       <PagedList
         query={members}
+        header={
+          members.data?.length ? (
+            <Text variant="small" tone="muted">
+              {t('staff.tapToEdit')}
+            </Text>
+          ) : undefined
+        }
         row={member => <StaffRow member={member} onEdit={() => editor.open(member)} />}
         empty={
           <Placard icon={Users} title={t('staff.empty.title')} message={t('staff.empty.message')} />

@@ -60,8 +60,12 @@ tour('invitations', async ({ page, snap, t }) => {
 
   await shop.owner.send('DELETE', `/shops/${shop.shopId}/staff`, { email });
   await page.reload();
-  await page.getByText(t('shops.none.title')).waitFor();
+  await page.getByRole('heading', { name: t('invites.waiting') }).waitFor();
   await snap('invite-without-shop');
+  await button(page, t('invites.decline.action')).click();
+  await button(page.getByRole('dialog'), t('invites.decline.action')).click();
+  await page.getByText(t('shops.none.title')).waitFor();
+  await snap('staff-without-shop');
   await button(page, t('more.settingsTabs.deletion')).click();
   await snap('account-deletion-sheet');
 });

@@ -5,6 +5,7 @@ import type { ReviewAnalytics } from '@shopbell/shared/api/analytics';
 import { Footnote } from '../../../components/charts/Footnote';
 import { Panel } from '../../../components/charts/Panel';
 import { RankedBars } from '../../../components/charts/RankedBars';
+import { useShop } from '../../../contexts/ShopsContext';
 import { useFormats } from '../../../hooks/useFormats';
 import type { StackParams } from '../../../navigation/types';
 
@@ -78,9 +79,11 @@ interface GroupsProps extends Pick<ComponentProps<typeof RankedBars>, 'whole' | 
 /** Each bar opens exactly the reviews that it counts. */
 function ReviewGroups({ groups, since, ...bars }: GroupsProps) {
   const navigation = useNavigation();
+  const mayOpen = useShop().permissions.includes('reviews');
   const rows = groups.map(({ label, count, ...filter }) => {
     const selection = { title: label, since, ...filter };
-    return { label, count, onPress: () => navigation.navigate('ReviewSelection', selection) };
+    const open = () => navigation.navigate('ReviewSelection', selection);
+    return { label, count, onPress: mayOpen ? open : undefined };
   });
   return <RankedBars {...bars} rows={rows} formatCount={useFormats().number} />;
 }

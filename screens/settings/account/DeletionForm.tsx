@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AddressField } from '../../../components/fields/AddressField';
 import { Notice } from '../../../components/Notice';
 import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
+import { Text } from '../../../components/Text';
 import { useAccount } from '../../../contexts/AccountContext';
 import { useAccountDeletion } from '../../../hooks/account/useAccountDeletion';
 import { SubmitButton } from '../../common/SubmitButton';
@@ -28,11 +29,13 @@ export function DeletionForm() {
         open={asking}
         onClose={cancel}
         title={t('account.deletion.shops.title', { count: shopNames.length })}
-        message={t('account.deletion.shops.message', { names: shopNames.join(', ') })}
+        message={t('account.deletion.shops.message')}
         confirmLabel={t('account.deletion.shops.confirm')}
         destructive
         onConfirm={confirm}
-      />
+      >
+        <Text weight="bold">{shopNames.join('\n')}</Text>
+      </ConfirmDialog>
     </>
   );
 }

@@ -13,6 +13,7 @@ import { addFurnishedShop } from '../../../test/server/routes';
 import { Settings } from '../common/config/settings';
 import { prepareReviewJob } from '../drafts/drafts.jobs';
 import { GoogleOAuth } from '../integrations/google/google-oauth';
+import { LinkEntity } from '../link/entities/link.entity';
 
 const { api, standIn } = await ownStandIn();
 const { app, database } = standIn;
@@ -133,6 +134,15 @@ describe('deleting an account', () => {
     expect(
       JSON.stringify((await shop.owner.send('GET', `/reviews/${ids.reviewId}`)).body),
     ).toContain('Thank you.');
+  });
+
+  test('leaves Google’s grant alone while another shop uses it', async () => {
+    const [leaving, staying] = [await api.addShop(), await api.addShop()];
+    for (const { shopId } of [leaving, staying])
+      await database.repository(LinkEntity).update({ shopId }, { googleUserId: 'shared' });
+    const revoke = vi.spyOn(app.get(GoogleOAuth), 'revoke').mockClear();
+    await leaving.owner.call(deleteAccount, { email: leaving.email, confirmed: true });
+    expect(revoke).not.toHaveBeenCalled();
   });
 
   test('goes through while Google is down, and frees the address', async () => {
