@@ -37,7 +37,10 @@ export function AgencyConsole() {
 
 function ConsoleTabs() {
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <ConsoleDock {...props} />}>
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={props => <ConsoleDock {...props} />}
+    >
       {tabs.map(({ name, component }) => (
         <Tabs.Screen key={name} name={name} component={component} />
       ))}

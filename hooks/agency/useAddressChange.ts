@@ -13,7 +13,13 @@ export function useAddressChange() {
   const { data } = useEndpoint(addressChangeApi.read, {}, { enabled: !useAccount().proxy });
   return {
     requested: data?.requested,
-    confirm: useAction(addressChangeApi.confirm, { refreshes, doneMessage: t('agency.addressChange.changed') }),
-    decline: useAction(addressChangeApi.decline, { refreshes, doneMessage: t('agency.contact.unchanged') }),
+    confirm: useAction(addressChangeApi.confirm, {
+      refreshes,
+      doneMessage: t('agency.addressChange.changed'),
+    }),
+    decline: useAction(addressChangeApi.decline, {
+      refreshes,
+      doneMessage: t('agency.contact.unchanged'),
+    }),
   };
 }

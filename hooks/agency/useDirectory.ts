@@ -6,7 +6,9 @@ import { usePages } from '../api/usePages';
 
 const TYPING_PAUSE = 300;
 
-type DirectoryEndpoint = (typeof clientShopsApi | typeof agenciesApi | typeof agencyUsersApi)['list'];
+type DirectoryEndpoint = (
+  typeof clientShopsApi | typeof agenciesApi | typeof agencyUsersApi
+)['list'];
 
 /** One of the console's lists, with its search. */
 export function useDirectory<E extends DirectoryEndpoint>(endpoint: E) {

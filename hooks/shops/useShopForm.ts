@@ -12,12 +12,12 @@ const usualCurrency: Localized = { ja: 'JPY', en: 'USD', es: 'EUR' };
 export function useShopValues(shop?: Shop) {
   const language = useDisplayLanguage();
   return {
-      name: shop?.name ?? '',
-      industry: shop?.industry,
-      language: shop?.language ?? language,
-      timeZone: shop?.timeZone ?? device.timeZone(),
-      currency: shop?.currency ?? device.currency() ?? usualCurrency[language],
-    };
+    name: shop?.name ?? '',
+    industry: shop?.industry,
+    language: shop?.language ?? language,
+    timeZone: shop?.timeZone ?? device.timeZone(),
+    currency: shop?.currency ?? device.currency() ?? usualCurrency[language],
+  };
 }
 
 /** Edits a shop, or creates one if none is given. */

@@ -20,7 +20,12 @@ export function AccountSheet({ agencyName, open, onClose }: OverlayProps & { age
   }
 
   return (
-    <Sheet open={open} onClose={onClose} title={t('agency.account')} footer={<LogOutButton variant="secondary" />}>
+    <Sheet
+      open={open}
+      onClose={onClose}
+      title={t('agency.account')}
+      footer={<LogOutButton variant="secondary" />}
+    >
       <RowGroup>
         <ListRow leading={<Monogram name={agencyName} />} label={agencyName} detail={user.email} />
         <ListRow icon={Settings} label={t('more.rows.Settings')} onPress={openSettings} />

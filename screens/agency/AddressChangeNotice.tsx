@@ -19,10 +19,27 @@ export function AddressChangeNotice() {
   const confirming = useSubject();
   if (!requested) return null;
   return (
-    <Notice mood="brand" icon={Mail} title={t('agency.addressChange.title')} message={t('agency.addressChange.message', { ...requested })}>
-      <OnlineButton size="small" label={t('agency.addressChange.enterCode')} onPress={confirming.show} />
-      <OnlineButton variant="secondary" size="small" label={t('agency.addressChange.decline')} busy={decline.busy} onPress={() => decline.run({})} />
-      <Opened by={confirming}>{overlay => <CodeSheet {...overlay} email={requested.email} confirm={confirm.perform} />}</Opened>
+    <Notice
+      mood="brand"
+      icon={Mail}
+      title={t('agency.addressChange.title')}
+      message={t('agency.addressChange.message', { ...requested })}
+    >
+      <OnlineButton
+        size="small"
+        label={t('agency.addressChange.enterCode')}
+        onPress={confirming.show}
+      />
+      <OnlineButton
+        variant="secondary"
+        size="small"
+        label={t('agency.addressChange.decline')}
+        busy={decline.busy}
+        onPress={() => decline.run({})}
+      />
+      <Opened by={confirming}>
+        {overlay => <CodeSheet {...overlay} email={requested.email} confirm={confirm.perform} />}
+      </Opened>
     </Notice>
   );
 }
@@ -40,8 +57,19 @@ function CodeSheet({ email, confirm, ...overlay }: CodeSheetProps) {
     submit: input => confirm(input).then(overlay.onClose),
   });
   return (
-    <FormSheet {...overlay} form={form} title={t('agency.addressChange.title')} submitLabel={t('agency.addressChange.confirm')}>
-      <InputField label={t('auth.code.label', { digits: CODE_DIGITS })} hint={t('agency.addressChange.codeHint', { email })} inputMode="numeric" autoComplete="one-time-code" {...form.field('code')} />
+    <FormSheet
+      {...overlay}
+      form={form}
+      title={t('agency.addressChange.title')}
+      submitLabel={t('agency.addressChange.confirm')}
+    >
+      <InputField
+        label={t('auth.code.label', { digits: CODE_DIGITS })}
+        hint={t('agency.addressChange.codeHint', { email })}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        {...form.field('code')}
+      />
     </FormSheet>
   );
 }

@@ -26,25 +26,50 @@ export function AgencyUsersScreen() {
       name={user.email}
       details={user.id === ownId ? [t('agency.users.you')] : []}
       contact={user}
-      resend={{ to: email => readdress.run({ agencyUserId: user.id, email }), busy: readdress.busy }}
+      resend={{
+        to: email => readdress.run({ agencyUserId: user.id, email }),
+        busy: readdress.busy,
+      }}
       onEdit={() => editing.show(user)}
       onRemove={user.id === ownId ? undefined : () => removing.show(user)}
     />
   );
 
   return (
-    <DirectoryPage title={t('agency.tabs.Users')} directory={directory} row={row} add={{ label: t('agency.users.add'), onPress: adding.show }}>
+    <DirectoryPage
+      title={t('agency.tabs.Users')}
+      directory={directory}
+      row={row}
+      add={{ label: t('agency.users.add'), onPress: adding.show }}
+    >
       <Opened by={adding}>
-        {overlay => <ContactSheet {...overlay} title={t('agency.users.add')} contact={null} save={email => invite.perform({ email })} />}
+        {overlay => (
+          <ContactSheet
+            {...overlay}
+            title={t('agency.users.add')}
+            contact={null}
+            save={email => invite.perform({ email })}
+          />
+        )}
       </Opened>
       <Opened by={editing}>
         {(overlay, user) => (
-          <ContactSheet {...overlay} title={t('agency.users.edit')} contact={user} save={email => readdress.perform({ agencyUserId: user.id, email })} />
+          <ContactSheet
+            {...overlay}
+            title={t('agency.users.edit')}
+            contact={user}
+            save={email => readdress.perform({ agencyUserId: user.id, email })}
+          />
         )}
       </Opened>
       <Opened by={removing}>
         {(overlay, user) => (
-          <RemovalDialog {...overlay} name={user.email} message={t(user.invite ? 'agency.users.removeInvited' : 'agency.users.removeJoined')} onConfirm={() => remove.run({ agencyUserId: user.id })} />
+          <RemovalDialog
+            {...overlay}
+            name={user.email}
+            message={t(user.invite ? 'agency.users.removeInvited' : 'agency.users.removeJoined')}
+            onConfirm={() => remove.run({ agencyUserId: user.id })}
+          />
         )}
       </Opened>
     </DirectoryPage>

@@ -18,8 +18,18 @@ export function NewShopSheet(overlay: OverlayProps) {
     submit: input => create.perform(input).then(overlay.onClose),
   });
   return (
-    <FormSheet {...overlay} form={form} title={t('agency.shops.add')} submitLabel={t('agency.contact.addAndInvite')}>
-      <AddressField autoComplete="off" label={t('agency.shops.ownerEmail')} hint={t('agency.contact.inviteHint')} {...form.field('ownerEmail')} />
+    <FormSheet
+      {...overlay}
+      form={form}
+      title={t('agency.shops.add')}
+      submitLabel={t('agency.contact.addAndInvite')}
+    >
+      <AddressField
+        autoComplete="off"
+        label={t('agency.shops.ownerEmail')}
+        hint={t('agency.contact.inviteHint')}
+        {...form.field('ownerEmail')}
+      />
       <ShopFields form={form} />
     </FormSheet>
   );

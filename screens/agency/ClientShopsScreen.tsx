@@ -39,9 +39,26 @@ export function ClientShopsScreen() {
       onRemove={() => removing.show(shop)}
       actions={
         <>
-          <OnlineButton variant="accent" size="small" label={t('agency.proxy.start')} disabled={proxy.busy} onPress={() => proxy.run({ shopId: shop.id })} className="grow" />
-          <OnlineButton variant="secondary" size="small" label={t('agency.shops.owner')} onPress={() => editingOwner.show(shop)} />
-          <Button variant="secondary" size="small" label={t('agency.shops.staff')} onPress={() => navigation.navigate('Staff', { shopId: shop.id })} />
+          <OnlineButton
+            variant="accent"
+            size="small"
+            label={t('agency.proxy.start')}
+            disabled={proxy.busy}
+            onPress={() => proxy.run({ shopId: shop.id })}
+            className="grow"
+          />
+          <OnlineButton
+            variant="secondary"
+            size="small"
+            label={t('agency.shops.owner')}
+            onPress={() => editingOwner.show(shop)}
+          />
+          <Button
+            variant="secondary"
+            size="small"
+            label={t('agency.shops.staff')}
+            onPress={() => navigation.navigate('Staff', { shopId: shop.id })}
+          />
         </>
       }
     />
@@ -52,19 +69,33 @@ export function ClientShopsScreen() {
       title={t('agency.tabs.Shops')}
       directory={directory}
       row={row}
-      empty={{ icon: Store, title: t('agency.shops.emptyTitle'), message: t('agency.shops.emptyMessage') }}
+      empty={{
+        icon: Store,
+        title: t('agency.shops.emptyTitle'),
+        message: t('agency.shops.emptyMessage'),
+      }}
       add={{ label: t('agency.shops.add'), onPress: adding.show }}
     >
       <Opened by={adding}>{overlay => <NewShopSheet {...overlay} />}</Opened>
       <Opened by={editing}>{(overlay, shop) => <EditShopSheet {...overlay} shop={shop} />}</Opened>
       <Opened by={editingOwner}>
         {(overlay, { id, owner }) => (
-          <ContactSheet {...overlay} title={t('agency.shops.editOwner')} contact={owner} save={email => readdress.perform({ shopId: id, email })} />
+          <ContactSheet
+            {...overlay}
+            title={t('agency.shops.editOwner')}
+            contact={owner}
+            save={email => readdress.perform({ shopId: id, email })}
+          />
         )}
       </Opened>
       <Opened by={removing}>
         {(overlay, { id, name, ownerId }) => (
-          <RemovalDialog {...overlay} name={name} message={t(ownerId ? 'agency.shops.removeOwned' : 'agency.shops.removeOwnerless')} onConfirm={() => remove.run({ shopId: id })} />
+          <RemovalDialog
+            {...overlay}
+            name={name}
+            message={t(ownerId ? 'agency.shops.removeOwned' : 'agency.shops.removeOwnerless')}
+            onConfirm={() => remove.run({ shopId: id })}
+          />
         )}
       </Opened>
     </DirectoryPage>

@@ -29,11 +29,30 @@ export function ConsolePage({ title, header, children }: Props) {
       </Text>
     </>
   );
-  const account = <IconButton raised icon={CircleUserRound} label={t('agency.account')} onPress={() => setAccountOpen(true)} />;
+  const account = (
+    <IconButton
+      raised
+      icon={CircleUserRound}
+      label={t('agency.account')}
+      onPress={() => setAccountOpen(true)}
+    />
+  );
   return (
-    <Page underDock header={<><TitleBar title={heading} actions={account} />{header}</>}>
+    <Page
+      underDock
+      header={
+        <>
+          <TitleBar title={heading} actions={account} />
+          {header}
+        </>
+      }
+    >
       {children}
-      <AccountSheet agencyName={agencyName} open={accountOpen} onClose={() => setAccountOpen(false)} />
+      <AccountSheet
+        agencyName={agencyName}
+        open={accountOpen}
+        onClose={() => setAccountOpen(false)}
+      />
     </Page>
   );
 }

@@ -22,10 +22,18 @@ export function ContactSheet({ contact, save, ...sheet }: Props) {
   });
   const joined = contact && !contact.invite;
   return (
-    <FormSheet {...sheet} form={form} submitLabel={t(joined ? 'agency.contact.ask' : 'agency.contact.invite')}>
+    <FormSheet
+      {...sheet}
+      form={form}
+      submitLabel={t(joined ? 'agency.contact.ask' : 'agency.contact.invite')}
+    >
       <AddressField
         autoComplete="off"
-        hint={joined ? t('agency.contact.changeHint', { email: contact.email }) : t('agency.contact.inviteHint')}
+        hint={
+          joined
+            ? t('agency.contact.changeHint', { email: contact.email })
+            : t('agency.contact.inviteHint')
+        }
         {...form.field('email')}
       />
     </FormSheet>

@@ -30,7 +30,14 @@ interface Props<Item> {
   children: ReactNode;
 }
 
-export function DirectoryPage<Item extends { id: string }>({ title, directory: { query, words, setWords, searching }, row, empty, add, children }: Props<Item>) {
+export function DirectoryPage<Item extends { id: string }>({
+  title,
+  directory: { query, words, setWords, searching },
+  row,
+  empty,
+  add,
+  children,
+}: Props<Item>) {
   const { t } = useTranslation();
   const online = useOnline();
   const tools = (

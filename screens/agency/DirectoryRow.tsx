@@ -24,7 +24,16 @@ interface Props {
   actions?: ReactNode;
 }
 
-export function DirectoryRow({ name, details, contact, resend, onEdit, onRemove, badges, actions }: Props) {
+export function DirectoryRow({
+  name,
+  details,
+  contact,
+  resend,
+  onEdit,
+  onRemove,
+  badges,
+  actions,
+}: Props) {
   const { t } = useTranslation();
   const tool = { tone: 'muted', disabled: !useOnline() } as const;
   const detail = details.filter(Boolean).join(' · ');
@@ -33,10 +42,26 @@ export function DirectoryRow({ name, details, contact, resend, onEdit, onRemove,
       <View className="-mr-3 flex-row items-start">
         <View className="min-h-11 flex-1 justify-center">
           <Text weight="semibold">{name}</Text>
-          {detail ? <Text variant="small" tone="muted">{detail}</Text> : null}
+          {detail ? (
+            <Text variant="small" tone="muted">
+              {detail}
+            </Text>
+          ) : null}
         </View>
-        <IconButton {...tool} icon={Pencil} label={`${t('common.edit')}: ${name}`} onPress={onEdit} />
-        {onRemove && <IconButton {...tool} icon={Trash2} label={`${t('agency.removal.action')}: ${name}`} onPress={onRemove} />}
+        <IconButton
+          {...tool}
+          icon={Pencil}
+          label={`${t('common.edit')}: ${name}`}
+          onPress={onEdit}
+        />
+        {onRemove && (
+          <IconButton
+            {...tool}
+            icon={Trash2}
+            label={`${t('agency.removal.action')}: ${name}`}
+            onPress={onRemove}
+          />
+        )}
       </View>
       {badges ? <View className="flex-row flex-wrap gap-1.5">{badges}</View> : null}
       {contact?.invite ? (
@@ -44,10 +69,21 @@ export function DirectoryRow({ name, details, contact, resend, onEdit, onRemove,
           <View>
             <InviteBadge state={contact.invite} />
           </View>
-          <OnlineButton variant="quiet" size="small" label={t('invites.resend')} disabled={resend.busy} onPress={() => resend.to(contact.email)} />
+          <OnlineButton
+            variant="quiet"
+            size="small"
+            label={t('invites.resend')}
+            disabled={resend.busy}
+            onPress={() => resend.to(contact.email)}
+          />
         </View>
       ) : null}
-      {contact?.requestedEmail ? <Badge mood="caution" label={t('agency.contact.awaiting', { email: contact.requestedEmail })} /> : null}
+      {contact?.requestedEmail ? (
+        <Badge
+          mood="caution"
+          label={t('agency.contact.awaiting', { email: contact.requestedEmail })}
+        />
+      ) : null}
       {actions ? <View className="flex-row flex-wrap gap-1.5 py-1">{actions}</View> : null}
     </View>
   );

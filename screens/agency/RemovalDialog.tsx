@@ -10,5 +10,12 @@ interface Props extends OverlayProps {
 
 export function RemovalDialog({ name, ...dialog }: Props) {
   const { t } = useTranslation();
-  return <ConfirmDialog {...dialog} destructive title={t('agency.removal.title', { name })} confirmLabel={t('agency.removal.action')} />;
+  return (
+    <ConfirmDialog
+      {...dialog}
+      destructive
+      title={t('agency.removal.title', { name })}
+      confirmLabel={t('agency.removal.action')}
+    />
+  );
 }

@@ -30,12 +30,20 @@ export function SubAgenciesScreen() {
         agency.firstUser?.email ?? t('agency.subAgencies.userCount', { count: agency.userCount }),
       ]}
       contact={agency.firstUser}
-      resend={{ to: email => readdress.run({ subAgencyId: agency.id, email }), busy: readdress.busy }}
+      resend={{
+        to: email => readdress.run({ subAgencyId: agency.id, email }),
+        busy: readdress.busy,
+      }}
       onEdit={() => editing.show(agency)}
       onRemove={() => removing.show(agency)}
       actions={
         agency.userCount === 0 && (
-          <OnlineButton variant="secondary" size="small" label={t(`agency.subAgencies.${agency.firstUser ? 'readdress' : 'invite'}`)} onPress={() => inviting.show(agency)} />
+          <OnlineButton
+            variant="secondary"
+            size="small"
+            label={t(`agency.subAgencies.${agency.firstUser ? 'readdress' : 'invite'}`)}
+            onPress={() => inviting.show(agency)}
+          />
         )
       }
     />
@@ -46,19 +54,35 @@ export function SubAgenciesScreen() {
       title={t('agency.tabs.SubAgencies')}
       directory={directory}
       row={row}
-      empty={{ icon: Network, title: t('agency.subAgencies.emptyTitle'), message: t('agency.subAgencies.emptyMessage') }}
+      empty={{
+        icon: Network,
+        title: t('agency.subAgencies.emptyTitle'),
+        message: t('agency.subAgencies.emptyMessage'),
+      }}
       add={{ label: t('agency.subAgencies.add'), onPress: adding.show }}
     >
       <Opened by={adding}>{overlay => <NewSubAgencySheet {...overlay} />}</Opened>
-      <Opened by={editing}>{(overlay, agency) => <EditSubAgencySheet {...overlay} agency={agency} />}</Opened>
+      <Opened by={editing}>
+        {(overlay, agency) => <EditSubAgencySheet {...overlay} agency={agency} />}
+      </Opened>
       <Opened by={inviting}>
         {(overlay, { id, firstUser }) => (
-          <ContactSheet {...overlay} title={t('agency.subAgencies.invite')} contact={firstUser} save={email => readdress.perform({ subAgencyId: id, email })} />
+          <ContactSheet
+            {...overlay}
+            title={t('agency.subAgencies.invite')}
+            contact={firstUser}
+            save={email => readdress.perform({ subAgencyId: id, email })}
+          />
         )}
       </Opened>
       <Opened by={removing}>
         {(overlay, { id, name }) => (
-          <RemovalDialog {...overlay} name={name} message={t('agency.subAgencies.removeMessage')} onConfirm={() => remove.run({ subAgencyId: id })} />
+          <RemovalDialog
+            {...overlay}
+            name={name}
+            message={t('agency.subAgencies.removeMessage')}
+            onConfirm={() => remove.run({ subAgencyId: id })}
+          />
         )}
       </Opened>
     </DirectoryPage>

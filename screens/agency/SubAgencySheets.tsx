@@ -1,5 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { agenciesApi, AgencyNameInput, NewAgencyInput, type SubAgency } from '@shopbell/shared/api/agencies';
+import {
+  agenciesApi,
+  AgencyNameInput,
+  NewAgencyInput,
+  type SubAgency,
+} from '@shopbell/shared/api/agencies';
 import { AddressField } from '../../components/fields/AddressField';
 import { InputField } from '../../components/fields/InputField';
 import type { OverlayProps } from '../../components/overlays/Overlay';
@@ -16,9 +21,19 @@ export function NewSubAgencySheet(overlay: OverlayProps) {
     submit: input => create.perform(input).then(overlay.onClose),
   });
   return (
-    <FormSheet {...overlay} form={form} title={t('agency.subAgencies.add')} submitLabel={t('agency.contact.addAndInvite')}>
+    <FormSheet
+      {...overlay}
+      form={form}
+      title={t('agency.subAgencies.add')}
+      submitLabel={t('agency.contact.addAndInvite')}
+    >
       <InputField label={t('agency.subAgencies.name')} {...form.field('name')} />
-      <AddressField autoComplete="off" label={t('agency.subAgencies.firstUser')} hint={t('agency.contact.inviteHint')} {...form.field('email')} />
+      <AddressField
+        autoComplete="off"
+        label={t('agency.subAgencies.firstUser')}
+        hint={t('agency.contact.inviteHint')}
+        {...form.field('email')}
+      />
     </FormSheet>
   );
 }

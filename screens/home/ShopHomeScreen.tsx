@@ -36,7 +36,7 @@ export function ShopHomeScreen() {
       <Scroll onRefresh={sync.refresh}>
         <LinkBanner />
         <PendingInvites />
-<AddressChangeNotice />
+        <AddressChangeNotice />
         <Loaded query={query}>
           {home => (
             <View className="gap-3">

@@ -54,11 +54,16 @@ program
 program
   .command('invite-agency <name> <email>')
   .description('create an agency, and invite its first user by e-mail')
-  .addOption(new Option('--language <code>', 'of the e-mail').choices(displayLanguages).default('en'))
+  .addOption(
+    new Option('--language <code>', 'of the e-mail').choices(displayLanguages).default('en'),
+  )
   .action(async (name: string, email: string, { language }: { language: DisplayLanguage }) => {
     const agency = readInput(NewAgencyInput, { name, email });
     const app = await open();
-    await app.get(AgenciesService).inviteTopAgency(agency, language).finally(() => app.close());
+    await app
+      .get(AgenciesService)
+      .inviteTopAgency(agency, language)
+      .finally(() => app.close());
     process.stdout.write(`Invited ${agency.email} to ${agency.name}.\n`);
   });
 

@@ -91,7 +91,10 @@ export const agenciesApi = {
   list: get('/agency/sub-agencies', DirectoryQuery).returns<Page<SubAgency>>(),
   create: post('/agency/sub-agencies', NewAgencyInput).creates<CreatedWithInvite>(),
   rename: patch('/agency/sub-agencies/:subAgencyId', AgencyNameInput).returnsNothing(),
-  readdress: put('/agency/sub-agencies/:subAgencyId/first-user', AddressInput).returns<Readdressed>(),
+  readdress: put(
+    '/agency/sub-agencies/:subAgencyId/first-user',
+    AddressInput,
+  ).returns<Readdressed>(),
   remove: remove('/agency/sub-agencies/:subAgencyId').returnsNothing(),
 };
 

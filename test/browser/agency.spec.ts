@@ -7,7 +7,11 @@ import { expectNoOverflow } from '../helpers/overflow';
 const demo = ownDemo();
 
 const inTokyo = (time: string) => demo.api.settle(`2026-03-10T${time}+09:00`);
-const entries = page => page.getByTestId('directory-row').and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
+const entries = page =>
+  page
+    .getByTestId('directory-row')
+    .and(page.locator(':not([aria-hidden="true"] *)'))
+    .filter({ visible: true });
 const entry = (page, text: string) => entries(page).filter({ hasText: text });
 
 /** Answers an overlay, and waits until it has gone. */
@@ -20,7 +24,8 @@ async function openConsole(page) {
   await inTokyo('12:00');
   const client = await agencyBuilder(demo.api).addAgency();
   await demo.openAs(page, client.agent);
-  const arrive = review => demo.api.changeGoogle(client.shopId, { reviews: [review] }).then(() => demo.api.settle());
+  const arrive = review =>
+    demo.api.changeGoogle(client.shopId, { reviews: [review] }).then(() => demo.api.settle());
   return { ...client, arrive };
 }
 
@@ -46,7 +51,10 @@ test('an agency is notified of a review during its proxy, and not after', async 
   await expect(button(page, 'End proxy')).toHaveCount(0);
 });
 
-test('a proxy leaves nothing on the device, and warns before it loses a draft', async ({ page, context }) => {
+test('a proxy leaves nothing on the device, and warns before it loses a draft', async ({
+  page,
+  context,
+}) => {
   const { arrive } = await openConsole(page);
   await arrive(camille);
   await button(page, 'Proxy login').click();
@@ -68,14 +76,19 @@ test('a proxy leaves nothing on the device, and warns before it loses a draft', 
   await answer(page, 'Discard and end');
   await expect(button(page, 'End proxy')).toHaveCount(0);
   const stored = await storedOnDevice(page);
-  for (const trace of [camille.author, FRENCH_REPLY, proxy.accessToken]) expect(stored).not.toContain(trace);
+  for (const trace of [camille.author, FRENCH_REPLY, proxy.accessToken])
+    expect(stored).not.toContain(trace);
 
   await context.setOffline(false);
-  await expect.poll(async () => (await demo.api.as(proxy.accessToken).send('GET', '/shops')).status).toBe(401);
+  await expect
+    .poll(async () => (await demo.api.as(proxy.accessToken).send('GET', '/shops')).status)
+    .toBe(401);
   await expect(entry(page, 'Suzuya')).toBeVisible();
 });
 
-test('a new shop outlives a failed invitation, and is linked to Google by proxy', async ({ page }) => {
+test('a new shop outlives a failed invitation, and is linked to Google by proxy', async ({
+  page,
+}) => {
   await openConsole(page);
   await demo.api.addFault({ target: 'smtp' });
   await button(page, 'Add a shop').click();
@@ -109,7 +122,9 @@ test('a new shop outlives a failed invitation, and is linked to Google by proxy'
   await expect(shown(page, 'Nothing matches your search.')).toBeVisible();
 });
 
-test('an agency manages its people and logs out, and an owner confirms a new address', async ({ page }) => {
+test('an agency manages its people and logs out, and an owner confirms a new address', async ({
+  page,
+}) => {
   const [wanted, colleague] = [newAddress(), newAddress()];
   const client = await openConsole(page);
   await button(page, 'Owner').click();
@@ -137,7 +152,12 @@ test('an agency manages its people and logs out, and an owner confirms a new add
 
   await button(page, 'Account').click();
   await answer(page, 'Settings');
-  await expect(page.getByRole('tab')).toHaveText(['Language', 'Devices', 'Contact', 'Delete account']);
+  await expect(page.getByRole('tab')).toHaveText([
+    'Language',
+    'Devices',
+    'Contact',
+    'Delete account',
+  ]);
   await button(page, 'Back').click();
   await button(page, 'Account').click();
   await button(page, 'Log out').click();

@@ -7,15 +7,21 @@ export const newAddress = () => `${randomUUID().slice(0, 8)}@example.com`;
 export function agencyBuilder(api) {
   async function join(email) {
     const code = await api.lastCodeFor(email);
-    const { body } = await api.send('POST', '/auth/invite', { email, code, password: TEST_PASSWORD });
+    const { body } = await api.send('POST', '/auth/invite', {
+      email,
+      code,
+      password: TEST_PASSWORD,
+    });
     return { email, user: body.user, client: api.as(body.accessToken) };
   }
 
-  const inviting = path => async (agency, fields = {}) => {
-    const { email = newAddress() } = fields;
-    const { body } = await agency.send('POST', path, { name: 'North', ...fields, email });
-    return { id: body.id, ...(await join(email)) };
-  };
+  const inviting =
+    path =>
+    async (agency, fields = {}) => {
+      const { email = newAddress() } = fields;
+      const { body } = await agency.send('POST', path, { name: 'North', ...fields, email });
+      return { id: body.id, ...(await join(email)) };
+    };
 
   return {
     join,

@@ -6,9 +6,21 @@ import { tour } from '../helpers/screenshots';
 const demo = ownDemo();
 
 const names = {
-  ja: { shop: '麺屋 すずや', client: 'ヘアサロン ひなた 四条烏丸店', subAgency: '関西パートナーズ' },
-  en: { shop: 'Suzuya Ramen', client: 'Harbour Street Hair Studio', subAgency: 'Northern Partners' },
-  es: { shop: 'Café La Campana', client: 'Peluquería Lucía Chamberí', subAgency: 'Socios de Levante' },
+  ja: {
+    shop: '麺屋 すずや',
+    client: 'ヘアサロン ひなた 四条烏丸店',
+    subAgency: '関西パートナーズ',
+  },
+  en: {
+    shop: 'Suzuya Ramen',
+    client: 'Harbour Street Hair Studio',
+    subAgency: 'Northern Partners',
+  },
+  es: {
+    shop: 'Café La Campana',
+    client: 'Peluquería Lucía Chamberí',
+    subAgency: 'Socios de Levante',
+  },
 };
 
 tour('agency', async ({ page, snap, t, language }) => {
@@ -54,7 +66,11 @@ tour('agency', async ({ page, snap, t, language }) => {
   await snap('agency-skin');
 
   await open('Shops');
-  const proxyInto = text => button(page.getByTestId('directory-row').filter({ hasText: text }), t('agency.proxy.start')).click();
+  const proxyInto = text =>
+    button(
+      page.getByTestId('directory-row').filter({ hasText: text }),
+      t('agency.proxy.start'),
+    ).click();
   await proxyInto(client);
   await page.getByRole('heading', { name: t('setup.connect.title') }).waitFor();
   await snap('agency-proxy-setup');

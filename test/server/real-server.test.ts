@@ -118,14 +118,20 @@ test('has no test login, token or control route, and names the services that it 
 
 test('invites an agency’s first user by command, and no second one', async () => {
   const inviteAgency = email =>
-    promisify(execFile)(process.execPath, [COMMAND, 'invite-agency', 'Plaza', email], { env: { DATA_DIR, ...services } });
+    promisify(execFile)(process.execPath, [COMMAND, 'invite-agency', 'Plaza', email], {
+      env: { DATA_DIR, ...services },
+    });
   const email = 'ana@example.com';
   await expect(inviteAgency('ana')).rejects.toThrow('email: ');
   expect((await inviteAgency(' Ana@Example.com')).stdout).toContain(`Invited ${email}`);
 
   const [code] = smtp.inbox.at(-1).text.match(/\d{6}/);
   const server = await serve();
-  const { user } = await server.api.call(invitesApi.join, { email, code, password: 'correct horse' });
+  const { user } = await server.api.call(invitesApi.join, {
+    email,
+    code,
+    password: 'correct horse',
+  });
   expect(user.role).toBe('agency');
   await server.stop();
   await expect(inviteAgency('other@example.com')).rejects.toThrow('already has users');

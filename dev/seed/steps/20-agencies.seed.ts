@@ -14,15 +14,28 @@ export const step: SeedStep = async (standIn, { madrid }) => {
   const invites = app.get(InvitesService);
   const agency = await app.get(AgencyTree).add('Plaza Local', null);
   const subAgency = await app.get(AgencyTree).add('Plaza Local Valencia', agency.id);
-  await addTestUser(standIn, { email: testLogins.agency.email, role: 'agency', agencyId: agency.id });
-  await addTestUser(standIn, { email: testLogins.subagency.email, role: 'subagency', agencyId: subAgency.id });
+  await addTestUser(standIn, {
+    email: testLogins.agency.email,
+    role: 'agency',
+    agencyId: agency.id,
+  });
+  await addTestUser(standIn, {
+    email: testLogins.subagency.email,
+    role: 'subagency',
+    agencyId: subAgency.id,
+  });
   await database.repository(ShopEntity).update(madrid.shopId, { agencyId: agency.id });
 
   async function addClient(agencyId: string, email: string, shop: NewShopInput) {
-    const { id: shopId } = await app.get(ShopsService).create(null, { ...inSpain, ...shop }, agencyId);
+    const { id: shopId } = await app
+      .get(ShopsService)
+      .create(null, { ...inSpain, ...shop }, agencyId);
     return invites.offer(email, { kind: 'owner', shopId });
   }
   await addClient(agency.id, 'lucia@shopbell.test', { name: 'Peluquería Lucía', industry: 'hair' });
-  const invite = await addClient(subAgency.id, 'vicent@shopbell.test', { name: 'Arrocería La Barraca', industry: 'restaurant' });
+  const invite = await addClient(subAgency.id, 'vicent@shopbell.test', {
+    name: 'Arrocería La Barraca',
+    industry: 'restaurant',
+  });
   await invites.send([invite], { language: 'es' });
 };

@@ -47,7 +47,9 @@ test('a proxy dies after 60 idle minutes, and its user stays logged in', async (
     clock.hold(clock.after(minutes * MINUTE));
     return statusOf(proxy);
   };
-  expect([await afterIdling(59), await afterIdling(59), await afterIdling(60)]).toEqual([200, 200, 401]);
+  expect([await afterIdling(59), await afterIdling(59), await afterIdling(60)]).toEqual([
+    200, 200, 401,
+  ]);
   expect(await statusOf(agency)).toBe(200);
 });
 
@@ -56,7 +58,9 @@ test('a reply sent through a proxy is logged under the agency user', async () =>
   const proxy = await startProxy(agency, shopId);
   const [{ id: reviewId }] = (await proxy.call(reviewsApi.list, { shopId, filter: 'all' })).items;
   await proxy.call(repliesApi.send, { reviewId, text: 'Thank you!' });
-  expect(await database.repository(ReplyWriteEntity).findBy({ reviewId })).toMatchObject([{ repliedByUserId: agent.id }]);
+  expect(await database.repository(ReplyWriteEntity).findBy({ reviewId })).toMatchObject([
+    { repliedByUserId: agent.id },
+  ]);
 });
 
 test('the agency hears of a review only during the proxy', async () => {

@@ -3,7 +3,10 @@ import { INVITE_LIFETIME_DAYS } from '@shopbell/shared/api/invites';
 import type { Localized } from '@shopbell/shared/languages';
 import type { Letter } from '../integrations/mail/mailer';
 
-export const newAddressLetter = ({ agencyName }: AddressChange, code: string): Localized<Letter> => ({
+export const newAddressLetter = (
+  { agencyName }: AddressChange,
+  code: string,
+): Localized<Letter> => ({
   ja: {
     subject: 'Shopbell 新しいメールアドレスの確認',
     text: `「${agencyName}」から、Shopbell のログイン用アドレスをこのアドレスに変更する依頼がありました。承認する場合は、現在のアドレスでログインし、アプリに次のコードを入力してください。\n\n${code}\n\n有効期限は${INVITE_LIFETIME_DAYS}日間です。お心当たりがない場合は、このメールを破棄してください。`,

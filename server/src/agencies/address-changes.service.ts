@@ -28,7 +28,11 @@ export class AddressChangesService {
     private readonly users: UserDirectory,
   ) {}
 
-  async request({ id: userId, language, email: oldEmail }: UserEntity, email: string, agencyId: string): Promise<void> {
+  async request(
+    { id: userId, language, email: oldEmail }: UserEntity,
+    email: string,
+    agencyId: string,
+  ): Promise<void> {
     const { name } = await this.database.repository(AgencyEntity).findOneByOrFail({ id: agencyId });
     const change = { email, agencyName: name };
     const code = this.shortCodes.draw();
@@ -36,7 +40,9 @@ export class AddressChangesService {
 
     const codeHash = this.shortCodes.hash(code);
     const expiresAt = this.clock.after(INVITE_LIFETIME_DAYS * DAY);
-    await this.changes().upsert({ userId, agencyId, email, codeHash, guesses: 0, expiresAt }, ['userId']);
+    await this.changes().upsert({ userId, agencyId, email, codeHash, guesses: 0, expiresAt }, [
+      'userId',
+    ]);
     // A mailbox that no longer works is a common reason for the change.
     await this.mailer
       .send(oldEmail, oldAddressLetter(change)[language])
@@ -50,14 +56,20 @@ export class AddressChangesService {
   }
 
   async requestedOf(userId: string): Promise<AddressChange | null> {
-    const change = await this.changes().findOne({ where: { userId, ...this.live() }, relations: { agency: true } });
+    const change = await this.changes().findOne({
+      where: { userId, ...this.live() },
+      relations: { agency: true },
+    });
     return change && { email: change.email, agencyName: change.agency.name };
   }
 
   async confirm(userId: string, code: string): Promise<User> {
     const user = await this.database.exclusively(MEMBERSHIP_LOCK, async () => {
       const live = { userId, ...this.live() };
-      const change = await this.changes().findOneBy({ ...live, codeHash: this.shortCodes.hash(code) });
+      const change = await this.changes().findOneBy({
+        ...live,
+        codeHash: this.shortCodes.hash(code),
+      });
       if (!change) await this.changes().increment(live, 'guesses', 1);
       return change && this.apply(change);
     });

@@ -9,14 +9,17 @@ import { ownStandIn } from '../../../test/helpers/stand-in';
 const { api, standIn } = await ownStandIn();
 const { addAgency, addClient, addColleague, join, startProxy } = agencyBuilder(api);
 
-const logsIn = async email => (await api.attempt(accountsApi.logIn, { email, password: TEST_PASSWORD })).status === 200;
+const logsIn = async email =>
+  (await api.attempt(accountsApi.logIn, { email, password: TEST_PASSWORD })).status === 200;
 
 async function askOwner(wanted = newAddress()) {
   const shop = await addAgency();
-  const readdress = email => shop.agency.attempt(clientShopsApi.readdress, { shopId: shop.shopId, email });
+  const readdress = email =>
+    shop.agency.attempt(clientShopsApi.readdress, { shopId: shop.shopId, email });
   const { body: answer } = await readdress(wanted);
   const mailed = await api.lastCodeFor(wanted);
-  const confirm = async (caller = shop.owner, code = mailed) => (await caller.attempt(addressChangeApi.confirm, { code })).status;
+  const confirm = async (caller = shop.owner, code = mailed) =>
+    (await caller.attempt(addressChangeApi.confirm, { code })).status;
   return { ...shop, wanted, answer, mailed, confirm, readdress };
 }
 
@@ -24,18 +27,29 @@ test('until the invited owner has joined, the agency corrects the address by its
   const { agency } = await addAgency();
   const { shopId, email: mistyped } = await addClient(agency);
   const email = newAddress();
-  expect(await agency.call(clientShopsApi.readdress, { shopId, email })).toEqual({ outcome: 'invited' });
+  expect(await agency.call(clientShopsApi.readdress, { shopId, email })).toEqual({
+    outcome: 'invited',
+  });
   expect((await join(mistyped)).user).toBeUndefined();
   expect((await join(email)).user.role).toBe('owner');
-  expect(await agency.call(clientShopsApi.readdress, { shopId, email: mistyped })).toEqual({ outcome: 'confirmationAsked' });
+  expect(await agency.call(clientShopsApi.readdress, { shopId, email: mistyped })).toEqual({
+    outcome: 'confirmationAsked',
+  });
 });
 
 test('an owner’s address changes only once the owner enters the code that it was sent', async () => {
   const { agency, owner, shopId, email, wanted, confirm } = await askOwner();
   expect((await api.mailTo(email)).at(-1).text).toContain(wanted);
-  expect((await agency.call(clientShopsApi.list)).items[0].owner).toMatchObject({ email, requestedEmail: wanted });
-  expect(await owner.call(addressChangeApi.read)).toEqual({ requested: { email: wanted, agencyName: 'Test Agency' } });
-  expect([await confirm(agency), await confirm(await startProxy(agency, shopId))]).toEqual([422, 403]);
+  expect((await agency.call(clientShopsApi.list)).items[0].owner).toMatchObject({
+    email,
+    requestedEmail: wanted,
+  });
+  expect(await owner.call(addressChangeApi.read)).toEqual({
+    requested: { email: wanted, agencyName: 'Test Agency' },
+  });
+  expect([await confirm(agency), await confirm(await startProxy(agency, shopId))]).toEqual([
+    422, 403,
+  ]);
   expect([await logsIn(email), await logsIn(wanted)]).toEqual([true, false]);
 
   expect([await confirm(), await confirm()]).toEqual([200, 422]);
@@ -48,7 +62,10 @@ test.each([
   ['seven days pass', () => standIn.clock.hold(standIn.clock.after(7 * DAY))],
   [
     'five wrong codes are entered',
-    ({ confirm, owner, mailed }) => Promise.all(Array.from({ length: 5 }, () => confirm(owner, mailed === '000000' ? '111111' : '000000'))),
+    ({ confirm, owner, mailed }) =>
+      Promise.all(
+        Array.from({ length: 5 }, () => confirm(owner, mailed === '000000' ? '111111' : '000000')),
+      ),
   ],
 ])('the request lapses when %s', async (_, lapse) => {
   const asked = await askOwner();

@@ -1,6 +1,11 @@
 import { Controller, Param } from '@nestjs/common';
 import { AddressInput } from '@shopbell/shared/api/accounts';
-import { agenciesApi, AgencyNameInput, DirectoryQuery, NewAgencyInput } from '@shopbell/shared/api/agencies';
+import {
+  agenciesApi,
+  AgencyNameInput,
+  DirectoryQuery,
+  NewAgencyInput,
+} from '@shopbell/shared/api/agencies';
 import { Access, type AgencyCaller } from '../common/http/access';
 import { CalledBy, Input, Route } from '../common/http/route';
 import { AgenciesService } from './agencies.service';
@@ -31,12 +36,20 @@ export class AgenciesController {
   }
 
   @Route(agenciesApi.rename, Access.agencyUser)
-  rename(@CalledBy() caller: AgencyCaller, @Param('subAgencyId') id: string, @Input() { name }: AgencyNameInput) {
+  rename(
+    @CalledBy() caller: AgencyCaller,
+    @Param('subAgencyId') id: string,
+    @Input() { name }: AgencyNameInput,
+  ) {
     return this.agencies.rename(caller.agencyId, id, name);
   }
 
   @Route(agenciesApi.readdress, Access.agencyUser)
-  readdress(@CalledBy() caller: AgencyCaller, @Param('subAgencyId') id: string, @Input() { email }: AddressInput) {
+  readdress(
+    @CalledBy() caller: AgencyCaller,
+    @Param('subAgencyId') id: string,
+    @Input() { email }: AddressInput,
+  ) {
     return this.agencies.readdressFirstUser(caller, id, email);
   }
 

@@ -19,7 +19,21 @@ import { SubAgencyListService } from './sub-agency-list.service';
 
 @Module({
   imports: [AccountsModule, InvitesModule, LinkModule, MailModule, ShopsModule],
-  controllers: [AddressChangesController, AgenciesController, AgencyUsersController, ClientShopsController],
-  providers: [AddressChangesService, AgenciesService, AgencyTree, AgencyUsersService, ClientShopListService, ClientShopsService, ContactsService, SubAgencyListService],
+  controllers: [
+    AddressChangesController,
+    AgenciesController,
+    AgencyUsersController,
+    ClientShopsController,
+  ],
+  providers: [
+    AddressChangesService,
+    AgenciesService,
+    AgencyTree,
+    AgencyUsersService,
+    ClientShopListService,
+    ClientShopsService,
+    ContactsService,
+    SubAgencyListService,
+  ],
 })
 export class AgenciesModule {}

@@ -1,7 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { isUUID } from 'class-validator';
 import { In, IsNull, Not } from 'typeorm';
-import { agencyErrors, type CreatedWithInvite, type NewAgencyInput, type Readdressed } from '@shopbell/shared/api/agencies';
+import {
+  agencyErrors,
+  type CreatedWithInvite,
+  type NewAgencyInput,
+  type Readdressed,
+} from '@shopbell/shared/api/agencies';
 import { commonErrors } from '@shopbell/shared/api/errors';
 import type { DisplayLanguage } from '@shopbell/shared/languages';
 import { AgencyEntity } from '../accounts/entities/agency.entity';
@@ -39,7 +44,10 @@ export class AgenciesService {
   async create(caller: AgencyCaller, { name, email }: NewAgencyInput): Promise<CreatedWithInvite> {
     const { id, invite } = await this.database.exclusively(MEMBERSHIP_LOCK, async () => {
       const agency = await this.tree.add(name, caller.agencyId);
-      return { id: agency.id, invite: await this.invites.offer(email, { kind: 'agency', agencyId: agency.id }) };
+      return {
+        id: agency.id,
+        invite: await this.invites.offer(email, { kind: 'agency', agencyId: agency.id }),
+      };
     });
     return { id, inviteSent: await this.invites.trySend([invite], caller) };
   }
@@ -53,7 +61,10 @@ export class AgenciesService {
     return this.contacts.readdress(caller, email, async () => {
       await this.assertChild(caller.agencyId, agencyId);
       const place = await this.reserveFirstPlace(agencyId, email);
-      return { place, invite: await this.database.repository(InviteEntity).findOneBy({ agencyId }) };
+      return {
+        place,
+        invite: await this.database.repository(InviteEntity).findOneBy({ agencyId }),
+      };
     });
   }
 

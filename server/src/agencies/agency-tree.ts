@@ -17,11 +17,15 @@ export class AgencyTree {
 
   /** An agency and every one below it. */
   branch(id: string): Promise<AgencyEntity[]> {
-    return this.database.repository(AgencyEntity).findBy([{ id }, { ancestorIds: ArrayContains([id]) }]);
+    return this.database
+      .repository(AgencyEntity)
+      .findBy([{ id }, { ancestorIds: ArrayContains([id]) }]);
   }
 
   async add(name: string, parentId: string | null): Promise<AgencyEntity> {
     const ancestorIds = parentId ? [parentId, ...(await this.get(parentId)).ancestorIds] : [];
-    return this.database.repository(AgencyEntity).save({ name, parentId, ancestorIds, createdAt: this.clock.now() });
+    return this.database
+      .repository(AgencyEntity)
+      .save({ name, parentId, ancestorIds, createdAt: this.clock.now() });
   }
 }

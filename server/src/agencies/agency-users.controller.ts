@@ -20,7 +20,11 @@ export class AgencyUsersController {
   }
 
   @Route(agencyUsersApi.readdress, Access.agencyUser, { rate: 'mail' })
-  readdress(@CalledBy() caller: AgencyCaller, @Param('agencyUserId') id: string, @Input() { email }: AddressInput) {
+  readdress(
+    @CalledBy() caller: AgencyCaller,
+    @Param('agencyUserId') id: string,
+    @Input() { email }: AddressInput,
+  ) {
     return this.users.readdress(caller, id, email);
   }
 

@@ -22,7 +22,8 @@ import { NotificationEntity } from '../notifications/entities/notification.entit
 import { ContactsService } from './contacts.service';
 import { directoryPage } from './directory-page';
 
-const newestFirst = (a: AgencyUser, b: AgencyUser) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1);
+const newestFirst = (a: AgencyUser, b: AgencyUser) =>
+  a.createdAt + a.id < b.createdAt + b.id ? 1 : -1;
 
 /** An agency's own people: those who have joined it, and those who are invited. */
 @Injectable()
@@ -33,13 +34,22 @@ export class AgencyUsersService {
     private readonly contacts: ContactsService,
   ) {}
 
-  async list(agencyId: string, { limit = DEFAULT_PAGE_SIZE, ...query }: DirectoryQuery): Promise<Page<AgencyUser>> {
+  async list(
+    agencyId: string,
+    { limit = DEFAULT_PAGE_SIZE, ...query }: DirectoryQuery,
+  ): Promise<Page<AgencyUser>> {
     const newest = async <Row extends UserEntity | InviteEntity>(entity: new () => Row) => {
-      const rows = this.database.repository(entity).createQueryBuilder('person').where({ agencyId });
+      const rows = this.database
+        .repository(entity)
+        .createQueryBuilder('person')
+        .where({ agencyId });
       return (await directoryPage(rows, 'person.email', { ...query, limit: limit + 1 })).items;
     };
     const joined = await this.contacts.joined(await newest(UserEntity), agencyId);
-    const invited = (await newest(InviteEntity)).map(user => ({ user, contact: this.contacts.invited(user) }));
+    const invited = (await newest(InviteEntity)).map(user => ({
+      user,
+      contact: this.contacts.invited(user),
+    }));
     const people = [...joined, ...invited].map(({ user, contact }) => ({
       ...contact,
       id: user.id,
@@ -80,7 +90,9 @@ export class AgencyUsersService {
     const theirs = { userId: In(userIds) };
     await this.database.repository(SessionEntity).delete(theirs);
     await this.database.repository(NotificationEntity).delete(theirs);
-    await this.database.repository(UserEntity).update({ id: In(userIds) }, { agencyId: null, role: 'staff' });
+    await this.database
+      .repository(UserEntity)
+      .update({ id: In(userIds) }, { agencyId: null, role: 'staff' });
   }
 
   private async find(agencyId: string, id: string): Promise<UserEntity | InviteEntity> {

@@ -36,7 +36,10 @@ export class ClientShopListService {
       .where({ agencyId: In(branch.map(({ id }) => id)) });
     const { items: shops, nextCursor } = await directoryPage(overseen, NAME_AND_OWNER, query);
 
-    const [owners, unanswered] = await Promise.all([this.ownersOf(shops, agencyId), this.countUnanswered(shops)]);
+    const [owners, unanswered] = await Promise.all([
+      this.ownersOf(shops, agencyId),
+      this.countUnanswered(shops),
+    ]);
     const below = branch.filter(({ id }) => id !== agencyId);
     const items = shops.map(shop => ({
       ...presentShop(shop, staffRights()),
@@ -48,7 +51,10 @@ export class ClientShopListService {
   }
 
   /** By the owner's id, or by the shop's while its owner is only invited. */
-  private async ownersOf(shops: ShopEntity[], agencyId: string): Promise<Map<string | null, Contact>> {
+  private async ownersOf(
+    shops: ShopEntity[],
+    agencyId: string,
+  ): Promise<Map<string | null, Contact>> {
     const users = await this.database
       .repository(UserEntity)
       .findBy({ id: In(shops.flatMap(({ ownerId }) => ownerId ?? [])) });
@@ -63,7 +69,9 @@ export class ClientShopListService {
   }
 
   private async countUnanswered(shops: ShopEntity[]): Promise<Map<string, number>> {
-    const rows = await this.database.rows<{ shopId: string; count: number }>(UNANSWERED, [shops.map(({ id }) => id)]);
+    const rows = await this.database.rows<{ shopId: string; count: number }>(UNANSWERED, [
+      shops.map(({ id }) => id),
+    ]);
     return new Map(rows.map(({ shopId, count }) => [shopId, count]));
   }
 }

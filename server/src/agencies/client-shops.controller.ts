@@ -32,7 +32,11 @@ export class ClientShopsController {
   }
 
   @Route(clientShopsApi.readdress, Access.shop('oversee'), { rate: 'mail' })
-  readdress(@CalledBy() caller: AgencyCaller, @Param('shopId') shopId: string, @Input() { email }: AddressInput) {
+  readdress(
+    @CalledBy() caller: AgencyCaller,
+    @Param('shopId') shopId: string,
+    @Input() { email }: AddressInput,
+  ) {
     return this.clientShops.readdressOwner(caller, shopId, email);
   }
 

@@ -1,6 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { IsNull } from 'typeorm';
-import type { CreatedWithInvite, NewClientShopInput, Readdressed } from '@shopbell/shared/api/agencies';
+import type {
+  CreatedWithInvite,
+  NewClientShopInput,
+  Readdressed,
+} from '@shopbell/shared/api/agencies';
 import { ProxySessionEntity } from '../access/entities/proxy-session.entity';
 import { UserDirectory } from '../accounts/user-directory';
 import { Database } from '../common/database/database';
@@ -24,11 +28,21 @@ export class ClientShopsService {
     private readonly unlinking: UnlinkingService,
   ) {}
 
-  async create(caller: AgencyCaller, { ownerEmail, ...input }: NewClientShopInput): Promise<CreatedWithInvite> {
+  async create(
+    caller: AgencyCaller,
+    { ownerEmail, ...input }: NewClientShopInput,
+  ): Promise<CreatedWithInvite> {
     const { agencyId, language } = caller;
     const { id, invite } = await this.database.exclusively(MEMBERSHIP_LOCK, async () => {
-      const shop = await this.shops.create(null, { ...input, language: input.language ?? language }, agencyId);
-      return { id: shop.id, invite: await this.invites.offer(ownerEmail, { kind: 'owner', shopId: shop.id }) };
+      const shop = await this.shops.create(
+        null,
+        { ...input, language: input.language ?? language },
+        agencyId,
+      );
+      return {
+        id: shop.id,
+        invite: await this.invites.offer(ownerEmail, { kind: 'owner', shopId: shop.id }),
+      };
     });
     return { id, inviteSent: await this.invites.trySend([invite], caller) };
   }

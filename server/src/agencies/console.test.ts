@@ -21,7 +21,11 @@ const tick = () => clock.hold(clock.after(SECOND));
 describe('shops', () => {
   test('a row has the owner, the link state and the unanswered count, and can be edited', async () => {
     const { agency, email, shopId } = await addAgency({
-      reviews: [{ externalId: 'a', stars: 5 }, { externalId: 'b', stars: 2 }, { externalId: 'c', stars: 4, reply: 'Thanks!' }],
+      reviews: [
+        { externalId: 'a', stars: 5 },
+        { externalId: 'b', stars: 2 },
+        { externalId: 'c', stars: 4, reply: 'Thanks!' },
+      ],
     });
     await agency.call(clientShopsApi.update, { shopId, name: 'Kaede' });
     expect(await itemsOf(agency, clientShopsApi)).toMatchObject([
@@ -32,8 +36,10 @@ describe('shops', () => {
   test('search finds names and addresses as they are typed, and takes no patterns', async () => {
     const { agency, email } = await addAgency();
     await addClient(agency, { name: 'CAFÉ 100%', ownerEmail: 'lucia@example.com' });
-    const found = async search => (await itemsOf(agency, clientShopsApi, { search })).map(({ name }) => name);
-    for (const search of [' café ', '１００％', '%', 'Lucia@']) expect(await found(search)).toEqual(['CAFÉ 100%']);
+    const found = async search =>
+      (await itemsOf(agency, clientShopsApi, { search })).map(({ name }) => name);
+    for (const search of [' café ', '１００％', '%', 'Lucia@'])
+      expect(await found(search)).toEqual(['CAFÉ 100%']);
     expect(await found(email)).toEqual(['Suzuya']);
     expect(await found('.*')).toEqual([]);
   });
@@ -43,13 +49,17 @@ describe('shops', () => {
     await api.addFault({ target: 'smtp' });
     const { shopId, email, inviteSent } = await addClient(agency);
     expect(inviteSent).toBe(false);
-    expect(await itemsOf(agency, clientShopsApi, { search: email })).toMatchObject([{ id: shopId, owner: { email, invite: 'unsent' } }]);
+    expect(await itemsOf(agency, clientShopsApi, { search: email })).toMatchObject([
+      { id: shopId, owner: { email, invite: 'unsent' } },
+    ]);
 
     const resend = () => agency.call(clientShopsApi.readdress, { shopId, email });
     expect(await resend()).toEqual({ outcome: 'inviteUnsent' });
     await api.clearFaults();
     expect(await resend()).toEqual({ outcome: 'invited' });
-    expect(await itemsOf((await join(email)).client, shopsApi)).toMatchObject([{ id: shopId, canManage: true }]);
+    expect(await itemsOf((await join(email)).client, shopsApi)).toMatchObject([
+      { id: shopId, canManage: true },
+    ]);
   });
 
   test('an existing user gets the shop only by accepting', async () => {
@@ -68,7 +78,10 @@ describe('shops', () => {
     await agency.call(clientShopsApi.remove, { shopId });
     expect(await itemsOf(agency, clientShopsApi)).toEqual([]);
     expect(await statusOf(proxy, shopsApi.list)).toBe(401);
-    expect(await owner.call(shopsApi.read, { shopId })).toMatchObject({ agencyId: null, linkState: 'linked' });
+    expect(await owner.call(shopsApi.read, { shopId })).toMatchObject({
+      agencyId: null,
+      linkState: 'linked',
+    });
     expect(await itemsOf(owner, reviewsApi, { shopId, filter: 'all' })).toHaveLength(1);
   });
 
@@ -89,16 +102,28 @@ describe('sub-agencies', () => {
     const harbour = await addSubAgency(north.client, { name: 'Harbour' });
     const { shopId } = await addClient(harbour.client);
     expect(north.user.role).toBe('subagency');
-    expect(await itemsOf(agency, clientShopsApi, { search: 'Kissa' })).toMatchObject([{ subAgencyName: 'Harbour' }]);
-    expect(await itemsOf(agency, agenciesApi, { search: 'north' })).toMatchObject([{ shopCount: 1, userCount: 1 }]);
+    expect(await itemsOf(agency, clientShopsApi, { search: 'Kissa' })).toMatchObject([
+      { subAgencyName: 'Harbour' },
+    ]);
+    expect(await itemsOf(agency, agenciesApi, { search: 'north' })).toMatchObject([
+      { shopCount: 1, userCount: 1 },
+    ]);
 
     expect(await itemsOf(south.client, clientShopsApi)).toEqual([]);
     expect(await itemsOf(south.client, agenciesApi)).toEqual([]);
     expect(await itemsOf(south.client, agencyUsersApi)).toMatchObject([{ email: south.email }]);
-    const withIds = [clientShopsApi, agenciesApi, agencyUsersApi].flatMap(Object.values).filter(({ path }) => path.includes(':'));
+    const withIds = [clientShopsApi, agenciesApi, agencyUsersApi]
+      .flatMap(Object.values)
+      .filter(({ path }) => path.includes(':'));
     for (const endpoint of withIds) {
       for (const { id, user } of [north, harbour]) {
-        const args = { shopId, subAgencyId: id, agencyUserId: user.id, name: 'Ours', email: newAddress() };
+        const args = {
+          shopId,
+          subAgencyId: id,
+          agencyUserId: user.id,
+          name: 'Ours',
+          email: newAddress(),
+        };
         expect(await statusOf(south.client, endpoint, args), endpoint.path).toBe(403);
       }
     }
@@ -107,13 +132,20 @@ describe('sub-agencies', () => {
   test('it can be renamed, and its first invitation moved until someone has joined', async () => {
     const { agency } = await addAgency();
     const [mistyped, email] = [newAddress(), newAddress()];
-    const { id: subAgencyId } = await agency.call(agenciesApi.create, { name: 'Nroth', email: mistyped });
+    const { id: subAgencyId } = await agency.call(agenciesApi.create, {
+      name: 'Nroth',
+      email: mistyped,
+    });
     await agency.call(agenciesApi.rename, { subAgencyId, name: 'North' });
     await agency.call(agenciesApi.readdress, { subAgencyId, email });
-    expect(await itemsOf(agency, agenciesApi)).toMatchObject([{ name: 'North', firstUser: { email, invite: 'sent' } }]);
+    expect(await itemsOf(agency, agenciesApi)).toMatchObject([
+      { name: 'North', firstUser: { email, invite: 'sent' } },
+    ]);
     expect((await join(mistyped)).user).toBeUndefined();
     expect((await join(email)).user.agencyId).toBe(subAgencyId);
-    expect(await statusOf(agency, agenciesApi.readdress, { subAgencyId, email: mistyped })).toBe(409);
+    expect(await statusOf(agency, agenciesApi.readdress, { subAgencyId, email: mistyped })).toBe(
+      409,
+    );
   });
 
   test('removing it passes every shop below to the parent, and stops its users at once', async () => {
@@ -124,8 +156,11 @@ describe('sub-agencies', () => {
     const proxy = await startProxy(harbour.client, shopId);
     await agency.call(agenciesApi.remove, { subAgencyId: north.id });
     expect(await itemsOf(agency, agenciesApi)).toEqual([]);
-    expect(await itemsOf(agency, clientShopsApi, { search: 'Kissa' })).toMatchObject([{ id: shopId, subAgencyName: null }]);
-    for (const caller of [north.client, harbour.client, proxy]) expect(await statusOf(caller, accountsApi.me)).toBe(401);
+    expect(await itemsOf(agency, clientShopsApi, { search: 'Kissa' })).toMatchObject([
+      { id: shopId, subAgencyName: null },
+    ]);
+    for (const caller of [north.client, harbour.client, proxy])
+      expect(await statusOf(caller, accountsApi.me)).toBe(401);
   });
 });
 
@@ -161,7 +196,9 @@ describe('users', () => {
     const { id } = await agency.call(agencyUsersApi.invite, { email });
     await agency.call(agencyUsersApi.remove, { agencyUserId: id });
     expect((await join(email)).user).toBeUndefined();
-    expect(await statusOf(agency, agencyUsersApi.invite, { email: agent.email.toUpperCase() })).toBe(409);
+    expect(
+      await statusOf(agency, agencyUsersApi.invite, { email: agent.email.toUpperCase() }),
+    ).toBe(409);
   });
 });
 
@@ -177,10 +214,16 @@ test('each list runs newest first across its pages', async () => {
   }
   async function walk({ list }, cursor) {
     const { items, nextCursor } = await agency.call(list, { limit: 2, cursor });
-    return [...items.map(item => item.name ?? item.email), ...(nextCursor ? await walk({ list }, nextCursor) : [])];
+    return [
+      ...items.map(item => item.name ?? item.email),
+      ...(nextCursor ? await walk({ list }, nextCursor) : []),
+    ];
   }
   const newest = names.toReversed();
   expect(await walk(clientShopsApi)).toEqual([...newest, 'Suzuya']);
   expect(await walk(agenciesApi)).toEqual(newest);
-  expect(await walk(agencyUsersApi)).toEqual([...newest.map(name => `${name}@example.com`), agent.email]);
+  expect(await walk(agencyUsersApi)).toEqual([
+    ...newest.map(name => `${name}@example.com`),
+    agent.email,
+  ]);
 });

@@ -23,8 +23,14 @@ export class ContactsService {
     return { email: invite.email, invite: this.invites.stateOf(invite), requestedEmail: null };
   }
 
-  async joined(users: UserEntity[], agencyId: string): Promise<{ user: UserEntity; contact: Contact }[]> {
-    const requested = await this.addressChanges.requestedBy(agencyId, users.map(({ id }) => id));
+  async joined(
+    users: UserEntity[],
+    agencyId: string,
+  ): Promise<{ user: UserEntity; contact: Contact }[]> {
+    const requested = await this.addressChanges.requestedBy(
+      agencyId,
+      users.map(({ id }) => id),
+    );
     return users.map(user => ({
       user,
       contact: { email: user.email, invite: null, requestedEmail: requested.get(user.id) ?? null },
@@ -32,7 +38,11 @@ export class ContactsService {
   }
 
   /** The seat is read under the lock, so that a place is never offered just as someone takes it. */
-  async readdress(caller: AgencyCaller, email: string, findSeat: () => Promise<Seat>): Promise<Readdressed> {
+  async readdress(
+    caller: AgencyCaller,
+    email: string,
+    findSeat: () => Promise<Seat>,
+  ): Promise<Readdressed> {
     const target = await this.database.exclusively(MEMBERSHIP_LOCK, async () => {
       const seat = await findSeat();
       if ('holder' in seat) return seat;
@@ -44,7 +54,11 @@ export class ContactsService {
     return { outcome: (await this.invites.trySend([target], caller)) ? 'invited' : 'inviteUnsent' };
   }
 
-  private async askHolder(holder: UserEntity, email: string, agencyId: string): Promise<Readdressed> {
+  private async askHolder(
+    holder: UserEntity,
+    email: string,
+    agencyId: string,
+  ): Promise<Readdressed> {
     if (email === holder.email) {
       await this.addressChanges.withdraw({ userId: holder.id, agencyId });
       return { outcome: 'unchanged' };

@@ -10,6 +10,7 @@ export function directoryPage<Row extends Position>(
   searchedSql: string,
   { search, ...page }: DirectoryQuery,
 ): Promise<Page<Row>> {
-  if (search) rows.andWhere(`normalize(${searchedSql}, NFKC) ~ :pattern`, { pattern: searchPattern(search) });
+  if (search)
+    rows.andWhere(`normalize(${searchedSql}, NFKC) ~ :pattern`, { pattern: searchPattern(search) });
   return pageNewestFirst(rows, page);
 }

@@ -23,14 +23,18 @@ export class SubAgencyListService {
   ) {}
 
   async list(parentId: string, query: DirectoryQuery): Promise<Page<SubAgency>> {
-    const children = this.database.repository(AgencyEntity).createQueryBuilder('agency').where({ parentId });
+    const children = this.database
+      .repository(AgencyEntity)
+      .createQueryBuilder('agency')
+      .where({ parentId });
     const page = await directoryPage(children, 'agency.name', query);
     const ids = page.items.map(({ id }) => id);
     const counted = await this.database.rows<Omit<SubAgency, 'firstUser'>>(WITH_COUNTS, [ids]);
     const invites = await this.database.repository(InviteEntity).findBy({ agencyId: In(ids) });
 
     const items = counted.map(agency => {
-      const invite = agency.userCount === 0 && invites.find(({ agencyId }) => agencyId === agency.id);
+      const invite =
+        agency.userCount === 0 && invites.find(({ agencyId }) => agencyId === agency.id);
       return { ...agency, firstUser: invite ? this.contacts.invited(invite) : null };
     });
     return { ...page, items };

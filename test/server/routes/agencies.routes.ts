@@ -2,8 +2,17 @@ import { agenciesApi, agencyUsersApi } from '@shopbell/shared/api/agencies';
 
 export const audiences = {
   signedIn: ['POST /proxy/end'],
-  accountHolders: ['GET /me/address-change', 'POST /me/address-change', 'DELETE /me/address-change'],
-  overseers: ['POST /proxy/start', 'PATCH /agency/shops/:shopId', 'PUT /agency/shops/:shopId/owner', 'DELETE /agency/shops/:shopId'],
+  accountHolders: [
+    'GET /me/address-change',
+    'POST /me/address-change',
+    'DELETE /me/address-change',
+  ],
+  overseers: [
+    'POST /proxy/start',
+    'PATCH /agency/shops/:shopId',
+    'PUT /agency/shops/:shopId/owner',
+    'DELETE /agency/shops/:shopId',
+  ],
   agencyUsers: [
     'GET /agency',
     'GET /agency/shops',
@@ -23,7 +32,9 @@ export const audiences = {
 export async function addSubjects({ api, agencyToken }) {
   const agency = api.as(agencyToken);
   return {
-    subAgencyId: (await agency.call(agenciesApi.create, { name: 'North', email: 'north@example.com' })).id,
+    subAgencyId: (
+      await agency.call(agenciesApi.create, { name: 'North', email: 'north@example.com' })
+    ).id,
     agencyUserId: (await agency.call(agencyUsersApi.invite, { email: 'colleague@example.com' })).id,
   };
 }
