@@ -7,7 +7,13 @@ import { required } from '../utils/required';
 
 type Identity = Pick<Session, 'user' | 'proxy'>;
 
-const AccountContext = createContext<(Identity & { storage: UserStorage }) | undefined>(undefined);
+interface Account extends Identity {
+  storage: UserStorage;
+  /** An agency's user who is not acting as a shop. */
+  inConsole: boolean;
+}
+
+const AccountContext = createContext<Account | undefined>(undefined);
 
 export const useAccount = () => required(useContext(AccountContext), 'AccountProvider');
 
@@ -17,7 +23,10 @@ export function AccountProvider({ user, proxy, children }: PropsWithChildren<Ide
   const [cache] = useState(() =>
     createCache(storage.cache, () => !proxy && session.get()?.user.id === user.id),
   );
-  const account = useMemo(() => ({ user, proxy, storage }), [user, proxy, storage]);
+  const account = useMemo(
+    () => ({ user, proxy, storage, inConsole: Boolean(user.agencyId) && !proxy }),
+    [user, proxy, storage],
+  );
   return (
     <AccountContext value={account}>
       <PersistQueryClientProvider {...cache}>{children}</PersistQueryClientProvider>

@@ -45,9 +45,17 @@ interface Props {
 }
 
 export function ShopsProvider({ fallback, children }: Props) {
-  const { preferences } = useAccount().storage;
+  const {
+    storage: { preferences },
+    inConsole,
+  } = useAccount();
   const cache = useQueryClient();
-  const query = useQuery({ queryKey: keyOf(shopsApi.list), queryFn: () => fetchAllShops() });
+  const query = useQuery({
+    queryKey: keyOf(shopsApi.list),
+    queryFn: () => fetchAllShops(),
+    // The console opens no shop, and need not wait for the server to say so.
+    ...(inConsole && { initialData: [], enabled: false }),
+  });
   const returningTo = useSyncExternalStore(linkReturn.subscribe, linkReturn.get)?.shopId;
   const [chosenId, setChosenId] = useState<string | null>();
   const [adding, setAdding] = useState(false);
@@ -81,6 +89,9 @@ export function ShopsProvider({ fallback, children }: Props) {
 
   // A list kept on the phone may be behind, and must not send anyone back into a finished step of setup.
   const settled =
-    query.isFetchedAfterMount || adding || (value?.current?.setupComplete && !returningTo);
+    inConsole ||
+    query.isFetchedAfterMount ||
+    adding ||
+    (value?.current?.setupComplete && !returningTo);
   return value && settled ? <ShopsContext value={value}>{children}</ShopsContext> : fallback(query);
 }

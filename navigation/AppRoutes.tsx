@@ -39,7 +39,7 @@ export function AppRoutes() {
 }
 
 function SignedInRoutes() {
-  const { user, proxy } = useAccount();
+  const { user, inConsole } = useAccount();
   const shop = useShops().current;
   const backFromGoogle = useLinkReturn();
   useAccessSync();
@@ -47,7 +47,7 @@ function SignedInRoutes() {
   useAppliedSkin();
   useDraftSync();
 
-  if (user.agencyId && !proxy) {
+  if (inConsole) {
     return (
       <Navigation>
         <AgencyConsole />

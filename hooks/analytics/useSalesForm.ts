@@ -26,7 +26,8 @@ export type SalesForm = ReturnType<typeof useSalesForm>;
 const edits = createStore<Record<string, Edit | undefined>>({});
 
 function useEdit(currency: string) {
-  const key = `${useAccount().user.id} ${useShop().id} ${currency}`;
+  const { user, proxy } = useAccount();
+  const key = `${proxy?.id ?? user.id} ${useShop().id} ${currency}`;
   const edit = useSyncExternalStore(edits.subscribe, edits.get)[key];
   const setEdit = (next?: Edit) => edits.set({ ...edits.get(), [key]: next });
   return { edit, setEdit, isUnchanged: () => edits.get()[key] === edit };

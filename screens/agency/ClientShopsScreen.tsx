@@ -45,16 +45,15 @@ export function ClientShopsScreen() {
             label={t('agency.proxy.start')}
             disabled={proxy.busy}
             onPress={() => proxy.run({ shopId: shop.id })}
-            className="grow"
           />
           <OnlineButton
-            variant="secondary"
+            variant="quiet"
             size="small"
             label={t('agency.shops.owner')}
             onPress={() => editingOwner.show(shop)}
           />
           <Button
-            variant="secondary"
+            variant="quiet"
             size="small"
             label={t('agency.shops.staff')}
             onPress={() => navigation.navigate('Staff', { shopId: shop.id })}

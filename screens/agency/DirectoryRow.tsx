@@ -36,7 +36,7 @@ export function DirectoryRow({
 }: Props) {
   const { t } = useTranslation();
   const tool = { tone: 'muted', disabled: !useOnline() } as const;
-  const detail = details.filter(Boolean).join(' · ');
+  const detail = details.filter(Boolean).join('\n');
   return (
     <View testID="directory-row" className="gap-2 py-3">
       <View className="-mr-3 flex-row items-start">
@@ -63,28 +63,37 @@ export function DirectoryRow({
           />
         )}
       </View>
-      {badges ? <View className="flex-row flex-wrap gap-1.5">{badges}</View> : null}
-      {contact?.invite ? (
-        <View className="-my-2 flex-row flex-wrap items-center">
-          <View>
-            <InviteBadge state={contact.invite} />
-          </View>
-          <OnlineButton
-            variant="quiet"
-            size="small"
-            label={t('invites.resend')}
-            disabled={resend.busy}
-            onPress={() => resend.to(contact.email)}
-          />
+      {badges || contact?.invite || contact?.requestedEmail ? (
+        <View className="flex-row flex-wrap gap-1.5">
+          {badges}
+          {contact && <ContactState contact={contact} resend={resend} />}
         </View>
       ) : null}
-      {contact?.requestedEmail ? (
-        <Badge
-          mood="caution"
-          label={t('agency.contact.awaiting', { email: contact.requestedEmail })}
-        />
-      ) : null}
-      {actions ? <View className="flex-row flex-wrap gap-1.5 py-1">{actions}</View> : null}
+      {actions ? <View className="-mr-4 flex-row flex-wrap py-1">{actions}</View> : null}
+    </View>
+  );
+}
+
+function ContactState({
+  contact: { email, invite, requestedEmail },
+  resend,
+}: Pick<Props, 'resend'> & { contact: Contact }) {
+  const { t } = useTranslation();
+  if (requestedEmail)
+    return <Badge mood="brand" label={t('agency.contact.awaiting', { email: requestedEmail })} />;
+  if (!invite) return null;
+  return (
+    <View className="-my-3 flex-row items-center">
+      <View>
+        <InviteBadge state={invite} />
+      </View>
+      <OnlineButton
+        variant="quiet"
+        size="small"
+        label={t('invites.resend')}
+        disabled={resend.busy}
+        onPress={() => resend.to(email)}
+      />
     </View>
   );
 }
