@@ -1,5 +1,7 @@
+import { diagnosisApi } from '@shopbell/shared/api/diagnosis';
 import { changesApi, listingApi } from '@shopbell/shared/api/listing';
 import { menuApi } from '@shopbell/shared/api/menu';
+import { todosApi } from '@shopbell/shared/api/todos';
 import { useShop } from '../../contexts/ShopsContext';
 import type { ApiError } from '../../services/apiError';
 import { toast } from '../../services/toast';
@@ -7,7 +9,15 @@ import { useAction } from '../api/useAction';
 import { useEndpoint } from '../api/useEndpoint';
 
 /** Everything that shows, or is worked out from, what Google has. */
-export const listingReads = [listingApi.read, changesApi.list, menuApi.list, menuApi.status];
+export const listingReads = [
+  listingApi.read,
+  changesApi.list,
+  menuApi.list,
+  menuApi.status,
+  diagnosisApi.improvable,
+  todosApi.plan,
+  todosApi.list,
+];
 
 export const useListing = () => useEndpoint(listingApi.read, { shopId: useShop().id });
 

@@ -9,7 +9,7 @@ export const listing = {
   closingWarning:
     'Google will tell everyone that the shop has closed for good, and may not let you undo it.',
   readOnly: {
-    title: 'Edited on Google',
+    title: 'Edit on Google',
     detail: 'Change these in your Business Profile, since Google may ask to verify the shop again.',
   },
   fields: {

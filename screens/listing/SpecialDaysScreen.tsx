@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { useOnline } from '../../hooks/api/useOnline';
 import { useAskGoogle, useListing } from '../../hooks/listing/useListing';
 import { useSpecialDayEditor } from '../../hooks/listing/useSpecialDayEditor';
-import { useValueWording } from '../../hooks/listing/useValueWording';
+import { useHoursWording } from '../../hooks/listing/useHoursWording';
 import { Loaded } from '../common/Loaded';
 import { OnlineButton } from '../common/OnlineButton';
 import { Screen } from '../common/Screen';
@@ -19,7 +19,7 @@ export function SpecialDaysScreen() {
   const { t } = useTranslation();
   const query = useListing();
   const editor = useSpecialDayEditor();
-  const wording = useValueWording();
+  const wording = useHoursWording();
   const disabled = !useOnline() || editor.removing;
   return (
     <Screen

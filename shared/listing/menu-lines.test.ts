@@ -21,6 +21,7 @@ test.each([
   ['餃子 6個 450', '餃子 6個', 450, ''],
   ['会席、1万2千円、要予約', '会席', 12000, '要予約'],
   ['2. Set 2 - ¥900', 'Set 2', 900, ''],
+  ['Course; 12\u00a0500 ¥', 'Course', 12500, ''],
   ['Set 2 ¥ 900', 'Set 2', 900, ''],
   ['"Special" ramen.....900', '"Special" ramen', 900, ''],
 ])('%s is %s at ¥%i', (line, ...item) => {
@@ -34,7 +35,9 @@ test.each(['Tortilla, 12,50, ración', 'Tortilla; 12,5 €; ración', 'Tortilla 
 
 test.each([
   ['刺身 時価', 'No price'],
+  ['Chef’s dish, market price', 'No price'],
   ['900円', 'No name'],
+  ['合計\t5,400', 'a total'],
   ['Set 2 1200', 'More than one number'],
   ['並 900円 大 1100円', 'More than one number'],
   ['カット 4000〜6000円', 'More than one number'],
@@ -51,6 +54,13 @@ test('a spreadsheet’s header names the columns, and blank rows are skipped', (
   const pasted =
     '\r\nNo.\t商品名\t説明\t価格\r\n1\t餃子\t"6個\n焼き"\t450\r\n\t\t\t\r\n2\t\t\t900\r\n';
   expect(read(pasted)).toEqual([['餃子', 450, '6個 焼き'], expect.stringContaining('No name')]);
+});
+
+test('under a header of commas, a comma in a price still divides nothing', () => {
+  expect(read('Name,Cost,Price\nTea,100,400\nGyoza, six, ¥1,200')).toEqual([
+    ['Tea', 400, ''],
+    ['Gyoza, six', 1200, ''],
+  ]);
 });
 
 test('a line reads the same whatever stands before it', () => {

@@ -10,16 +10,18 @@ import { splitTypedLine, type TypedItem } from './typed-line';
 type Reading = { item: MenuItemInput & { price: number } } | { problem: Localized };
 export type MenuLine = Reading & { source: string };
 
-interface Row {
+interface Header {
   source: string;
-  cells: string[];
+  delimiter: string;
+  titles: string[];
 }
 
 const MAX_LINE_LENGTH = 1200;
+const TOTAL = /^((sub)?total|合計|小計)$/i;
 
 const headings = {
-  name: /name|item|product|dish|service|名|メニュー|商品$|nombre|plato|artículo|servicio/i,
-  price: /price|価格|値段|金額|料金|単価|precio/i,
+  name: /^(item|product|dish|service|nombre|plato|artículo|servicio)|name$|名前?$|^(メニュー|商品)$/i,
+  price: /^(unit |税込|税抜|販売)?(price|価格|値段|金額|料金|単価|precio)/i,
   description: /descrip|note|説明|内容|備考|detalle/i,
 };
 
@@ -29,58 +31,64 @@ export function readMenuLines(
   locale: PriceLocale,
 ): { header?: string; lines: MenuLine[] } {
   const rows = splitRows(text);
-  const header = rows[0] && isHeader(rows[0]) ? rows.shift() : undefined;
-  return {
-    header: header?.source,
-    lines: rows.map(row => ({ source: row.source, ...readRow(row, header, locale) })),
-  };
+  const [header] = rows.flatMap(asHeader);
+  const lines = rows
+    .filter(source => source !== header?.source)
+    .map(source => ({ source, ...readRow(source, header, locale) }));
+  return { header: header?.source, lines };
 }
 
-const isHeader = ({ source }: Row) => headings.price.test(source) && !/\p{Nd}/u.test(source);
-
-function splitRows(pasted: string): Row[] {
+function splitRows(pasted: string): string[] {
   const text = pasted.replace(/\r\n?|[\u2028\u2029]/g, '\n');
-  const tabs = { delimiter: '\t', newline: '\n' } as const;
   // A spreadsheet quotes a cell that holds a line break. By hand, a quote is only a quote.
-  const quoted = Papa.parse<string[]>(text, tabs);
-  const isTable = text.includes('\t') && quoted.errors.length === 0;
-  const rows = isTable ? quoted.data : text.split('\n').map(line => line.split('\t'));
-  return rows
-    .map(cells => cells.map(cell => cell.replace(/[\t\n]+/g, ' ')).join('\t'))
-    .filter(source => !isBlank(source.replace(/[,;]/g, '')))
-    .map(source => ({ source, cells: splitCells(source) }));
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter: '\t', newline: '\n' });
+  const rows =
+    text.includes('\t') && errors.length === 0
+      ? data.map(cells => cells.map(cell => cell.replace(/[\t\n]+/g, ' ')).join('\t'))
+      : text.split('\n');
+  return rows.filter(row => !isBlank(row.replace(/[,;]/g, '')));
 }
 
-/** Commas divide cells only where quotes show it, since one may also sit inside a price. */
-function splitCells(source: string): string[] {
-  if (source.includes('\t') || !/(^|,)"/.test(source)) return source.split('\t');
-  const { data, errors } = Papa.parse<string[]>(source, { delimiter: ',' });
-  return errors.length === 0 ? data.flat() : [source];
+const cellsOf = (row: string, delimiter: string): string[] =>
+  Papa.parse<string[]>(row, { delimiter, fastMode: delimiter === '\t' })
+    .data.flat()
+    .map(cell => cell.trim());
+
+const columnOf = ({ titles }: Header, part: keyof TypedItem) =>
+  titles.findIndex(title => headings[part].test(title));
+
+/** Each way of dividing the row that makes it a header. */
+function asHeader(source: string): Header[] {
+  if (/\p{Nd}/u.test(source)) return [];
+  return ['\t', ',', ';', '、', '\u3000', ' ']
+    .map(delimiter => ({ source, delimiter, titles: cellsOf(source, delimiter) }))
+    .filter(({ delimiter, titles }) => delimiter !== ' ' || titles.length <= 3)
+    .filter(header => columnOf(header, 'name') >= 0 && columnOf(header, 'price') >= 0);
 }
 
-function readRow({ source, cells }: Row, header: Row | undefined, locale: PriceLocale): Reading {
-  if (source.length > MAX_LINE_LENGTH) return { problem: problems.tooLong(MAX_LINE_LENGTH) };
-  const [name = '', price, ...rest] = cells.filter(cell => !isBlank(cell));
-  const typed =
-    price === undefined
-      ? splitTypedLine(name)
-      : (underHeadings(cells, header) ?? { name, price, description: rest.join(' ') });
+/** A comma may also sit inside a price, so only a row as wide as the header counts as under it. */
+function underHeader(row: string, header: Header): TypedItem | undefined {
+  const cells = cellsOf(row, header.delimiter);
+  if (cells.length !== header.titles.length) return undefined;
+  const cell = (part: keyof TypedItem) => cells[columnOf(header, part)] ?? '';
+  return { name: cell('name'), price: cell('price'), description: cell('description') };
+}
+
+function inColumns(row: string): TypedItem | undefined {
+  const delimiter = /^[^\t]*(,"|",)[^\t]*$/.test(row) ? ',' : '\t';
+  const [name = '', price, ...rest] = cellsOf(row, delimiter).filter(cell => !isBlank(cell));
+  return price === undefined ? undefined : { name, price, description: rest.join(' ') };
+}
+
+function readRow(row: string, header: Header | undefined, locale: PriceLocale): Reading {
+  if (row.length > MAX_LINE_LENGTH) return { problem: problems.tooLong(MAX_LINE_LENGTH) };
+  const typed = (header && underHeader(row, header)) ?? inColumns(row) ?? splitTypedLine(row);
   return 'problem' in typed ? typed : check(typed, locale);
-}
-
-function underHeadings(cells: string[], header?: Row): TypedItem | undefined {
-  const columnOf = (heading: RegExp) => header?.cells.findIndex(cell => heading.test(cell)) ?? -1;
-  const [name, price] = [columnOf(headings.name), columnOf(headings.price)];
-  if (name < 0 || name === price) return undefined;
-  return {
-    name: cells[name] ?? '',
-    price: cells[price] ?? '',
-    description: cells[columnOf(headings.description)] ?? '',
-  };
 }
 
 function check(typed: TypedItem, locale: PriceLocale): Reading {
   if (isBlank(typed.name)) return { problem: listingProblems.noName };
+  if (TOTAL.test(typed.name)) return { problem: listingProblems.aTotal };
   if (!/\p{Nd}/u.test(typed.price)) return { problem: listingProblems.noPrice };
   const checked = checkInput(MenuItemInput, typed);
   if (!checked.ok) return { problem: Object.values(checked.problems)[0] ?? problems.invalid };

@@ -47,6 +47,11 @@ export const listingProblems = {
     en: 'No name was found. Put it before the price.',
     es: 'No se encuentra el nombre. Escríbelo antes del precio.',
   },
+  aTotal: {
+    ja: '合計の行は追加しません。',
+    en: 'This is a total, not an item.',
+    es: 'Es un total, no un artículo.',
+  },
   severalPrices: {
     ja: 'どの数字が価格か判断できません。価格は1行に1つとし、通貨の記号か単位を付けてください。',
     en: 'More than one number could be the price. Give a line one price, with its currency sign.',

@@ -9,7 +9,7 @@ export interface TypedItem {
 
 // The line is not normalised first, because a name must stay as it was typed.
 const DIGIT = '[0-9０-９]';
-const MARK = '[.,．，、]';
+const MARK = String.raw`(?:[.,．，、]|[\u00a0\u202f](?=\d{3}))`;
 const NUMBER = `(?<!${DIGIT}${MARK}?|${DIGIT}[万千])${DIGIT}+(?:(?:${MARK}|[万千])${DIGIT}+)*[万千]?(?!${MARK}?${DIGIT})`;
 const MINUS = String.raw`(?:(?<![^\s,，、;；])[-−－])?`;
 const SYMBOL = String.raw`(?:\b[A-Z]{1,2}(?=[$¥]))?[\p{Sc}\\]`;

@@ -6,16 +6,13 @@ import { Badge } from '../../../components/Badge';
 import { RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
-import { useValueWording } from '../../../hooks/listing/useValueWording';
 import { useFormats } from '../../../hooks/useFormats';
+import { FieldValue } from '../fields/FieldValue';
 import { Decision } from './Decision';
-
-const sides = ['oldValue', 'newValue'] as const;
 
 export function ChangeRow({ change }: { change: FieldChange }) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const wording = useValueWording();
   const { id, field, source, createdAt } = change;
   const standing = change.outdated ? 'outdated' : change.state;
   const waits = standing === 'pending';
@@ -34,19 +31,28 @@ export function ChangeRow({ change }: { change: FieldChange }) {
         }
       >
         <RowGroup>
-          {sides.map(side => (
-            <View key={side} className="py-2.5">
-              <Text variant="caption" tone="muted">
-                {t(`listing.changes.${side}`)}
-              </Text>
-              <Text>
-                {wording.value(field, fromText(field, change[side])) || t('listing.checks.missing')}
-              </Text>
-            </View>
-          ))}
+          <Side change={change} side="oldValue" />
+          <Side change={change} side="newValue" />
         </RowGroup>
         {waits && <Decision key={id} changeId={id} />}
       </Section>
+    </View>
+  );
+}
+
+function Side({ change, side }: { change: FieldChange; side: 'oldValue' | 'newValue' }) {
+  const { t } = useTranslation();
+  const value = fromText(change.field, change[side]);
+  return (
+    <View className="py-2.5">
+      <Text variant="caption" tone="muted">
+        {t(`listing.changes.${side}`)}
+      </Text>
+      {value.length > 0 ? (
+        <FieldValue value={{ [change.field]: value }} />
+      ) : (
+        <Text tone="muted">{t('listing.checks.missing')}</Text>
+      )}
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { Icon } from '../../../components/Icon';
 import type { Mood } from '../../../components/moods';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { useValueWording } from '../../../hooks/listing/useValueWording';
+import { FieldValue } from './FieldValue';
 
 const checkMoods: Record<FieldCheck, Mood> = {
   missing: 'caution',
@@ -25,7 +25,6 @@ interface Props {
 
 export function FieldRow({ field, listing: { values, checks }, onPress }: Props) {
   const { t } = useTranslation();
-  const shown = useValueWording().value(field, values[field]);
   return (
     <Touchable onPress={onPress} className="min-h-14 flex-row items-center gap-2 py-3">
       <View className="flex-1 gap-1">
@@ -33,11 +32,14 @@ export function FieldRow({ field, listing: { values, checks }, onPress }: Props)
           <Text weight="semibold">{t(`listing.fields.${field}`)}</Text>
           <Badge label={t(`listing.checks.${checks[field]}`)} mood={checkMoods[checks[field]]} />
         </View>
-        {shown ? (
-          <Text variant="small" tone="muted" numberOfLines={field === 'hours' ? undefined : 2}>
-            {shown}
-          </Text>
-        ) : null}
+        {values[field].length > 0 && (
+          <FieldValue
+            value={{ [field]: values[field] }}
+            variant="small"
+            tone="muted"
+            numberOfLines={2}
+          />
+        )}
       </View>
       <Icon glyph={ChevronRight} tone="muted" size={18} />
     </Touchable>

@@ -3,7 +3,7 @@ import type { Listing } from '@shopbell/shared/api/listing';
 import type { Period } from '@shopbell/shared/listing/hours';
 import { DateField } from '../../../components/fields/DateField';
 import type { useSpecialDayEditor } from '../../../hooks/listing/useSpecialDayEditor';
-import { useValueWording } from '../../../hooks/listing/useValueWording';
+import { useHoursWording } from '../../../hooks/listing/useHoursWording';
 import { FormSheet } from '../../common/FormSheet';
 import { PeriodsInput } from './PeriodsInput';
 
@@ -14,7 +14,7 @@ interface Props {
 
 export function SpecialDaySheet({ listing, editor: { form, isOpen, isNew, close } }: Props) {
   const { t } = useTranslation();
-  const wording = useValueWording();
+  const wording = useHoursWording();
   const periods = form.field('periods');
   const isTaken = listing.values.specialDays.some(({ date }) => date === form.values.date);
 

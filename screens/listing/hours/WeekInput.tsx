@@ -11,7 +11,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { RowGroup } from '../../../components/RowGroup';
-import { useValueWording } from '../../../hooks/listing/useValueWording';
+import { useHoursWording } from '../../../hooks/listing/useHoursWording';
 import { useFormats } from '../../../hooks/useFormats';
 import { PeriodsInput } from './PeriodsInput';
 
@@ -24,7 +24,7 @@ interface Props {
 export function WeekInput({ value: week, error, onChange }: Props) {
   const { t } = useTranslation();
   const formats = useFormats();
-  const wording = useValueWording();
+  const wording = useHoursWording();
   const [sheet, setSheet] = useState({ open: false, weekday: 1 });
   const close = () => setSheet({ ...sheet, open: false });
   const edited = periodsOn(week, sheet.weekday);

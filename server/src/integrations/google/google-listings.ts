@@ -4,7 +4,7 @@ import type { ListingField } from '@shopbell/shared/listing/values';
 import type { LocationAccess } from './google-access';
 import { INFORMATION_URL } from './google-locations';
 import { GoogleTransport } from './google-transport';
-import { partOf, wirePaths, type WireListing } from './listing-fields';
+import { listingFields, partOf, wirePaths, type WireListing } from './listing-fields';
 
 export interface GoogleListing {
   /** What the public sees, with the merchant's edits that Google is still reviewing laid over it. */
@@ -20,11 +20,9 @@ interface WireUpdated {
   pendingMask?: string;
 }
 
-const fields = Object.keys(wirePaths) as ListingField[];
 const parts: (keyof WireListing)[] = [
-  ...fields.map(field => wirePaths[field][0]),
+  ...listingFields.map(field => wirePaths[field][0]),
   'serviceItems',
-  'latlng',
   'metadata',
 ];
 
@@ -34,7 +32,8 @@ function partsIn(mask = ''): (keyof WireListing)[] {
   return parts.filter(part => named.includes(part.toLowerCase()));
 }
 
-const fieldsIn = (named: string[]) => fields.filter(field => named.includes(wirePaths[field][0]));
+const fieldsIn = (named: string[]) =>
+  listingFields.filter(field => named.includes(wirePaths[field][0]));
 
 const locationUrl = ({ locationId }: LocationAccess) =>
   `${INFORMATION_URL}/locations/${locationId}`;

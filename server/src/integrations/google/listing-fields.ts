@@ -30,7 +30,6 @@ export interface WireListing {
   regularHours?: { periods?: WirePeriod[] };
   specialHours?: { specialHourPeriods?: WireSpecialPeriod[] };
   serviceItems?: WireService[];
-  latlng?: { latitude?: number; longitude?: number };
   metadata?: { canHaveFoodMenus?: boolean; canModifyServiceList?: boolean };
 }
 
@@ -46,6 +45,8 @@ export const wirePaths: Record<ListingField, [part: keyof WireListing, within?: 
   hours: ['regularHours'],
   specialDays: ['specialHours'],
 };
+
+export const listingFields = Object.keys(wirePaths) as ListingField[];
 
 const wireStatuses: Record<OpenStatus, string> = {
   open: 'OPEN',

@@ -5,7 +5,6 @@ import type { ListingField, ListingValues } from '@shopbell/shared/listing/value
 export interface Place {
   locality: string;
   regionCode: string;
-  latlng: { latitude: number; longitude: number } | null;
 }
 
 /** The listing as Google last showed it. */

@@ -8,6 +8,7 @@ import {
 } from '@shopbell/shared/api/listing';
 import { isShortDescription, type ListingField } from '@shopbell/shared/listing/values';
 import { AppError } from '../../common/app-error';
+import { listingFields } from '../../integrations/google/listing-fields';
 import { ChangeLog } from '../changes/change-log';
 import { ListingFacts, type StoredListing } from '../listing-facts';
 import { ListingSyncJobs } from '../sync/listing-sync.jobs';
@@ -24,20 +25,9 @@ export class ListingService {
     const listing = (await this.facts.of(shopId)) ?? (await this.readFirst(shopId));
     const changed = (await this.changes.alertsOf(shopId)).map(({ field }) => field);
     const checks = editableFields.map(field => [field, checkField(listing, field, changed)]);
-    const { name, address, category, openStatus, description, phone, website } = listing;
-    const { hours, specialDays } = listing;
+    const values = listingFields.map(field => [field, listing[field]]);
     return {
-      values: {
-        name,
-        address,
-        category,
-        openStatus,
-        description,
-        phone,
-        website,
-        hours,
-        specialDays,
-      },
+      values: Object.fromEntries(values) as Listing['values'],
       checks: Object.fromEntries(checks) as Listing['checks'],
       alerts: changed.length,
       today: await this.facts.today(shopId),

@@ -8,8 +8,7 @@ const JAPANESE_CITY = /^[^区]+?市市?(.{1,4}?区)?|^.+?[区町村]/;
 const localityOf = ({ locality, addressLines = [], administrativeArea = '' }: WireAddress) =>
   locality ?? addressLines[0]?.match(JAPANESE_CITY)?.[0] ?? administrativeArea;
 
-export const placeOf = ({ storefrontAddress: address = {}, latlng }: WireListing): Place => ({
+export const placeOf = ({ storefrontAddress: address = {} }: WireListing): Place => ({
   locality: localityOf(address),
   regionCode: address.regionCode ?? '',
-  latlng: latlng ? { latitude: 0, longitude: 0, ...latlng } : null,
 });
