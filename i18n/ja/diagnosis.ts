@@ -29,8 +29,8 @@ export const diagnosis = {
     history: '順位の履歴',
     rank: '{{rank}}位',
     beyond: '{{rank}}位圏外',
-    up: '{{places}}つ上昇',
-    down: '{{places}}つ下降',
+    up: '{{places}}位アップ',
+    down: '{{places}}位ダウン',
     entered: '圏内に浮上',
     droppedOut: '圏外に下降',
   },
@@ -75,7 +75,7 @@ export const diagnosis = {
     },
     replyRate: {
       name: '返信率',
-      why: '返信のない最近の口コミが多くあります。',
+      why: '最近の口コミに未返信が目立ちます。',
       figure: '直近3か月の返信率',
       action: '口コミに返信する',
     },
@@ -87,7 +87,7 @@ export const diagnosis = {
     },
     description: {
       name: 'お店の説明文',
-      why: 'お店の魅力が伝わるよう、数文は書きましょう。',
+      why: 'お店の魅力が伝わる文章を載せましょう。',
       figure: '掲載中の文字数',
       action: '説明文を編集する',
     },

@@ -7,7 +7,7 @@ export const todos = {
   added_other: 'やることを{{count}}件追加しました',
   nothingNew: '新しく追加するものはありません',
   empty: {
-    title: 'やることはありません',
+    title: 'リストは空です',
     message: 'お店の診断結果から、AIが効果と手間のわかるリストを作ります。',
   },
   noResults: {

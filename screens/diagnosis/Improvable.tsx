@@ -16,7 +16,7 @@ import { useShop } from '../../contexts/ShopsContext';
 import { useImprovable } from '../../hooks/diagnosis/useDiagnosis';
 import { Loaded } from '../common/Loaded';
 import { BuildButton } from '../todos/BuildButton';
-import { FindingCard } from './FindingCard';
+import { FindingRow } from './FindingRow';
 import { findingFact, findingName } from './findingWording';
 import { MenuShortcut } from './MenuShortcut';
 
@@ -62,9 +62,11 @@ function ToImprove({ findings }: { findings: Finding[] }) {
   return (
     <Section title={t('diagnosis.improve.title', { count: findings.length })}>
       {canManage && <BuildButton onBuilt={showTodos} />}
-      {findings.map(finding => (
-        <FindingCard key={findingKey(finding)} finding={finding} />
-      ))}
+      <RowGroup>
+        {findings.map(finding => (
+          <FindingRow key={findingKey(finding)} finding={finding} />
+        ))}
+      </RowGroup>
     </Section>
   );
 }

@@ -19,7 +19,7 @@ export function DeleteTodoButton({ todo }: { todo: Todo }) {
         label={`${t('common.delete')}: ${todo.title}`}
         disabled={!useOnline() || remove.busy}
         onPress={() => setAsking(true)}
-        className="-mr-3 -mt-2.5"
+        className="-my-2.5 -mr-3"
       />
       <ConfirmDialog
         open={asking}

@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import type { Todo } from '@shopbell/shared/api/todos';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useShop } from '../../contexts/ShopsContext';
-import { useOpenFix } from '../../hooks/diagnosis/useOpenFix';
-import { useOpenTarget } from '../../hooks/todos/useOpenTarget';
+import { useTodoLink } from '../../hooks/todos/useTodoLink';
 import { useTodoPlan } from '../../hooks/todos/useTodos';
 
 const SHOWN = 3;
@@ -20,19 +18,12 @@ export function NextTodos() {
 function NextInPlan() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openFix = useOpenFix();
-  const openTarget = useOpenTarget();
+  const linkOf = useTodoLink();
   const next = useTodoPlan().data?.unfinished.slice(0, SHOWN);
   // Home shows its own loading and failure.
   if (!next) return null;
 
   const seeAll = () => navigation.navigate('Todos');
-  function open({ finding, target }: Todo) {
-    if (finding) openFix(finding);
-    else if (target) openTarget(target);
-    else seeAll();
-  }
-
   return (
     <Section
       title={t('todos.next.title')}
@@ -55,7 +46,7 @@ function NextInPlan() {
             key={todo.id}
             label={todo.title}
             detail={`${t(`todos.effect.${todo.effect}`)} · ${t(`todos.effort.${todo.effort}`)}`}
-            onPress={() => open(todo)}
+            onPress={linkOf(todo)?.onPress ?? seeAll}
           />
         ))}
       </RowGroup>

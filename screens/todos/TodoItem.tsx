@@ -7,29 +7,31 @@ import { FactRow } from '../../components/charts/FactRow';
 import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
 import { useOnline } from '../../hooks/api/useOnline';
-import { useOpenTarget } from '../../hooks/todos/useOpenTarget';
+import { useTodoLink } from '../../hooks/todos/useTodoLink';
 import { useMoveTodo } from '../../hooks/todos/useTodos';
 import { findingFact } from '../diagnosis/findingWording';
-import { FixButton } from '../diagnosis/FixButton';
 import { DeleteTodoButton } from './DeleteTodoButton';
 
 export function TodoItem({ todo }: { todo: Todo }) {
   const { t } = useTranslation();
   const move = useMoveTodo();
   const online = useOnline();
+  const link = useTodoLink()(todo);
   const { id, title, detail, effect, effort, finding, result } = todo;
   return (
     <View role="group" aria-label={title} className="gap-3 py-4">
-      <View className="flex-row gap-1">
-        <View className="flex-1 gap-0.5">
-          <Text weight="bold">{title}</Text>
-          {detail ? (
-            <Text variant="small" tone="muted">
-              {detail}
-            </Text>
-          ) : null}
+      <View className="gap-0.5">
+        <View className="flex-row gap-1">
+          <Text weight="bold" className="flex-1">
+            {title}
+          </Text>
+          <DeleteTodoButton todo={todo} />
         </View>
-        <DeleteTodoButton todo={todo} />
+        {detail ? (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
       </View>
       <View className="flex-row flex-wrap gap-1.5">
         {finding?.fixed && <Badge label={t('diagnosis.fixed')} mood="positive" />}
@@ -43,7 +45,7 @@ export function TodoItem({ todo }: { todo: Todo }) {
           tone={finding.fixed ? 'positive' : 'strong'}
         />
       )}
-      {todo.state !== 'done' && <WayThere todo={todo} />}
+      {todo.state !== 'done' && link && <Button {...link} variant="accent" size="small" />}
       <Segments
         label={t('todos.state')}
         options={todoStates.map(value => ({ value, label: t(`todos.states.${value}`) }))}
@@ -52,20 +54,5 @@ export function TodoItem({ todo }: { todo: Todo }) {
         onChange={state => move.run({ todoId: id, state })}
       />
     </View>
-  );
-}
-
-function WayThere({ todo: { finding, target } }: { todo: Todo }) {
-  const { t } = useTranslation();
-  const open = useOpenTarget();
-  if (finding) return <FixButton finding={finding} />;
-  if (!target) return null;
-  return (
-    <Button
-      label={t(`todos.targets.${target}`)}
-      variant="accent"
-      size="small"
-      onPress={() => open(target)}
-    />
   );
 }

@@ -66,7 +66,7 @@ test('improvable items become to-dos that lead to the fix and show their result'
   await tab(page, 'Improve').click();
   await expect(heading(page, '4 things to improve')).toBeVisible();
   await expect(shown(page, /^Fixed$/)).toHaveCount(2);
-  await visitMenu('Edit the menu');
+  await visitMenu(/Items on Google: 0/);
 
   await button(page, 'Build to-dos with AI').click();
   await expect(shown(page, '0 of 4 done')).toBeVisible();

@@ -1,4 +1,5 @@
-import { button, ownDemo, tab } from '../helpers/browser';
+import { keywordGlossary } from '../../dev/fakes/ai/keyword-glossary';
+import { button, ownDemo, shown, tab } from '../helpers/browser';
 import { addDiagnosedShop } from '../helpers/diagnosed-shop';
 import { tour } from '../helpers/screenshots';
 
@@ -43,9 +44,28 @@ tour('diagnosis and to-dos', async ({ page, snap, t, language }) => {
   await tap('common.back');
   await openTab('common.tabs.Home');
   await snap('todos-on-home', { whole: true });
+});
 
-  await demo.openAs(page, await demo.api.addShop({ language }));
-  await openTab('common.tabs.Analytics');
-  await openTab('diagnosis.tabs.meo');
-  await snap('diagnosis-no-keywords');
+tour('what holds a diagnosis back', async ({ page, snap, t, language }) => {
+  async function show(kind, awaited, name) {
+    await tab(page, t(`diagnosis.tabs.${kind}`)).click();
+    await shown(page, t(awaited)).waitFor();
+    await snap(name);
+  }
+  const shop = await demo.api.addShop({ language });
+  const { owner, shopId } = shop;
+  await demo.api.settle('2026-05-01T03:00Z');
+  await demo.openAs(page, shop);
+  await tab(page, t('common.tabs.Analytics')).click();
+  await show('meo', 'diagnosis.noKeywords', 'diagnosis-no-keywords');
+
+  for (const entry of Object.values(keywordGlossary).flat().slice(0, 6)) {
+    await owner.send('POST', `/shops/${shopId}/keywords`, { text: entry[language] });
+  }
+  await demo.api.addFault({ target: 'ai' });
+  await demo.api.settle();
+  await show('aio', 'diagnosis.quota.short', 'diagnosis-aio-short');
+
+  await owner.send('DELETE', `/shops/${shopId}/link`, {});
+  await show('meo', 'diagnosis.obstacles.not_located', 'diagnosis-unlinked');
 });

@@ -80,7 +80,7 @@ export class TodoStore {
         { shopId, state: Not('done') },
         { shopId, finding: JsonContains({ fixed: false }) },
       ],
-      order: { effect: 'DESC', effort: 'ASC', createdAt: 'ASC', id: 'ASC' },
+      order: { effect: 'DESC', effort: 'ASC', createdAt: 'ASC', title: 'ASC' },
     });
   }
 }
