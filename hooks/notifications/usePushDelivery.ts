@@ -1,11 +1,14 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { autopilotApi } from '@shopbell/shared/api/autopilot';
 import type { Endpoint } from '@shopbell/shared/api/endpoint';
+import { changesApi, listingApi } from '@shopbell/shared/api/listing';
 import {
   notificationsApi,
   type Notification,
   type NotificationKind,
 } from '@shopbell/shared/api/notifications';
+import { postsApi } from '@shopbell/shared/api/posts';
 import { repliesApi } from '@shopbell/shared/api/replies';
 import { shopsApi } from '@shopbell/shared/api/shops';
 import { useShops } from '../../contexts/ShopsContext';
@@ -15,8 +18,8 @@ import { pushChannel } from '../../services/push/channel';
 import { overviews } from '../../services/reviewCache';
 import { readDeviceId } from '../../services/storage';
 
-const link = [shopsApi.list];
-const posts: Endpoint[] = [];
+const link = [shopsApi.list, autopilotApi.status];
+const posts = [postsApi.list, postsApi.read];
 
 /** The reads that each kind of news makes stale. */
 const outdatedBy: Record<NotificationKind, Endpoint[]> = {
@@ -33,7 +36,7 @@ const outdatedBy: Record<NotificationKind, Endpoint[]> = {
   post_failed: posts,
   post_rejected: posts,
   post_awaiting_approval: posts,
-  listing_changed: [],
+  listing_changed: [changesApi.list, listingApi.read],
 };
 
 function refreshFor(cache: QueryClient, { kind }: Notification): void {

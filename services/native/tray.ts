@@ -37,7 +37,13 @@ export const tray = {
       title: notification.shopName.replaceAll('<', '＜'),
       body: notification.body,
       data: { json: JSON.stringify(notification) },
-      android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
+      android: {
+        channelId,
+        smallIcon: 'ic_notification',
+        pressAction: { id: 'default' },
+        // Autopilot decides moments after the review itself has rung.
+        onlyAlertOnce: notification.kind === 'review_below_threshold',
+      },
       ios: { threadId: notification.shopId, sound: 'default' },
     });
   },

@@ -29,6 +29,8 @@ const isOpenComplaint = (review?: Review) =>
 
 function stillHolds(kind: NotificationKind, subjectId: string | null, now: Situation): boolean {
   const review = now.reviews.get(subjectId);
+  // An open flag has a notice of its own.
+  if (kind === 'new_review' && review?.flagReason) return review.answered;
   if (arrivals.includes(kind)) return review !== undefined;
   if (kind === 'reply_reminder') return review?.answered === false;
   if (kind === 'reply_rejected') return review?.replyModeration === 'rejected';

@@ -36,10 +36,9 @@ export class NoticesJobs {
     return this.database.transaction(async () => {
       const isRepeat = await this.database.repository(NoticeEntity).existsBy(reminder);
       if (isRepeat) return;
-      const { stars, flagReason, answered, arrivedAt } = await this.review(reviewId);
+      const { stars, arrivedAt } = await this.review(reviewId);
       await this.notices.plan(reminder, new Date(arrivedAt.getTime() + REMIND_AFTER));
-      if (answered || !flagReason)
-        await this.notices.raise({ ...about, kind: 'new_review', figures: { stars } });
+      await this.notices.raise({ ...about, kind: 'new_review', figures: { stars } });
     });
   }
 

@@ -53,8 +53,8 @@ const bodies: Record<NotificationKind, (figures: Required<Figures>) => Localized
   }),
   link_broken: () => ({
     ja: 'Googleとの連携が切れました。再連携するまで、口コミの取り込みと返信は止まります。',
-    en: 'The link to Google is broken. Reviews and replies are paused until you link again.',
-    es: 'Se ha perdido la vinculación con Google. Las reseñas y respuestas quedan en pausa hasta que vuelvas a vincular.',
+    en: 'The link to Google is broken. Reviews and replies are paused until you reconnect.',
+    es: 'La conexión con Google se ha roto. Las reseñas y respuestas quedan en pausa hasta que reconectes.',
   }),
   link_stalled: () => ({
     ja: 'Googleから口コミを6時間取り込めていません。自動で再試行を続けます。',
@@ -64,7 +64,7 @@ const bodies: Record<NotificationKind, (figures: Required<Figures>) => Localized
   link_taken_over: () => ({
     ja: 'ビジネス プロフィールのオーナーが別のお店に連携したため、このお店の連携は解除されました。',
     en: 'The owner of your Google listing linked it to another shop, so this one is now unlinked.',
-    es: 'El propietario de tu ficha de Google la ha vinculado a otro negocio, así que este ha quedado desvinculado.',
+    es: 'El propietario de tu ficha de Google la ha conectado a otro negocio, así que este ha quedado desconectado.',
   }),
   post_failed: () => ({
     ja: '投稿を公開できませんでした。内容を確認して、もう一度お試しください。',
