@@ -47,7 +47,7 @@ export const autopilot = {
     reasons: {
       one_star: '星1の口コミです',
       complaint: '苦情の可能性があります',
-      below_threshold: '対象の星の数に届いていません',
+      below_threshold: '星の数が対象外です',
       unsure: '苦情かどうかAIが判断できませんでした',
       edited: '下書きが編集されています',
       repetitive: '下書きが最近の返信とよく似ています',
@@ -60,7 +60,7 @@ export const autopilot = {
   history: {
     title: '自動返信の履歴',
     empty: '自動返信はまだありません',
-    emptyHint: '自動で送った返信がここに表示されます。',
+    emptyHint: '送った返信がここに表示されます。',
     backfill: '過去の口コミ',
     fates: {
       published: '送信済み',

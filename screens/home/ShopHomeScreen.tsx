@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Home } from '@shopbell/shared/api/home';
 import { Scroll } from '../../components/layout/Scroll';
+import { useShop } from '../../contexts/ShopsContext';
 import { useFreshFigures } from '../../hooks/analytics/useFreshFigures';
 import { useHome } from '../../hooks/analytics/useHome';
 import { useFormats } from '../../hooks/useFormats';
@@ -26,6 +27,7 @@ import { WaitingReviews } from './WaitingReviews';
 export function ShopHomeScreen() {
   const query = useHome();
   const sync = useFreshFigures();
+  const isLinked = useShop().linkState === 'linked';
   // A copy kept on the phone may still hold a goal that has been celebrated since.
   const confirmed = query.isFetchedAfterMount && query.isSuccess && !query.isStale;
   return (
@@ -47,7 +49,7 @@ export function ShopHomeScreen() {
               {home.inbox && (
                 <WaitingReviews inbox={home.inbox} hasReviews={home.rating.count > 0} />
               )}
-              <RefreshFailure sync={sync} query={query} />
+              {isLinked && <RefreshFailure sync={sync} query={query} />}
               <MonthTiles home={home} />
               <RatingGoal rating={home.rating} />
               {home.rating.count > 0 && <ReviewComparison home={home} />}

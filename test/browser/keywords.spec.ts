@@ -92,8 +92,14 @@ test.describe('Keywords', () => {
 test.describe('Reply settings', () => {
   const keywords = ['homemade gyoza', 'rich broth'];
 
+  async function openReplySettings(page) {
+    const opened = await openFromMore(page, 'Settings', { keywords });
+    await tab(page, 'Reply settings').click();
+    return opened;
+  }
+
   test('shows a marked sample at each keyword amount, and saves the amount', async ({ page }) => {
-    const { read } = await openFromMore(page, 'Settings', { keywords });
+    const { read } = await openReplySettings(page);
     await expect(radio(page, 'Medium: at most 1')).toBeChecked();
     for (const [cap, name] of ['Low', 'Medium', 'High'].entries()) {
       await radio(page, `${name}: at most ${cap}`).click();
@@ -104,7 +110,7 @@ test.describe('Reply settings', () => {
   });
 
   test('keeps every change to the voice, though the first save is slow', async ({ page }) => {
-    const { read } = await openFromMore(page, 'Settings', { keywords });
+    const { read } = await openReplySettings(page);
     await demo.api.addFault({ target: 'api', method: 'PUT', delayMs: 800, times: 1 });
     await radio(page, 'Friendly').click();
     await radio(page, 'Short').click();
@@ -139,7 +145,7 @@ test.describe('Reply settings', () => {
 
   test('shows a failed save or sample, and loses no typed text', async ({ page }) => {
     await demo.api.addFault({ target: 'ai' });
-    await openFromMore(page, 'Settings', { keywords });
+    await openReplySettings(page);
     await expect(button(page, 'Try again')).toBeVisible();
 
     await demo.api.addFault({ target: 'api', method: 'PUT' });

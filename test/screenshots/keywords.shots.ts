@@ -63,6 +63,7 @@ tour('reply settings', async ({ page, snap, t, language }) => {
   await tab(page, t('common.tabs.More')).click();
   await demo.api.addFault({ target: 'ai' });
   await tap('more.rows.Settings');
+  await tab(page, t('more.settingsTabs.reply')).click();
   await button(page, t('common.retry')).waitFor();
   await snap('reply-settings-no-sample');
   await demo.api.clearFaults();

@@ -9,6 +9,7 @@ import {
   PRAISE,
   until,
 } from '../../../test/helpers/drafting';
+import { eventsOf } from '../../../test/helpers/event-stream';
 import { clearLanguageOf } from '../common/language/detect-language';
 
 const { api, ai, shopWith, modelWrites, replyRequests } = await draftingStandIn();
@@ -36,12 +37,6 @@ function openStream({ owner, review }, signal?) {
     signal,
   });
 }
-
-const eventsOf = async response =>
-  [...(await response.text()).matchAll(/^event: (\w+)\ndata: (.*)$/gm)].map(([, event, data]) => ({
-    event,
-    ...JSON.parse(data),
-  }));
 
 describe('drafting', () => {
   test('answers in the review’s language, or in the one chosen', async () => {

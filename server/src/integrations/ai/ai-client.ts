@@ -40,12 +40,13 @@ export class AiClient {
   async structured<Value extends object>(
     prompt: Prompt,
     { schema, fits }: Shape<Value>,
+    signal?: AbortSignal,
   ): Promise<{ value: Value; usage: Usage }> {
     const format: ResponseFormatJSONSchema = {
       type: 'json_schema',
       json_schema: { name: prompt.task, strict: true, schema },
     };
-    const { text, usage } = await this.complete(prompt, {}, format);
+    const { text, usage } = await this.complete(prompt, { signal }, format);
     const value = parseJson(text);
     if (!fits(value)) throw new UnusableAnswer(aiErrors.ai_unusable, usage);
     return { value, usage };

@@ -1,0 +1,40 @@
+import { Controller } from '@nestjs/common';
+import {
+  consultationApi,
+  QuestionInput,
+  type ChatProgress,
+} from '@shopbell/shared/api/consultation';
+import { PageQuery } from '@shopbell/shared/api/page';
+import { Access, type ShopCaller } from '../common/http/access';
+import { Streams, WatchedBy, type Watcher } from '../common/http/event-stream';
+import { CalledBy, Input, Route } from '../common/http/route';
+import { ChatHistory } from './chat-history';
+import { ConsultationService } from './consultation.service';
+
+@Controller()
+export class ConsultationController {
+  constructor(
+    private readonly consultation: ConsultationService,
+    private readonly history: ChatHistory,
+  ) {}
+
+  @Route(consultationApi.ask, Access.shop('member'), { rate: 'ai' })
+  @Streams()
+  ask(
+    @CalledBy() caller: ShopCaller,
+    @Input() { message }: QuestionInput,
+    @WatchedBy() watcher: Watcher<ChatProgress>,
+  ) {
+    return this.consultation.answer(caller, message, watcher);
+  }
+
+  @Route(consultationApi.history, Access.shop('member'))
+  readHistory(@CalledBy() caller: ShopCaller, @Input() page: PageQuery) {
+    return this.history.page(caller, page);
+  }
+
+  @Route(consultationApi.clear, Access.shop('member'))
+  clear(@CalledBy() caller: ShopCaller) {
+    return this.history.clear(caller);
+  }
+}

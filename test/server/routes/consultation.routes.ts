@@ -1,0 +1,3 @@
+export const audiences = {
+  members: ['POST /ai/chat', 'GET /shops/:shopId/chat', 'DELETE /shops/:shopId/chat'],
+};
