@@ -31,7 +31,7 @@ export function useMailingChange<
   return useAction(endpoint, {
     refreshes,
     onSuccess(answer) {
-      const outcome = outcomeOf(answer as CreatedWithInvite | Readdressed);
+      const outcome = outcomeOf(answer);
       if (outcome === 'inviteUnsent') toast.failed(t('invites.notSent'));
       else toast.done(t(outcome === 'invited' ? 'invites.sent' : `agency.contact.${outcome}`));
     },
