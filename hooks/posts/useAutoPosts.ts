@@ -13,14 +13,14 @@ export function useAutoPosts(saved: Autopilot) {
   const { shopId } = saved;
   const cache = useQueryClient();
   const [asking, setAsking] = useState(false);
-  const { unsaved, run } = useInstantSave(autopilotApi.update, settings =>
+  const update = useInstantSave(autopilotApi.update, settings =>
     cache.setQueryData(keyOf(autopilotApi.read, { shopId }), settings),
   );
-  const { postAuto, postAutoApprove } = { ...saved, ...unsaved };
+  const { postAuto, postAutoApprove } = { ...saved, ...update.unsaved };
 
   function save(changes: AutopilotChangesInput) {
     setAsking(false);
-    run({ shopId, ...changes });
+    update.run({ shopId, ...changes });
   }
 
   return {

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { postsApi, type PostFilter } from '@shopbell/shared/api/posts';
+import { postsApi, type Post, type PostFilter } from '@shopbell/shared/api/posts';
 import { MINUTE, SECOND } from '@shopbell/shared/durations';
 import { useShop } from '../../contexts/ShopsContext';
 import type { ApiError } from '../../services/apiError';
@@ -9,7 +9,11 @@ import { toast } from '../../services/toast';
 import { useEndpoint } from '../api/useEndpoint';
 import { usePages } from '../api/usePages';
 
-const rereadAfter = (isPublishing: boolean) => (isPublishing ? 2 * SECOND : MINUTE);
+/** Google gives a post its address a little after accepting it. */
+const isUnderWay = (post?: Post) =>
+  post?.state === 'publishing' || (post?.state === 'published' && !post.externalUrl);
+
+const rereadAfter = (following: boolean) => (following ? 2 * SECOND : MINUTE);
 
 export function usePostList(filter: PostFilter) {
   const shopId = useShop().id;
@@ -19,8 +23,8 @@ export function usePostList(filter: PostFilter) {
     { shopId, filter },
     { refetchInterval: useIsFocused() && rereadAfter(following) },
   );
-  const isPublishing = query.data?.some(({ state }) => state === 'publishing') ?? false;
-  if (isPublishing !== following) setFollowing(isPublishing);
+  const anyUnderWay = query.data?.some(isUnderWay) ?? false;
+  if (anyUnderWay !== following) setFollowing(anyUnderWay);
 
   async function refreshFromGoogle() {
     await callApi(postsApi.refresh, { shopId }).catch(({ message }: ApiError) =>
@@ -37,6 +41,6 @@ export const usePost = (postId: string) =>
     { postId },
     {
       staleTime: 0,
-      refetchInterval: ({ state }) => rereadAfter(state.data?.state === 'publishing'),
+      refetchInterval: ({ state }) => rereadAfter(isUnderWay(state.data)),
     },
   );

@@ -1,6 +1,6 @@
 export const posts = {
   title: 'Publicación',
-  newTitle: 'Nueva publicación',
+  newTitle: 'Nuevo post',
   add: 'Crear',
   filterLabel: 'Qué publicaciones mostrar',
   filters: {

@@ -1,14 +1,19 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import type { Post } from '@shopbell/shared/api/posts';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Scroll } from '../../components/layout/Scroll';
 import { Notice } from '../../components/Notice';
+import { Placard } from '../../components/Placard';
 import { Text } from '../../components/Text';
+import { useShop } from '../../contexts/ShopsContext';
 import { usePost } from '../../hooks/posts/usePosts';
 import type { ScreenProps } from '../../navigation/types';
-import { Loaded } from '../common/Loaded';
+import { links } from '../../services/native/links';
 import { Screen } from '../common/Screen';
-import { OpenOnGoogle } from './OpenOnGoogle';
+import { Unloaded } from '../common/Unloaded';
 import { PostEditor } from './PostEditor';
 import { PostPicture } from './PostPicture';
 import { PostStatus } from './PostStatus';
@@ -23,15 +28,19 @@ const isEditable = ({ state }: Post) => state !== 'publishing' && state !== 'ext
 function SavedPost({ postId }: { postId: string }) {
   const { t } = useTranslation();
   const query = usePost(postId);
-  if (query.data && isEditable(query.data) && query.error?.status !== 403)
-    return <PostEditor opened={query.data} />;
+  const isRefused = query.error?.status === 403;
+  // The server answers for a deleted post as it does for a stranger's.
+  const isDeleted = useShop().permissions.includes('posts') && isRefused;
+  const post = isRefused ? undefined : query.data;
+  if (post) return isEditable(post) ? <PostEditor opened={post} /> : <ReadOnlyPost post={post} />;
   return (
-    <Screen
-      title={t('posts.title')}
-      actions={<OpenOnGoogle url={query.data?.externalUrl ?? null} />}
-    >
+    <Screen title={t('posts.title')}>
       <Scroll>
-        <Loaded query={query}>{post => <ReadOnlyPost post={post} />}</Loaded>
+        {isDeleted ? (
+          <Placard icon={Trash2} mood="neutral" title={t('posts.remove.done')} />
+        ) : (
+          <Unloaded query={query} />
+        )}
       </Scroll>
     </Screen>
   );
@@ -39,18 +48,32 @@ function SavedPost({ postId }: { postId: string }) {
 
 function ReadOnlyPost({ post }: { post: Post }) {
   const { t } = useTranslation();
+  const url = post.externalUrl;
   return (
-    <>
-      <PostStatus post={post} />
-      {post.imageUrl ? <PostPicture url={post.imageUrl} /> : null}
-      <Card>
-        <Text selectable>{post.text || t('posts.noText')}</Text>
-      </Card>
-      <Notice
-        message={t(
-          post.state === 'external' ? 'posts.readOnly.external' : 'posts.readOnly.publishing',
-        )}
-      />
-    </>
+    <Screen
+      title={t('posts.title')}
+      footer={
+        url ? (
+          <Button
+            icon={ExternalLink}
+            label={t('posts.openOnGoogle')}
+            onPress={() => void links.open(url)}
+          />
+        ) : null
+      }
+    >
+      <Scroll>
+        <PostStatus post={post} />
+        {post.imageUrl ? <PostPicture url={post.imageUrl} /> : null}
+        <Card>
+          <Text selectable>{post.text || t('posts.noText')}</Text>
+        </Card>
+        <Notice
+          message={t(
+            post.state === 'external' ? 'posts.readOnly.external' : 'posts.readOnly.publishing',
+          )}
+        />
+      </Scroll>
+    </Screen>
   );
 }

@@ -97,6 +97,11 @@ test('a rejected post shows so and notifies; it is then reworded, edited and del
   await inDialog(page, 'Delete').click();
   await expect(shown(page, 'No posts yet')).toBeVisible();
   expect(await shop.atGoogle()).toEqual([]);
+
+  await page.reload();
+  await button(page, /^Notifications/).click();
+  await page.getByTestId('notification-row').click();
+  await expect(page.getByRole('heading', { name: 'Post deleted' })).toBeVisible();
 });
 
 test('notes outlive a restart and a failed draft, and go out with a picture', async ({ page }) => {

@@ -48,6 +48,7 @@ export class PostStore {
   async remove(post: PostKey): Promise<void> {
     await this.rows.delete(post.id);
     await this.keepImages(post);
+    await this.dropNotices(post);
   }
 
   /** Refuses an image that is not the shop's own. */
@@ -63,6 +64,7 @@ export class PostStore {
   async markAsAtGoogle(post: PostEntity, found: GooglePost): Promise<PostEntity> {
     const { externalId, text, isRejected, url, createdAt } = found;
     if (isRejected && post.state !== 'rejected') await this.announce(post, 'post_rejected');
+    if (!isRejected && post.error) await this.dropNotices(post);
     return this.change(post, {
       externalId,
       text,
@@ -84,6 +86,10 @@ export class PostStore {
     kind: 'post_failed' | 'post_rejected' | 'post_awaiting_approval',
   ): Promise<void> {
     return this.notices.raise({ shopId, kind, subjectId: id });
+  }
+
+  dropNotices({ id, shopId }: PostKey): Promise<void> {
+    return this.notices.withdraw(shopId, id);
   }
 
   contentOf({ text, imageId }: Pick<PostEntity, 'text' | 'imageId'>): GooglePostContent {

@@ -106,6 +106,7 @@ export class PostsService {
       : null;
     return this.store.holding(key, async post => {
       assertUnpublished(post);
+      await this.store.dropNotices(post);
       if (!scheduledAt) await this.jobs.enqueue(publishPostJob, key);
       const state = scheduledAt ? 'scheduled' : 'publishing';
       return this.store.change(post, {

@@ -86,6 +86,14 @@ describe('publishing now', () => {
     expect(await shop.notices()).toEqual(['post_rejected']);
   });
 
+  test('a night’s rejection that was dealt with is not announced in the morning', async () => {
+    await api.changeGoogle(shop.shopId, { rejectPosts: true });
+    await api.settle(afterNoon(11 * HOUR));
+    await shop.owner.call(postsApi.remove, { postId: await shop.post(TEXT) });
+    await api.settle(afterNoon(DAY));
+    expect(await shop.notices()).toEqual([]);
+  });
+
   test('a rejection that comes later is found unasked, and announced once', async () => {
     await shop.post(TEXT);
     await api.changeGoogle(shop.shopId, { posts: [{ summary: TEXT, state: 'REJECTED' }] });
@@ -234,6 +242,14 @@ describe('an unknown outcome', () => {
       await expectOnePublished();
     },
   );
+
+  test('a post that kills every worker does not stay in progress', async () => {
+    const create = vi.spyOn(google, 'create').mockRejectedValue(new Error('The worker died'));
+    onTestFinished(() => create.mockRestore());
+    await shop.post(TEXT);
+    for (let minutes = 2; minutes <= 16; minutes += 2) await sweepAfter(minutes * MINUTE);
+    expect(await shop.posts()).toMatchObject([{ state: 'failed' }]);
+  });
 
   test('an earlier post with the same text is not taken for the new one', async () => {
     await shop.post(TEXT);

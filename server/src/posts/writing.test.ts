@@ -8,6 +8,7 @@ import { addPostingShop, afterNoon, NOON } from '../../../test/helpers/posting-s
 import { ownStandIn } from '../../../test/helpers/stand-in';
 import { Settings } from '../common/config/settings';
 import { ShopEntity } from '../shops/entities/shop.entity';
+import { toLines } from './illustrations/headline';
 
 const { api, standIn } = await ownStandIn();
 const TEXT = '打ちたての麺をご用意して、皆さまのご来店をお待ちしております。';
@@ -119,15 +120,14 @@ describe('an illustration', () => {
     return shop.owner.call(postsApi.readIllustration, { illustrationId: body.id });
   }
 
-  /** The darkest and lightest grey where a headline would be. */
-  async function headlineArea({ url }) {
+  async function contrastAtFoot({ url }) {
     const picture = sharp(await (await fetch(url)).arrayBuffer());
     const strip = await picture
       .extract({ left: 0, top: 760, width: 1200, height: 140 })
       .greyscale()
       .toBuffer();
     const { min, max } = (await sharp(strip).stats()).channels[0];
-    return { contrast: max - min };
+    return max - min;
   }
 
   test('carries its headline, and is published with the post', async () => {
@@ -135,12 +135,26 @@ describe('an illustration', () => {
       await illustrate({}),
       await illustrate({ headline: '春の柚子らーめん ¡Olé!' }),
     ];
-    expect((await headlineArea(bare.image)).contrast).toBeLessThan(20);
-    expect((await headlineArea(headed.image)).contrast).toBeGreaterThan(150);
+    expect(await contrastAtFoot(bare.image)).toBeLessThan(20);
+    expect(await contrastAtFoot(headed.image)).toBeGreaterThan(150);
 
     await shop.post(TEXT, { imageId: headed.image.id, imageKind: 'illustration' });
     expect(await shop.posts()).toMatchObject([{ state: 'published', imageKind: 'illustration' }]);
     expect(await shop.atGoogle()).toMatchObject([{ imageUrl: headed.image.url }]);
+  });
+
+  test('breaks a long headline between phrases', () => {
+    expect(
+      [
+        '春限定の柚子塩らーめん、今年も始めました',
+        '春限定の柚子塩らーめんを今年も始めました',
+        'Yuzu ramen is back for the spring',
+      ].map(toLines),
+    ).toEqual([
+      ['春限定の柚子塩らーめん、', '今年も始めました'],
+      ['春限定の柚子塩らーめんを', '今年も始めました'],
+      ['Yuzu ramen is', 'back for the spring'],
+    ]);
   });
 
   test('says why it failed, and can be asked for again', async () => {

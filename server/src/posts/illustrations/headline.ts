@@ -1,34 +1,40 @@
 import type { Glyph } from 'fontkit';
 import sharp from 'sharp';
-import { glyphOf, UNITS_PER_EM } from './glyphs';
+import { boldGlyphOf, UNITS_PER_EM } from '../../common/bundled-font';
 
 // Google shows a post's picture at 4:3.
 const WIDTH = 1200;
 const HEIGHT = 900;
 const MARGIN = 80;
-const LARGEST_TYPE = 92;
+const LARGEST_TYPE = 80;
 const LONGEST_LINE = 14 * UNITS_PER_EM;
 const LINE_HEIGHT = 1.35;
 
-const words = new Intl.Segmenter('ja', { granularity: 'word' });
+/** Best first: after a space or punctuation, then after the hiragana that ends a Japanese phrase. */
+const lineBreaks = [
+  /(?<=[ 、。！？・])[^！？」）]/gu,
+  /(?<=\p{sc=Hiragana})(?<![おご])[\p{sc=Han}\p{sc=Katakana}]/gu,
+];
 
 export const tidyHeadline = (headline: string) => headline.normalize().replace(/\s+/g, ' ');
 
-export const isPrintable = (headline: string) => [...headline].every(glyphOf);
+export const isPrintable = (headline: string) => [...headline].every(boldGlyphOf);
 
-const glyphsOf = (line: string) => [...line.trim()].flatMap(character => glyphOf(character) ?? []);
+const glyphsOf = (line: string) => [...line].flatMap(character => boldGlyphOf(character) ?? []);
 const widthOf = (glyphs: Glyph[]) => glyphs.reduce((sum, glyph) => sum + glyph.advanceWidth, 0);
 
-/** A long headline breaks before the word that is nearest to its middle. */
-function toLines(headline: string): string[] {
+/** A long headline becomes two lines, if it can be broken near its middle. */
+export function toLines(headline: string): string[] {
   if (widthOf(glyphsOf(headline)) <= LONGEST_LINE) return [headline];
   const offMiddle = (index: number) => Math.abs(index - headline.length / 2);
-  const [cut] = [...words.segment(headline)]
-    // Particles and endings, which are written in hiragana, stay with their word.
-    .filter(({ isWordLike, segment }) => isWordLike && !/^\p{sc=Hiragana}{1,2}$/u.test(segment))
-    .map(({ index }) => index)
-    .sort((one, other) => offMiddle(one) - offMiddle(other));
-  return cut ? [headline.slice(0, cut), headline.slice(cut)] : [headline];
+  const cut = lineBreaks
+    .flatMap(pattern =>
+      [...headline.matchAll(pattern)]
+        .map(({ index }) => index)
+        .sort((one, other) => offMiddle(one) - offMiddle(other)),
+    )
+    .find(index => offMiddle(index) <= headline.length / 4);
+  return cut ? [headline.slice(0, cut).trimEnd(), headline.slice(cut)] : [headline];
 }
 
 function drawLine(glyphs: Glyph[], scale: number, baseline: number): string {

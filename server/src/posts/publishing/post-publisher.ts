@@ -27,6 +27,8 @@ const LISTING_PAUSE = SECOND;
 const LATEST = 24 * HOUR;
 /** Whoever has just tapped Publish would rather hear of an outage than wait for it to end. */
 const retryWaits = { attended: [0], unattended: [0, 5 * MINUTE, 15 * MINUTE, 40 * MINUTE] };
+/** Ends a post whose attempts keep dying before they reach an outcome. */
+const MOST_ATTEMPTS = 8;
 
 const problems: Record<GoogleProblem, PostProblem> = {
   refused: 'google_refused',
@@ -80,6 +82,10 @@ export class PostPublisher {
     return this.store.holdingAll(key.shopId, async () => {
       const post = await this.store.rows.findOneBy(this.whereDue(key));
       if (!post) return null;
+      if (post.attempts >= MOST_ATTEMPTS) {
+        await this.store.markFailed(post, 'google_unavailable', null);
+        return null;
+      }
       if (post.automatic && !mayPublishUnread(await this.autopilot.get(post.shopId))) {
         await this.store.change(post, { state: 'draft' });
         await this.store.announce(post, 'post_awaiting_approval');

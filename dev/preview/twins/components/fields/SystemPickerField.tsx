@@ -18,7 +18,8 @@ export function SystemPickerField({
           value={value}
           min={earliest}
           onChange={event => onChange(event.target.value)}
-          className="min-w-0 flex-1 self-stretch border-0 bg-transparent px-4 font-text text-[15px] text-strong [color-scheme:light_dark]"
+          className="min-w-0 flex-1 self-stretch px-4 font-text text-[15px] text-strong"
+          style={{ background: 'none', colorScheme: 'light dark' }}
         />
       </View>
     </FieldFrame>
