@@ -10,7 +10,7 @@ export const invites = {
   },
   offers: {
     staff: 'Te han invitado al equipo de {{name}}',
-    owner: 'Te han invitado a ser titular de {{name}}',
+    owner: 'Te han invitado a ser propietario de {{name}}',
     agency: 'Te han invitado a la agencia {{name}}',
   },
   terms: {

@@ -86,6 +86,6 @@ export const staffErrors = defineErrors({
     status: 409,
     ja: 'これはお店のオーナーのアドレスです。',
     en: 'This is the address of the shop’s owner.',
-    es: 'Esta es la dirección del titular del negocio.',
+    es: 'Esta es la dirección del propietario del negocio.',
   },
 });

@@ -11,7 +11,7 @@ const offers: Record<InviteKind, (name: string) => Localized> = {
   owner: name => ({
     ja: `Shopbell で「${name}」のオーナーとして招待されました。`,
     en: `You are invited to become the owner of “${name}” on Shopbell.`,
-    es: `Te han invitado a ser titular de «${name}» en Shopbell.`,
+    es: `Te han invitado a ser propietario de «${name}» en Shopbell.`,
   }),
   agency: name => ({
     ja: `Shopbell で代理店「${name}」のユーザーとして招待されました。`,
