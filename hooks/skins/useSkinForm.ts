@@ -10,6 +10,9 @@ import { serverUrl } from '../../config';
 import { useAction } from '../api/useAction';
 import { endpointQuery } from '../api/useEndpoint';
 import { useForm } from '../api/useForm';
+import { useOnChange } from '../reviews/useOnChange';
+
+const typedFields = ['subtitle', 'notices', 'links'] as const;
 
 const imageUrl = (imageId: string) => serverUrl + fillPath(mediaApi.read.path, { imageId }).url;
 
@@ -38,8 +41,17 @@ export function useSkinForm(settings: SkinSettings) {
     },
   });
 
+  // The form may have started from a cached skin that a colleague has since changed.
+  useOnChange(settings, () => form.changed || form.reset(startingSkin(settings)));
+
+  // A refused field can be far from the button, so the button says so too.
+  const fieldRefused = typedFields.some(name => form.field(name).error);
+  const failure = fieldRefused
+    ? t('skins.checkFields')
+    : (form.field('colors').error ?? form.failure);
+
   return {
-    form,
+    form: { ...form, failure },
     revert,
     preview: presentSkin(form.values, settings.agencyName, imageUrl),
     /** An ancestor's skin, shown in place of the form until the agency starts its own. */

@@ -1,6 +1,7 @@
 export const skins = {
   save: 'Save skin',
   saved: 'Saved. Your shops now see this skin.',
+  checkFields: 'Not saved. Check the fields marked in red.',
   inheriting: 'You and your shops use the skin of {{agency}}.',
   startOwn: 'Make our own skin',
   preview: {

@@ -1,6 +1,7 @@
 export const skins = {
   save: 'Guardar diseño',
   saved: 'Guardado. Tus negocios ya ven este diseño.',
+  checkFields: 'No se ha guardado. Revisa los campos marcados en rojo.',
   inheriting: 'Tus negocios y tú usáis el diseño de {{agency}}.',
   startOwn: 'Crear un diseño propio',
   preview: {

@@ -1,6 +1,7 @@
 export const skins = {
   save: 'スキンを保存',
   saved: '保存しました。担当のお店に反映されます。',
+  checkFields: '保存できませんでした。赤枠の項目をご確認ください。',
   inheriting:
     '現在は「{{agency}}」のスキンを使用しています。担当のお店にも同じスキンが表示されます。',
   startOwn: '独自のスキンを作る',

@@ -1,19 +1,25 @@
 import { useTranslation } from 'react-i18next';
+import { useColorScheme } from 'react-native';
 import { skinLimits, type Skin } from '@shopbell/shared/api/skins';
+import { makeReadable, paletteOf } from '@shopbell/shared/skins/colors';
 import { InputField } from '../../components/fields/InputField';
 import { LinesField } from '../../components/fields/LinesField';
 import { Section } from '../../components/Section';
 import type { SkinForm } from '../../hooks/skins/useSkinForm';
+import { PaletteScope } from '../../theme/PaletteScope';
 import { AgencyCard } from './AgencyCard';
 import { ArtworkField } from './ArtworkField';
 
 export function ContentSection({ form, preview }: { form: SkinForm; preview: Skin }) {
   const { t } = useTranslation();
+  const mode = useColorScheme() === 'dark' ? 'dark' : 'light';
   const logo = form.field('logoId');
   const banners = form.field('bannerIds');
   return (
     <Section title={t('skins.content.title')} detail={t('skins.content.detail')}>
-      <AgencyCard skin={preview} inert />
+      <PaletteScope palette={paletteOf(makeReadable(preview.colors), mode)}>
+        <AgencyCard skin={preview} inert />
+      </PaletteScope>
       <ArtworkField
         kind="logo"
         most={1}

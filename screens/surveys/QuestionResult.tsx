@@ -47,7 +47,7 @@ function Shares({ totals: { type, counts, answerCount } }: { totals: QuestionTot
       <View key={value} className="gap-1">
         <FactRow
           label={label}
-          value={`${formats.number(count)} · ${formats.percent(share * 100, 0)}`}
+          value={`${formats.percent(share * 100, 0)} (${formats.number(count)})`}
           detail={retired ? t('surveys.results.retiredOption') : undefined}
         />
         <Meter label={label} share={share} tone={rated ? 'star' : 'brand'} />

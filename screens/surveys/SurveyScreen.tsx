@@ -7,6 +7,7 @@ import { Scroll } from '../../components/layout/Scroll';
 import { useEndpoint } from '../../hooks/api/useEndpoint';
 import { useOnline } from '../../hooks/api/useOnline';
 import { useRefresh } from '../../hooks/api/useRefresh';
+import { useOnChange } from '../../hooks/reviews/useOnChange';
 import type { ScreenProps } from '../../navigation/types';
 import { Loaded } from '../common/Loaded';
 import { Screen } from '../common/Screen';
@@ -19,6 +20,7 @@ export function SurveyScreen({ route: { params }, navigation }: ScreenProps<'Sur
   const online = useOnline();
   const refresh = useRefresh();
   const query = useEndpoint(surveysApi.read, params, { staleTime: 0 });
+  useOnChange(query.data?.answerCount, () => void refresh(surveysApi.list));
   const edit = (
     <IconButton
       icon={Pencil}
@@ -30,7 +32,7 @@ export function SurveyScreen({ route: { params }, navigation }: ScreenProps<'Sur
   );
   return (
     <Screen title={query.data?.title ?? t('surveys.title')} actions={query.data && edit}>
-      <Scroll onRefresh={() => refresh(surveysApi.read, surveysApi.totals, surveysApi.list)}>
+      <Scroll onRefresh={() => refresh(surveysApi.read, surveysApi.totals)}>
         <Loaded query={query}>
           {survey => (
             <View className="gap-6">

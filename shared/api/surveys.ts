@@ -92,7 +92,8 @@ const QuestionIdField = () => field(AnyText(), Rule('questionId', isUsableId, pr
 const OptionsField = () =>
   field(
     ValidateIf(({ type }: QuestionInput) => hasOptions(type)),
-    TextListField({ most: 12, max: 100 }),
+    // A browser rewrites line breaks, so an option with one would not come back as it was.
+    TextListField({ most: 12, max: 100 }, option => option.replace(/[\r\n]+/g, ' ')),
     ArrayMinSize(2, { context: tooFewOptions }),
   );
 

@@ -76,7 +76,7 @@ function darkPaletteOf({ brand }: SkinColors): Palette {
       tint => colord(tint).contrast(darkPalette.muted) >= MIN_CONTRAST,
     );
   }
-  const softened = hslToHex(accent.h, Math.min(accent.s, 65), 72);
+  const softened = hslToHex(accent.h, Math.min(accent.s, 50), 72);
   palette.brand = shiftUntil(softened, 1, color =>
     isReadable({ ...palette, brand: color }, pairings.brand),
   );

@@ -31,7 +31,7 @@ export function shadesOf(hue: Hue, name: SkinColorName): string[] {
   );
 }
 
-export const sampleOf = (hue: Hue) => hslToHex(hues[hue], hue === 'grey' ? 0 : 58, 48);
+export const sampleOf = (hue: Hue) => hslToHex(hues[hue], hue === 'grey' ? 0 : 52, 44);
 
 export function nearestHue(color: string): Hue {
   const { h, s } = colord(color).toHsl();

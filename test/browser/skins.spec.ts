@@ -26,7 +26,7 @@ test('a skin applies only once it is saved, and then reaches the agency’s shop
   await save.click();
   await expect(shown(page, /so they can’t be saved/)).toBeVisible();
   await button(page, 'Make it readable').click();
-  await expect(shown(page, /The brand colour is too light/)).toHaveCount(0);
+  await expect(shown(page, /hard to read/)).toHaveCount(0);
 
   await button(page, 'Propose 3 skins').click();
   await expect(page.getByRole('radio', { name: /Forest|Sunset|Plum/ })).toHaveCount(3);

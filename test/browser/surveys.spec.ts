@@ -58,7 +58,7 @@ test('a survey goes from the AI to a sign, whose code takes a guest’s answer t
   await button(page, 'Back').click();
   await button(page, /^About your visit/).click();
   await expect(shown(page, 'The long wait & the 餃子')).toBeVisible();
-  await expect(shown(page, '1 · 100%')).toHaveCount(4);
+  await expect(shown(page, '100% (1)')).toHaveCount(4);
 
   await button(page, 'Edit survey').click();
   await button(page, 'Delete: 5 · Free text').click();

@@ -38,7 +38,7 @@ export class SkinsService {
   }
 
   async save(agencyId: string, skin: SkinInput): Promise<SkinSettings> {
-    if (unreadableColor(skin.colors)) throw new AppError(skinErrors.skin_unreadable);
+    if (unreadableColor(skin.colors)) throw AppError.onField('colors', skinErrors.skin_unreadable);
     await this.database.transaction(async () => {
       await this.images.keepFor(agencyId, { agencyId }, skin.bannerIds.concat(skin.logoId ?? []));
       await this.database.repository(SkinEntity).save({ ...skin, ownerAgencyId: agencyId });

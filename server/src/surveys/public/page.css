@@ -19,6 +19,7 @@ body {
     16px/1.5 system-ui,
     sans-serif;
   overflow-wrap: anywhere;
+  word-break: auto-phrase;
 }
 
 @media (prefers-color-scheme: dark) {
@@ -59,7 +60,6 @@ h2 {
     Georgia,
     serif;
   text-wrap: balance;
-  word-break: auto-phrase;
 }
 
 h2 {
