@@ -140,7 +140,7 @@ test('an agency manages its people and logs out, and an owner confirms a new add
   await button(page, 'Edit: Nroth').click();
   await field(page, 'Name').fill('North');
   await answer(page, 'Save');
-  await expect(entries(page)).toHaveText([/North.*Invited/]);
+  await expect(entries(page)).toHaveText([/North.*Invited/s]);
 
   await tab(page, 'Agency users').click();
   await button(page, 'Invite a user').click();
