@@ -1,3 +1,5 @@
+import { plainPicture, uploadAs } from './pictures';
+
 /** Midday in Tokyo, when notifications go out at once. */
 export const NOON = Date.parse('2027-03-10T03:00:00Z');
 
@@ -21,6 +23,10 @@ export async function addPostingShop(api, options = {}) {
       await publish(postId);
       await api.settle();
       return postId;
+    },
+    async addPhoto() {
+      const file = await plainPicture().jpeg().toBuffer();
+      return (await uploadAs(owner, `/shops/${shopId}/images`, file)).body;
     },
     posts: (filter = 'all') => items(`/shops/${shopId}/posts?filter=${filter}`),
     atGoogle: async () => (await api.readGoogle(shopId)).posts,

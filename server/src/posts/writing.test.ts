@@ -30,6 +30,42 @@ const attempt = (endpoint, input = {}) =>
   shop.owner.attempt(endpoint, { shopId: shop.shopId, ...input });
 const modelWrites = (...texts) => standIn.ai.script('shop_post', texts);
 
+describe('what a person enters', () => {
+  test('takes 1,500 characters, and refuses more or none', async () => {
+    for (const text of [' \n', '🍜'.repeat(1501)]) {
+      const { body } = await shop.owner.attempt(postsApi.create, { shopId: shop.shopId, text });
+      expect(body.fields).toHaveProperty('text');
+    }
+    await shop.post('🍜'.repeat(1500));
+    expect(await shop.posts()).toMatchObject([{ state: 'published' }]);
+  });
+
+  test('a time without an offset is the shop’s, across its clock changes', async () => {
+    const madrid = await addPostingShop(api, { timeZone: 'Europe/Madrid' });
+    const postId = await madrid.write(TEXT);
+    for (const [written, outcome] of [
+      ['2027-03-27T09:00', '2027-03-27T08:00:00.000Z'],
+      ['2027-03-28T09:00', '2027-03-28T07:00:00.000Z'],
+      ['2027-03-28T09:00:00+09:00', '2027-03-28T00:00:00.000Z'],
+      ['2027-10-31T02:30', '2027-10-31T00:30:00.000Z'],
+      ['2027-03-28T02:30', 'schedule_skipped_time'],
+      ['2027-04-31T09:00', 'invalid_input'],
+      ['2027-04-01', 'invalid_input'],
+    ]) {
+      const { body } = await madrid.publish(postId, written);
+      expect(body.scheduledAt ?? body.code, written).toBe(outcome);
+    }
+  });
+
+  test('another shop’s photo is refused', async () => {
+    const { id: imageId } = await (await addPostingShop(api)).addPhoto();
+    const postId = await shop.post(TEXT);
+    const { body } = await shop.owner.attempt(postsApi.edit, { postId, text: TEXT, imageId });
+    expect(body.code).toBe('image_gone');
+    expect(await shop.atGoogle()).toEqual([{ summary: TEXT, state: 'LIVE' }]);
+  });
+});
+
 describe('an AI draft', () => {
   test('is in the display language, and comes from praise with no name in it', async () => {
     const reviews = [

@@ -1,6 +1,6 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { MoreThan } from 'typeorm';
-import { DAY, HOUR } from '@shopbell/shared/durations';
+import { HOUR, WEEK } from '@shopbell/shared/durations';
 import { AutopilotSettingsService } from '../../autopilot/autopilot-settings.service';
 import { AppError } from '../../common/app-error';
 import { Clock } from '../../common/clock';
@@ -19,7 +19,6 @@ export const weeklyPostJob: JobKind<AboutShop> = {
   uniqueBy: ({ shopId }) => shopId,
 };
 
-const WEEK = 7 * DAY;
 const RETRY_WAIT = 3 * HOUR;
 
 @Injectable()
