@@ -24,6 +24,7 @@ async function start({ page, snap, t, language }, options, byGoogle = {}) {
       .click();
   async function visit(key, name, { whole = false, stay = false } = {}) {
     await tap(key);
+    await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
     await snap(name, { whole });
     await expectNoOverflow(page);
     if (!stay) await tap('common.back');
