@@ -103,7 +103,7 @@ test.each(routes)('$name admits only its audience', async ({ name, endpoint }) =
   for (const [caller, token] of Object.entries(callers)) {
     expected[caller] = admitted.includes(caller) ? ADMITTED : caller in signedIn ? 403 : 401;
     found[caller] = (
-      await api.as(token).attempt(endpoint, { ...ids, text: 'Merci', to: 'en' })
+      await api.as(token).attempt(endpoint, { ...ids, text: 'Merci', to: 'en', message: 'Why?' })
     ).status;
   }
   expect(found).toEqual(expected);
