@@ -36,7 +36,7 @@ export const home = {
     needed_one: '1 more five-star review reaches it',
     needed_other: '{{count, number}} more five-star reviews reach it',
     notSet: 'Your goal is set once your first reviews are in.',
-    nearTop: 'Almost perfect. Every five-star review brings you closer.',
+    highest: 'This is the highest goal. Every five-star review brings you closer.',
     held: 'You are at your goal. Keep it up.',
     reached: 'You reached {{goal}} stars!',
     next: 'Your customers noticed. Next stop: {{goal}}.',

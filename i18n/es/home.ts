@@ -36,7 +36,7 @@ export const home = {
     needed_one: 'La alcanzas con 1 reseña más de cinco estrellas',
     needed_other: 'La alcanzas con {{count, number}} reseñas más de cinco estrellas',
     notSet: 'Tu meta se fijará cuando lleguen las primeras reseñas.',
-    nearTop: 'Casi perfecta. Cada reseña de cinco estrellas te acerca más.',
+    highest: 'Es la meta más alta. Cada reseña de cinco estrellas te acerca más.',
     held: 'Estás en tu meta. Sigue así.',
     reached: '¡Has llegado a {{goal}} estrellas!',
     next: 'Tus clientes lo han notado. Próxima meta: {{goal}}.',

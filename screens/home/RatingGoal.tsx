@@ -28,7 +28,7 @@ export function RatingGoal({ rating }: { rating: Rating }) {
 
 function wayAhead({ goal, fiveStarsNeeded }: Rating, t: TFunction): string {
   if (goal === null) return t('home.goal.notSet');
-  if (fiveStarsNeeded === null) return t('home.goal.nearTop');
+  if (fiveStarsNeeded === null) return t('home.goal.highest');
   if (fiveStarsNeeded === 0) return t('home.goal.held');
   return t('home.goal.needed', { count: fiveStarsNeeded });
 }
