@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BottomFade } from './BottomFade';
 import { ClearanceContext, DOCK_HEIGHT } from './clearance';
 
 export interface PageProps {
@@ -22,6 +23,7 @@ export function Page({ header, footer, underDock, children }: PageProps) {
       <ClearanceContext value={clearance}>
         <View className="flex-1">{children}</View>
       </ClearanceContext>
+      {underDock && !footer ? <BottomFade height={bottom + DOCK_HEIGHT} /> : null}
       {footer ? (
         <View className="gap-2 px-gutter pt-3" style={{ paddingBottom: bottom }}>
           {footer}

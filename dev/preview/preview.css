@@ -49,9 +49,27 @@ textarea:focus {
   scrollbar-width: none;
 }
 
-/* react-native-web paints its own colour on the thumb of a switch that is on. */
+/* A phone's switch in place of react-native-web's: a track, then a thumb, then the input. */
+div:has(> input[role='switch']) {
+  width: 48px !important;
+  height: 28px !important;
+}
+div:has(+ div + input[role='switch']) {
+  height: 100% !important;
+  border-radius: 14px !important;
+}
 div:has(+ input[role='switch']) {
+  width: 22px !important;
+  height: 22px !important;
+  margin: 3px !important;
+  left: 0 !important;
   background-color: #fff !important;
+}
+div:has(+ input[role='switch']:checked) {
+  left: 20px !important;
+}
+div:has(+ input[role='switch']:not(:focus-visible)) {
+  box-shadow: none !important;
 }
 
 #panel {
@@ -59,46 +77,70 @@ div:has(+ input[role='switch']) {
 }
 
 @media (min-width: 800px) {
-  body > div,
-  #panel {
-    inset: max(16px, 50% - 422px) auto;
+  body {
+    --columns: 1;
+    --left: calc(50% - 201px - var(--columns) * 183px);
   }
   body > div {
-    left: calc(50% - 384px);
+    inset: max(20px, 50% - 422px) auto;
+    left: var(--left);
     width: 390px;
-    border-radius: 32px;
+    border-radius: 36px;
   }
+  #app {
+    box-shadow:
+      0 0 0 7px #1a1d29,
+      0 18px 48px #1a1d2947;
+  }
+  /* The safe area is read from this element's padding. It keeps titles clear of the corners. */
+  body > div[style*='safe-area-inset'] {
+    padding-top: 14px !important;
+  }
+
   #panel {
-    display: block;
+    display: grid;
+    grid-template-columns: repeat(var(--columns), 330px);
+    align-content: start;
+    gap: 24px 36px;
     position: fixed;
-    left: calc(50% + 40px);
-    width: 344px;
-    overflow-y: auto;
+    inset: 0 0 0 calc(var(--left) + 438px);
+    padding-block: max(28px, 50vh - 414px);
+    overflow: hidden auto;
     font:
-      13px/1.6 'Plus Jakarta Sans',
+      13px/1.5 'Plus Jakarta Sans',
       sans-serif;
-    color: #1a1d29;
+    color: #4a4b55;
   }
   #panel :is(h1, h2) {
-    margin: 20px 0 6px;
-    font: 700 18px Fraunces;
+    margin: 0;
+    font: 700 18px/32px Fraunces;
+    color: #1a1d29;
   }
   #panel h1 {
     font-size: 26px;
   }
+  #panel * + section {
+    margin-top: 20px;
+  }
   #panel p {
-    margin: 4px 0;
+    margin: 2px 0 10px;
     white-space: pre-line;
+  }
+  #panel strong {
+    display: block;
+    font-weight: 600;
+    color: #1a1d29;
   }
   #panel code {
     padding: 2px 6px;
     border-radius: 6px;
     background: #f8f5ee;
+    color: #1a1d29;
     user-select: all;
   }
   #panel button {
     margin: 0 4px 6px 0;
-    padding: 8px 12px;
+    padding: 8px 11px;
     border: 0;
     border-radius: 20px;
     background: #2d4690;
@@ -106,10 +148,32 @@ div:has(+ input[role='switch']) {
     font: inherit;
     cursor: pointer;
   }
-  #panel article {
-    margin-bottom: 8px;
-    padding: 12px;
+  #panel button:hover {
+    filter: brightness(1.1);
+  }
+  #panel :is(article, button.login) {
+    box-sizing: border-box;
+    width: 100%;
+    margin: 0 0 6px;
+    padding: 10px 14px;
     border-radius: 14px;
     background: #f8f5ee;
+    color: inherit;
+    text-align: left;
+    overflow-wrap: anywhere;
+  }
+  #panel [aria-current='true'] {
+    box-shadow: inset 0 0 0 2px #2d4690;
+  }
+  #panel article code {
+    background: #ffe7a0;
+    font-size: 20px;
+    letter-spacing: 2px;
+  }
+}
+
+@media (min-width: 1180px) {
+  body {
+    --columns: 2;
   }
 }

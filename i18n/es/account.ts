@@ -19,7 +19,7 @@ export const account = {
   deletion: {
     warning: 'No se puede deshacer',
     ofOwner:
-      'Se eliminan tu cuenta y tus negocios, con sus borradores, posts, encuestas y ajustes. Tu ficha y las respuestas publicadas siguen en Google.',
+      'Se eliminan tu cuenta y tus negocios, con sus borradores, publicaciones, encuestas y ajustes. Tu ficha y las respuestas publicadas siguen en Google.',
     ofOthers:
       'Se eliminan tu cuenta y sus accesos. Los negocios en los que trabajaste y lo que publicaste se conservan.',
     retype: 'Vuelve a escribir tu correo',

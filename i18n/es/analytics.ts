@@ -89,7 +89,7 @@ export const analytics = {
     title: 'Tus respuestas',
     detail: 'Respondidas: {{answered, number}} de {{total, number}}',
     rate: 'Tasa de respuesta',
-    median: 'Espera mediana',
+    median: 'Tiempo habitual',
     minutes: '{{count}} min',
     hours: '{{count}} h',
     days: '{{count}} días',

@@ -33,7 +33,7 @@ export const common = {
   tabs: {
     Home: 'Inicio',
     Reviews: 'Reseñas',
-    Posts: 'Posts',
+    Posts: 'Publicar',
     Analytics: 'Análisis',
     More: 'Más',
   },

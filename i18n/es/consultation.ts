@@ -5,7 +5,7 @@ export const consultation = {
   },
   starters: {
     month: '¿Cómo va este mes?',
-    rating: '¿Cómo subo mi valoración?',
+    rating: '¿Cómo subo mi nota?',
     next: '¿Qué debería hacer ahora?',
   },
   question: 'Tu pregunta',

@@ -71,7 +71,7 @@ export const diagnosis = {
     unanswered: {
       name: 'Reseñas sin responder',
       why: 'Responder pronto demuestra al próximo cliente que escuchas.',
-      figure: 'Reseñas pendientes',
+      figure: 'Recientes sin responder',
       action: 'Responder reseñas',
     },
     replyRate: {

@@ -1,6 +1,6 @@
 export const home = {
-  monthSoFar: 'En lo que va de {{month}}',
-  dataThrough: 'datos hasta el {{date}}',
+  monthSoFar: 'Mes de {{month}}',
+  dataThrough: 'datos al {{date}}',
   tiles: {
     calls: 'Llamadas',
     reviews: 'Reseñas',
@@ -14,8 +14,8 @@ export const home = {
   monthPending:
     'Google informa con unos días de retraso y aún no hay datos de este mes. Mientras tanto, ves los del mes pasado.',
   inbox: {
-    waiting_one: '1 reseña pendiente',
-    waiting_other: '{{count, number}} reseñas pendientes',
+    waiting_one: '1 reseña te espera',
+    waiting_other: '{{count, number}} reseñas te esperan',
     draftsReady_one: '1 borrador listo para revisar',
     draftsReady_other: '{{count, number}} borradores listos para revisar',
     answer: 'Responder',
@@ -31,7 +31,7 @@ export const home = {
     starting: 'Pidiéndoselas a Google…',
   },
   goal: {
-    title: 'Meta de nota',
+    title: 'Tu meta',
     of: 'de {{goal}}',
     needed_one: 'La alcanzas con 1 reseña más de cinco estrellas',
     needed_other: 'La alcanzas con {{count, number}} reseñas más de cinco estrellas',

@@ -4,7 +4,7 @@ export const keywords = {
   levels: { low: 'Baja', medium: 'Media', high: 'Alta' },
   editor: {
     count: 'Palabras clave: {{found}}',
-    countOfCap: 'Palabras clave {{found}}/{{cap}} · {{level}}',
+    countOfCap: 'Palabras clave {{found}}/{{cap}}\u00a0·\u00a0{{level}}',
     opensSettings: 'Abre la cantidad de palabras clave en los ajustes de respuesta',
     overCap: 'Hay más palabras clave de las que has fijado. Puedes enviarla igualmente.',
   },

@@ -2,7 +2,7 @@ export const link = {
   states: {
     linked: {
       title: 'Conectado con Google',
-      message: 'Las reseñas y las cifras llegan solas, y puedes publicar respuestas y posts.',
+      message: 'Las reseñas y las cifras llegan solas, y puedes responder y publicar desde aquí.',
     },
     broken: {
       title: 'La conexión con Google se ha roto',
@@ -16,7 +16,7 @@ export const link = {
     },
     unlinked: {
       title: 'Sin conexión con Google',
-      message: 'Conecta para recibir reseñas y publicar respuestas y posts.',
+      message: 'Conecta para recibir reseñas, responderlas y publicar novedades.',
     },
   },
   askTheOwner: 'No llegan reseñas nuevas. Pide al propietario que reconecte con Google.',
@@ -28,7 +28,7 @@ export const link = {
     action: 'Desconectar de Google',
     title: '¿Desconectar de Google?',
     message:
-      'Se detienen la importación de reseñas, el piloto automático y los posts programados. El texto de las reseñas desaparece de Shopbell a los 30 días, hasta que vuelvas a conectar. Lo publicado sigue en Google.',
+      'Se detienen la importación de reseñas, el piloto automático y las publicaciones programadas. El texto de las reseñas desaparece de Shopbell a los 30 días, hasta que vuelvas a conectar. Lo publicado sigue en Google.',
     confirm: 'Desconectar',
     done: 'Desconectado',
   },

@@ -15,7 +15,7 @@ export const more = {
   settingsTabs: {
     autopilot: 'Piloto automático',
     reply: 'Respuestas',
-    posts: 'Posts',
+    posts: 'Publicaciones',
     language: 'Idioma',
     devices: 'Dispositivos',
     contact: 'Contacto',

@@ -1,6 +1,6 @@
 export const posts = {
   title: 'Publicación',
-  newTitle: 'Nuevo post',
+  newTitle: 'Nueva publicación',
   add: 'Crear',
   filterLabel: 'Qué publicaciones mostrar',
   filters: {

@@ -35,7 +35,7 @@ export const reply = {
       writing: 'Redactando…',
       saving: 'Guardando…',
       saved: 'Guardado',
-      onDevice: 'Guardado en este móvil',
+      onDevice: 'Guardado en el teléfono',
     },
   },
   ai: {

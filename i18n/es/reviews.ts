@@ -1,6 +1,6 @@
 export const reviews = {
   anonymous: 'Usuario de Google',
-  ratingOnly: 'Solo puntuación',
+  ratingOnly: 'Solo estrellas',
   importing: 'Importando de Google: {{imported}} de {{total}}',
   filters: {
     label: 'Reseñas que se muestran',
@@ -20,7 +20,7 @@ export const reviews = {
     failed: 'No se ha podido abrir el navegador.',
   },
   states: {
-    unanswered: 'Sin respuesta',
+    unanswered: 'Sin responder',
     overdue: '{{days}} días esperando',
     drafted: 'Borrador listo',
     sent: 'Respondida',
@@ -30,7 +30,7 @@ export const reviews = {
     rejected: 'Respuesta rechazada',
   },
   flags: {
-    one_star: 'Reseña de una estrella',
+    one_star: 'Reseña de 1 estrella',
     complaint: 'Posible queja',
     below_threshold: 'Requiere tu respuesta',
   },

@@ -36,7 +36,7 @@ export const setup = {
     title: '¿Cuál es tu negocio?',
     intro: 'Elígelo entre las ubicaciones de tu cuenta de Google.',
     search: 'Buscar por nombre o dirección',
-    action: 'Vincular esta ubicación',
+    action: 'Conectar esta ubicación',
     startOver: 'Volver a entrar en Google',
     linked: 'Conectado con Google',
     unverified: 'Verifica antes esta ubicación en Google.',
@@ -45,13 +45,14 @@ export const setup = {
     takeOver: {
       title: '¿Traer aquí la conexión?',
       message:
-        'Otro negocio de Shopbell está vinculado a esta ubicación. Se desvinculará y recibirá un aviso. Sus datos no se trasladan.',
+        'Otro negocio de Shopbell está conectado a esta ubicación. Se desconectará y recibirá un aviso. Sus datos no se trasladan.',
       confirm: 'Traer la conexión',
     },
   },
   keywords: {
     title: 'Elige tus palabras clave',
-    intro: '¿Por qué quieres que te encuentren? Las respuestas las incluyen cuando encajan.',
+    intro:
+      '¿Con qué búsquedas quieres que te encuentren? Las respuestas las incluyen cuando encajan.',
     later:
       'Si no eliges ninguna, la IA registrará algunas. Puedes cambiarlas cuando quieras en Más.',
     finish: 'Terminar',

@@ -7,7 +7,7 @@ export const staff = {
   empty: {
     title: 'Aún no hay nadie en el equipo',
     message:
-      'Invita a alguien para que te ayude con las reseñas, los posts o la carta. Tú decides qué puede hacer.',
+      'Invita a alguien para que te ayude con las reseñas, las publicaciones o la carta. Tú decides qué puede hacer.',
   },
   addShop: 'Añadir otro negocio',
   dropShop: 'Quitar {{name}}',
@@ -25,8 +25,8 @@ export const staff = {
       detail: 'Leer reseñas y enviar respuestas',
     },
     posts: {
-      name: 'Posts',
-      detail: 'Escribir y publicar posts',
+      name: 'Publicaciones',
+      detail: 'Escribirlas y publicarlas',
     },
     shopInfo: {
       menu: {

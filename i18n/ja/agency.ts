@@ -50,7 +50,7 @@ export const agency = {
     removeOwned:
       '代理店からはアクセスできなくなります。お店とデータはすべてオーナーのもとに残ります。',
     removeOwnerless:
-      'オーナーがまだ参加していないため、お店と Shopbell 上のデータは完全に削除されます。Google 上の情報は残ります。',
+      'オーナーがまだ参加していないため、お店とShopbell上のデータは完全に削除されます。Google上の情報は残ります。',
   },
   subAgencies: {
     add: 'サブ代理店を追加',

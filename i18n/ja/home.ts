@@ -39,10 +39,10 @@ export const home = {
   },
   comparison: {
     title: '新しい口コミ',
-    detail: '{{dates}}と同じ期間で比較',
+    detail: '{{dates}}を、同じ期間で比較',
     thisMonth: '今月',
     lastMonth: '先月',
-    lastYear: '昨年',
+    lastYear: '前年',
   },
   sales: {
     thisMonth: '今月の電話とルート検索から',

@@ -2,7 +2,7 @@ export const link = {
   states: {
     linked: {
       title: 'Googleと連携中です',
-      message: '口コミと数値は自動で取り込まれ、返信や投稿を公開できます。',
+      message: '口コミと数字は自動で取り込まれ、返信や投稿を公開できます。',
     },
     broken: {
       title: 'Google連携が切れています',

@@ -32,7 +32,7 @@ export const reply = {
     status: {
       writing: '作成中…',
       saving: '保存中…',
-      saved: '保存済',
+      saved: '保存済み',
       onDevice: 'この端末に保存済み',
     },
   },

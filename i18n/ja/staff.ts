@@ -35,7 +35,7 @@ export const staff = {
     },
     analytics: {
       name: '分析',
-      detail: '数値と推定売上を見る',
+      detail: '数字と推定売上を見る',
     },
   },
 };

@@ -12,7 +12,7 @@ export const todos = {
   },
   noResults: {
     title: '成果はまだありません',
-    message: '完了した項目が、取り組む前後の数値とともに並びます。',
+    message: '完了した項目が、取り組む前後の数字とともに並びます。',
   },
   progress: {
     title: '進み具合',

@@ -19,7 +19,7 @@ export const voice = {
     tones: { friendly: '気さく', polite: '丁寧', formal: 'フォーマル' },
     length: '長さ',
     lengths: { short: '短め', medium: '標準', long: '長め' },
-    useReviewerName: '投稿者の名前を入れる',
+    useReviewerName: 'お客様の名前を入れる',
   },
   signature: {
     title: '署名',

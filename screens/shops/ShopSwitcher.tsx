@@ -8,11 +8,15 @@ import { Touchable } from '../../components/Touchable';
 import { useShop } from '../../contexts/ShopsContext';
 import { ShopSheet } from './ShopSheet';
 
+/** A title taller than this has wrapped. */
+const ONE_LINE = 48;
+
 /** The shop's name as a page title, under an optional caption. A tap lists the other shops. */
 export function ShopSwitcher({ caption }: { caption?: string }) {
   const { t } = useTranslation();
   const { name } = useShop();
   const [open, setOpen] = useState(false);
+  const [longName, setLongName] = useState<string>();
   return (
     <>
       <Touchable
@@ -26,7 +30,14 @@ export function ShopSwitcher({ caption }: { caption?: string }) {
           </Text>
         ) : null}
         <View className="flex-row items-center gap-1.5">
-          <Text variant="title" numberOfLines={2} className="shrink">
+          <Text
+            variant={name === longName ? 'section' : 'title'}
+            numberOfLines={2}
+            onLayout={({ nativeEvent }) =>
+              nativeEvent.layout.height > ONE_LINE && setLongName(name)
+            }
+            className="shrink"
+          >
             {name}
           </Text>
           <Icon glyph={ChevronDown} />
