@@ -13,6 +13,7 @@ import { InviteEntity } from '../invites/entities/invite.entity';
 import { InvitesService, MEMBERSHIP_LOCK } from '../invites/invites.service';
 import type { LinkEntity } from '../link/entities/link.entity';
 import { LINKS_LOCK, UnlinkingService } from '../link/unlinking.service';
+import { NotificationEntity } from '../notifications/entities/notification.entity';
 import { ShopEntity } from '../shops/entities/shop.entity';
 import { ShopsService } from '../shops/shops.service';
 import { ContactsService } from './contacts.service';
@@ -63,6 +64,7 @@ export class ClientShopsService {
       if (await shops.existsBy({ id: shopId, ownerId: IsNull() })) return this.discard(shopId);
       await shops.update(shopId, { agencyId: null });
       await this.database.repository(ProxySessionEntity).delete({ shopId });
+      await this.database.repository(NotificationEntity).delete({ shopId, proxied: true });
       return null;
     });
     if (endedLink) await this.unlinking.revokeIfUnused(endedLink);

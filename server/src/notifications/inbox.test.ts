@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { accountsApi } from '@shopbell/shared/api/accounts';
+import { clientShopsApi } from '@shopbell/shared/api/agencies';
 import { notificationsApi } from '@shopbell/shared/api/notifications';
+import { staffApi } from '@shopbell/shared/api/staff';
 import { DAY, MINUTE } from '@shopbell/shared/durations';
 import { addTestUser } from '../../../dev/stand-in/test-users';
 import { inboxOf, kindsOf, notifyingStandIn, tokyo } from '../../../test/helpers/notified-shop';
@@ -17,9 +19,9 @@ const { api, standIn, addShop, passTime } = await notifyingStandIn();
 const { app, clock, database } = standIn;
 
 async function addStaff({ shopId }, permissions, language = 'en') {
-  const { userId, token } = await addTestUser(standIn, { role: 'staff', language });
+  const { userId, email, token } = await addTestUser(standIn, { role: 'staff', language });
   await database.repository(StaffGrantEntity).save({ userId, shopId, permissions });
-  return Object.assign(api.as(token), { userId });
+  return Object.assign(api.as(token), { userId, email });
 }
 
 async function startProxy(agencyToken, { shopId }) {
@@ -38,9 +40,9 @@ describe('recipients', () => {
   test('staff hear what their grant covers at delivery, each in their own language', async () => {
     const shop = await addShop();
     const [poster, leaver] = [await addStaff(shop, ['posts']), await addStaff(shop, ['reviews'])];
+    await api.changeGoogle(shop.shopId, { phone: '222' });
     await shop.receive(tokyo(11, '02:00'), { externalId: 'a', stars: 5 });
     await shop.raise('post_failed', randomUUID());
-    await shop.raise('listing_changed');
     await database.repository(StaffGrantEntity).delete({ userId: leaver.userId });
     const newcomer = await addStaff(shop, ['reviews'], 'es');
     await api.settle(tokyo(11, '09:00'));
@@ -67,6 +69,21 @@ describe('recipients', () => {
     await proxy.end();
     await shop.raise('post_awaiting_approval');
     expect(await kindsOf(agency)).toEqual(['listing_changed', 'post_rejected']);
+  });
+
+  test('staff and an agency that lose a shop keep none of its news', async () => {
+    const shop = await addShop({ agency: true });
+    const { shopId, owner } = shop;
+    const [leaver, stayer] = [await addStaff(shop, ['posts']), await addStaff(shop, ['posts'])];
+    const agency = api.as(shop.agencyToken);
+    const heard = () => Promise.all([leaver, agency, stayer, owner].map(kindsOf));
+    await startProxy(shop.agencyToken, shop);
+    await shop.raise('post_failed');
+    expect((await heard()).flat()).toHaveLength(4);
+
+    await owner.call(staffApi.remove, { shopId, email: leaver.email });
+    await agency.call(clientShopsApi.remove, { shopId });
+    expect(await heard()).toEqual([[], [], ['post_failed'], ['post_failed']]);
   });
 
   test('waiting for news keeps no idle proxy alive', async () => {

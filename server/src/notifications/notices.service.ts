@@ -34,6 +34,11 @@ export class NoticesService {
       .update({ shopId, subjectIds: ArrayContains([subjectId]) }, { mailDueAt: null });
   }
 
+  /** Drops the news of one kind that waits for the morning. */
+  async cancel({ shopId, kind }: Notice): Promise<void> {
+    await this.database.repository(NoticeEntity).delete({ shopId, kind });
+  }
+
   /** A notice for later. The sweep delivers it if it still holds then. */
   async plan(notice: Notice, dueAt: Date): Promise<void> {
     await this.database.repository(NoticeEntity).insert({ ...notice, dueAt });

@@ -14,6 +14,7 @@ import { Database } from '../common/database/database';
 import type { Caller } from '../common/http/access';
 import { InviteEntity } from '../invites/entities/invite.entity';
 import { InvitesService, MEMBERSHIP_LOCK } from '../invites/invites.service';
+import { NotificationEntity } from '../notifications/entities/notification.entity';
 import { ShopEntity } from '../shops/entities/shop.entity';
 import { AdministeredShops } from './administered-shops';
 import { isInvite, StaffRoster, type Seat } from './staff-roster';
@@ -98,9 +99,13 @@ export class StaffService {
   }
 
   private async vacate(seat: Seat): Promise<void> {
-    await (isInvite(seat)
-      ? this.database.repository(InviteEntity).delete(seat.id)
-      : this.grants().delete({ userId: seat.userId, shopId: seat.shopId }));
+    if (isInvite(seat)) {
+      await this.database.repository(InviteEntity).delete(seat.id);
+      return;
+    }
+    const theirs = { userId: seat.userId, shopId: seat.shopId };
+    await this.grants().delete(theirs);
+    await this.database.repository(NotificationEntity).delete(theirs);
   }
 
   private grants() {

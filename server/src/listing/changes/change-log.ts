@@ -50,6 +50,8 @@ export class ChangeLog {
       await this.rows().update(over.id, outcomeOf(over, textOf(current, over.field)));
     }
 
+    const notice = { shopId, kind: 'listing_changed' } as const;
+    if (found.length === 0) return this.notices.cancel(notice);
     const fresh = found.filter(difference => !isAmong(alerts, difference));
     if (fresh.length === 0) return;
     const raised = {
@@ -59,7 +61,7 @@ export class ChangeLog {
       createdAt: this.clock.now(),
     } as const;
     await this.rows().insert(fresh.map(difference => ({ ...difference, ...raised })));
-    await this.notices.raise({ shopId, kind: 'listing_changed' });
+    await this.notices.raise(notice);
   }
 
   async recordEdit(
