@@ -11,7 +11,12 @@ export async function spawnServer(
     env: { PATH: process.env.PATH, ...env },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
-  const exited = once(child, 'exit');
+  const kill = () => child.kill('SIGKILL');
+  process.prependListener('exit', kill);
+  const exitCode = once(child, 'exit').then(() => {
+    process.off('exit', kill);
+    return child.exitCode;
+  });
   let output = '';
 
   const url = await new Promise<string>((resolve, reject) => {
@@ -20,12 +25,12 @@ export async function spawnServer(
       const [, address] = announcement.exec(text) ?? [];
       if (address) resolve(address);
     });
-    void exited.then(() => reject(new Error(`The server ended before it was ready:\n${output}`)));
+    void exitCode.then(() => reject(new Error(`The server ended before it was ready:\n${output}`)));
   });
 
   async function stop(signal: NodeJS.Signals = 'SIGTERM') {
     child.kill(signal);
-    await exited;
+    await exitCode;
   }
-  return { url, pid: child.pid, stop, output: () => output };
+  return { url, pid: child.pid, stop, exitCode, output: () => output };
 }

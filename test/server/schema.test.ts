@@ -28,3 +28,12 @@ test('every reference says what deletion does to it', async () => {
   );
   expect(undecided).toEqual([]);
 });
+
+test('every reference leads an index, so that a deletion reads no whole table', async () => {
+  const unindexed = await database.rows(
+    `SELECT conname FROM pg_constraint
+     WHERE contype = 'f' AND connamespace = 'public'::regnamespace
+       AND NOT EXISTS (SELECT FROM pg_index WHERE indrelid = conrelid AND indkey[0] = conkey[1])`,
+  );
+  expect(unindexed).toEqual([]);
+});

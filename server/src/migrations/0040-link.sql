@@ -21,6 +21,8 @@ CREATE TABLE consent_requests (
   "codeVerifier" text NOT NULL,
   "expiresAt" timestamptz NOT NULL
 );
+CREATE INDEX ON consent_requests ("shopId");
+CREATE INDEX ON consent_requests ("userId");
 
 CREATE TABLE link_tickets (
   "ticketHash" text PRIMARY KEY,
@@ -30,3 +32,5 @@ CREATE TABLE link_tickets (
   locations jsonb,
   "expiresAt" timestamptz NOT NULL
 );
+CREATE INDEX ON link_tickets ("shopId");
+CREATE INDEX ON link_tickets ("userId");

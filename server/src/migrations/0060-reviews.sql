@@ -48,6 +48,7 @@ CREATE INDEX reviews_flagged ON reviews ("shopId", "createdAt", id)
   WHERE "deletedAt" IS NULL AND NOT answered AND "flagReason" IS NOT NULL;
 CREATE INDEX reviews_in_moderation ON reviews ("moderationCheckAt")
   WHERE "deletedAt" IS NULL AND "replyModeration" = 'pending';
+CREATE INDEX ON reviews ("fetchedAt") WHERE "blankedDigest" IS NULL;
 CREATE INDEX ON reviews ("repliedByUserId") WHERE "repliedByUserId" IS NOT NULL;
 
 CREATE TABLE review_imports (

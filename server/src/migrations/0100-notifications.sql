@@ -25,3 +25,4 @@ CREATE TABLE notifications (
 CREATE INDEX ON notifications ("userId", "createdAt", id);
 CREATE INDEX ON notifications ("shopId", "createdAt");
 CREATE INDEX ON notifications ("mailDueAt") WHERE "mailDueAt" IS NOT NULL;
+CREATE INDEX ON notifications ("userId") WHERE NOT seen;

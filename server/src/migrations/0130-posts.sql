@@ -44,3 +44,5 @@ CREATE TABLE illustrations (
   failure jsonb,
   "createdAt" timestamptz NOT NULL
 );
+CREATE INDEX ON illustrations ("shopId");
+CREATE INDEX ON illustrations ("imageId");

@@ -29,6 +29,7 @@ CREATE TABLE field_changes (
   "createdAt" timestamptz NOT NULL
 );
 CREATE INDEX ON field_changes ("shopId", position);
+CREATE INDEX ON field_changes ("decidedBy") WHERE "decidedBy" IS NOT NULL;
 CREATE UNIQUE INDEX ON field_changes ("shopId", field) WHERE state = 'pending' AND NOT outdated;
 
 CREATE TABLE menu_items (

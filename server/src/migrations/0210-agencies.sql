@@ -8,3 +8,4 @@ CREATE TABLE address_changes (
   guesses integer NOT NULL,
   "expiresAt" timestamptz NOT NULL
 );
+CREATE INDEX ON address_changes ("agencyId");

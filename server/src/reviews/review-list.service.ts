@@ -19,7 +19,8 @@ function conditionsOf(query: ReviewListQuery, bind: (value: unknown) => string):
     praised && `${bind(praised)} = ANY(r.praised)`,
     criticised && `${bind(criticised)} = ANY(r.criticised)`,
     since && `r."createdAt" >= ${bind(new Date(since))}`,
-    search && `${searchedText} ~ ${bind(searchPattern(search))}`,
+    // With `~`, PostgreSQL expects few matches and reads every review instead of stopping at a page.
+    search && `regexp_match(${searchedText}, ${bind(searchPattern(search))}) IS NOT NULL`,
     after && `(r."createdAt", r.id) < (${bind(after.createdAt)}, ${bind(after.id)})`,
   ]
     .filter(Boolean)

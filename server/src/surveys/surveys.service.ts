@@ -6,7 +6,6 @@ import { Settings } from '../common/config/settings';
 import { Database } from '../common/database/database';
 import { pageNewestFirst } from '../common/database/paging';
 import { randomToken } from '../common/security/tokens';
-import { SurveyAnswerEntity } from './entities/survey-answer.entity';
 import { SurveyEntity } from './entities/survey.entity';
 import { reviseQuestions } from './revise-questions';
 
@@ -28,7 +27,8 @@ export class SurveysService {
   async list(shopId: string, query: PageQuery): Promise<Page<Survey>> {
     const ofShop = this.surveys().createQueryBuilder('survey').where({ shopId });
     const { items, nextCursor } = await pageNewestFirst(ofShop, query);
-    return { items: await Promise.all(items.map(survey => this.present(survey))), nextCursor };
+    const counts = await this.countAnswers(items);
+    return { items: items.map(survey => this.withCount(survey, counts)), nextCursor };
   }
 
   create(shopId: string, { title, questions }: SurveyInput): Promise<SurveyEntity> {
@@ -62,11 +62,21 @@ export class SurveysService {
   }
 
   async present(survey: SurveyEntity): Promise<Survey> {
+    return this.withCount(survey, await this.countAnswers([survey]));
+  }
+
+  private withCount(survey: SurveyEntity, counts: Map<string, number>): Survey {
     const { retiredQuestions, createdAt, ...shown } = survey;
-    const answerCount = await this.database
-      .repository(SurveyAnswerEntity)
-      .countBy({ surveyId: survey.id });
+    const answerCount = counts.get(survey.id) ?? 0;
     return { ...shown, url: this.urlOf(survey), answerCount, createdAt: createdAt.toISOString() };
+  }
+
+  private async countAnswers(surveys: SurveyEntity[]): Promise<Map<string, number>> {
+    const rows = await this.database.rows<{ surveyId: string; count: number }>(
+      `SELECT "surveyId", count(*) FROM survey_answers WHERE "surveyId" = ANY($1) GROUP BY "surveyId"`,
+      [surveys.map(({ id }) => id)],
+    );
+    return new Map(rows.map(({ surveyId, count }) => [surveyId, count]));
   }
 
   private async answeredAmong(surveyId: string, questions: Question[]): Promise<Question[]> {

@@ -211,6 +211,15 @@ describe('answering', () => {
   });
 });
 
+test('the list gives each survey its own count of answers', async () => {
+  const [answered, untouched] = [await addSurvey(), await addSurvey()];
+  await answered.answer({ rating: 5 });
+  await answered.answer({ rating: 4 });
+  const { items } = await owner.call(surveysApi.list, { shopId, limit: 100 });
+  const counts = Object.fromEntries(items.map(({ id, answerCount }) => [id, answerCount]));
+  expect(counts).toMatchObject({ [answered.id]: 2, [untouched.id]: 0 });
+});
+
 test('edits keep old answers readable, and the printed address working', async () => {
   const survey = await addSurvey();
   await survey.answer({ rating: 4, source: '紹介', liked: ['味', '価格'] });
