@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import axios from 'axios';
 import { useState } from 'react';
 
@@ -16,6 +17,8 @@ export function Arrivals() {
     setStatus('On its way…');
     const { data } = await axios.post<{ author: string }>('/__dev/demo/review', { kind });
     setStatus(`A review by ${data.author} is in Reviews.`);
+    // At night no notification tells the app, so it reads again as if just opened.
+    focusManager.onFocus();
   }
 
   return (

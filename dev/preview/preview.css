@@ -79,10 +79,11 @@ div:has(+ input[role='switch']:not(:focus-visible)) {
 @media (min-width: 800px) {
   body {
     --columns: 1;
+    --top: max(20px, 50vh - 422px);
     --left: calc(50% - 201px - var(--columns) * 183px);
   }
   body > div {
-    inset: max(20px, 50% - 422px) auto;
+    inset: var(--top) auto;
     left: var(--left);
     width: 390px;
     border-radius: 36px;
@@ -92,9 +93,9 @@ div:has(+ input[role='switch']:not(:focus-visible)) {
       0 0 0 7px #1a1d29,
       0 18px 48px #1a1d2947;
   }
-  /* The safe area is read from this element's padding. It keeps titles clear of the corners. */
+  /* The window's safe area is read from this element. It keeps titles clear of the corners. */
   body > div[style*='safe-area-inset'] {
-    padding-top: 14px !important;
+    padding-top: calc(var(--top) + 12px) !important;
   }
 
   #panel {
@@ -104,7 +105,7 @@ div:has(+ input[role='switch']:not(:focus-visible)) {
     gap: 24px 36px;
     position: fixed;
     inset: 0 0 0 calc(var(--left) + 438px);
-    padding-block: max(28px, 50vh - 414px);
+    padding-block: calc(var(--top) + 8px);
     overflow: hidden auto;
     font:
       13px/1.5 'Plus Jakarta Sans',

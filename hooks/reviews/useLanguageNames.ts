@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { TextLanguage } from '@shopbell/shared/languages';
+import { capitalised } from '../../utils/capitalised';
 
-/** Spanish gives a language's name a capital only where it stands alone or first. */
 export function useLanguageNames() {
   const { t } = useTranslation();
   const nameOf = (language: TextLanguage): string => t(`languages.${language}`);
-  const titleOf = (language: TextLanguage) =>
-    nameOf(language).replace(/^./, initial => initial.toUpperCase());
+  const titleOf = (language: TextLanguage) => capitalised(nameOf(language));
   return { nameOf, titleOf };
 }

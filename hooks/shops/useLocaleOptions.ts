@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { shopsApi } from '@shopbell/shared/api/shops';
+import { capitalised } from '../../utils/capitalised';
 import { useEndpoint } from '../api/useEndpoint';
 
 export function useLocaleOptions() {
@@ -12,7 +13,7 @@ export function useLocaleOptions() {
       })),
       currencies: (data?.currencies ?? []).map(({ code, name }) => ({
         value: code,
-        label: `${name} (${code})`,
+        label: `${capitalised(name)} (${code})`,
       })),
     }),
     [data],

@@ -23,7 +23,7 @@ export const agency = {
   contact: {
     awaiting: 'Pendiente de confirmar: {{email}}',
     inviteHint: 'Enviaremos una invitación a esta dirección.',
-    changeHint: 'Inicia sesión con {{email}}. Solo cambiará cuando lo confirme en la aplicación.',
+    changeHint: 'Ahora accede con {{email}}. Solo cambiará cuando lo confirme en la aplicación.',
     invite: 'Enviar invitación',
     addAndInvite: 'Añadir e invitar',
     ask: 'Pedir confirmación',

@@ -1,6 +1,6 @@
 export const posts = {
   title: 'Publicación',
-  newTitle: 'Nueva publicación',
+  newTitle: 'Publicación',
   add: 'Crear',
   filterLabel: 'Qué publicaciones mostrar',
   filters: {
