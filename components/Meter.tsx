@@ -1,3 +1,4 @@
+import { clamp } from '@shopbell/shared/numbers/arithmetic';
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
@@ -11,7 +12,7 @@ interface Props {
 }
 
 export function Meter({ label, share, tone = 'brand' }: Props) {
-  const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
+  const percent = Math.round(clamp(share, 0, 1) * 100);
   return (
     <View
       accessible

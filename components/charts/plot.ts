@@ -1,3 +1,4 @@
+import { clamp } from '@shopbell/shared/numbers/arithmetic';
 import { scaleBand, scaleLinear } from 'd3-scale';
 import { widthInEms } from './textWidth';
 
@@ -43,7 +44,6 @@ export function layOutPlot(points: ChartPoint[], { domain, formatTick }: ValueAx
     slotWidth,
     y,
     x: ({ key }: ChartPoint) => (slots(key) ?? left) + slotWidth / 2,
-    pointAt: (x: number) =>
-      points[Math.min(points.length - 1, Math.max(0, Math.floor((x - left) / slotWidth)))],
+    pointAt: (x: number) => points[clamp(Math.floor((x - left) / slotWidth), 0, points.length - 1)],
   };
 }

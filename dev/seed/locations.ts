@@ -1,7 +1,7 @@
 import { IsNull } from 'typeorm';
-import { dayIn } from '../../server/src/analytics/shop-days';
 import type { Clock } from '../../server/src/common/clock';
 import { Jobs } from '../../server/src/common/jobs/jobs';
+import { dayIn } from '../../server/src/common/shop-time';
 import { ReviewEntity } from '../../server/src/reviews/entities/review.entity';
 import { pollJob } from '../../server/src/reviews/import/import.jobs';
 import type { FakeLocation } from '../fakes/google/directory';

@@ -12,7 +12,7 @@ import { cutIntoBuckets } from '@shopbell/shared/numbers/ranges';
 import type { MonthlyTerm } from '../fakes/google/performance';
 import type { DailyMetrics } from '../../server/src/integrations/google/google-performance';
 
-export interface Audience {
+interface Audience {
   /** The same seed always gives the same figures. */
   seed: string;
   today: Day;

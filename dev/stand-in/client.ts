@@ -8,7 +8,7 @@ import {
 import type { SentMail } from '../fakes/fake-smtp';
 import type { Fault } from '../fakes/faults';
 
-export interface Answer {
+interface Answer {
   status: number;
   body: unknown;
 }

@@ -10,7 +10,7 @@ import { TEST_PASSWORD } from './test-logins';
 const passwordHash = hash(TEST_PASSWORD);
 const FAR_FUTURE = new Date('2999-01-01');
 
-export interface TestUser {
+interface TestUser {
   userId: string;
   email: string;
   token: string;

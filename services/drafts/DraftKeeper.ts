@@ -6,7 +6,7 @@ import { createStore } from '../store';
 
 const TYPING_PAUSE = 700;
 
-export type Wording = Pick<ReplyDraft, 'text' | 'lang'>;
+type Wording = Pick<ReplyDraft, 'text' | 'lang'>;
 
 /** What the server does not have yet. It is on the device for as long as it exists. */
 interface Edit extends Wording {
@@ -29,7 +29,7 @@ interface DraftState {
   arrivals: number;
 }
 
-export interface DraftPlaces {
+interface DraftPlaces {
   device: Pick<AsyncStorage, 'getItem' | 'setItem' | 'removeItem'>;
   saveOnServer: (edit: DraftEditInput) => Promise<ReplyDraft>;
 }

@@ -5,7 +5,7 @@ import type { DraftKeeper } from './DraftKeeper';
 
 export type DraftWish = Omit<DraftRequestInput, 'baseText'>;
 
-export type AskModel = (
+type AskModel = (
   request: DraftRequestInput,
   listening: { onProgress: (progress: DraftProgress) => void; signal: AbortSignal },
 ) => Promise<ReplyDraft>;

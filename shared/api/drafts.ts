@@ -15,7 +15,7 @@ import { post, put } from './endpoint';
 import { defineErrors } from './errors';
 
 /** A draft may run past Google's limit while it is being edited; only sending is refused. */
-export const MAX_DRAFT_LENGTH = 10_000;
+const MAX_DRAFT_LENGTH = 10_000;
 
 export const rewrites = ['shorter', 'warmer', 'formal'] as const;
 export type Rewrite = (typeof rewrites)[number];

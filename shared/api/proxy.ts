@@ -8,7 +8,7 @@ export interface ShopProxy {
   shopName: string;
 }
 
-export class ProxyInput {
+class ProxyInput {
   @IdField() shopId!: string;
 }
 

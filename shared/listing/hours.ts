@@ -27,7 +27,7 @@ export const minutesOf = (time: string): number =>
 export const timeAt = (minutes: number): string =>
   [Math.floor(minutes / 60) % 24, minutes % 60].map(n => String(n).padStart(2, '0')).join(':');
 
-export const lengthOf = ({ open, close }: Period): number =>
+const lengthOf = ({ open, close }: Period): number =>
   (minutesOf(close) - minutesOf(open) + DAY_MINUTES) % DAY_MINUTES || DAY_MINUTES;
 
 /** Closing at midnight is not overnight: it ends the same day. */

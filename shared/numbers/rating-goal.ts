@@ -1,3 +1,5 @@
+import { clamp } from './arithmetic';
+
 /** A shop's reviews as whole numbers, so that a mean of 4.296 is never taken for 4.3. */
 export interface Ratings {
   count: number;
@@ -36,7 +38,7 @@ export function fiveStarsNeeded(goal: number, { count, starSum }: Ratings): numb
 
 /** From 0 to 1. */
 export const goalProgress = (goal: number, ratings: Ratings): number =>
-  Math.min(1, Math.max(0, 1 - (goal - meanTenths(ratings)) / RUN_UP));
+  clamp(1 - (goal - meanTenths(ratings)) / RUN_UP, 0, 1);
 
 /** Cut to two decimals: rounding would show 4.30 beside a goal of 4.3 that is still ahead. */
 export const shownMean = ({ count, starSum }: Ratings): number | null =>

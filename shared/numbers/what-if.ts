@@ -4,7 +4,7 @@ import { countLeads, PER_MILLE, revenueOf, salesPerMille, type Leads } from './s
 /** In minor units. */
 export const MAX_SALES_TARGET = 1_000_000_000_000;
 
-export interface LeadsNeeded extends Leads {
+interface LeadsNeeded extends Leads {
   /** How many of them are beyond what the shop gets now. */
   more: Leads;
 }

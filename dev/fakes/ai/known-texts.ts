@@ -4,7 +4,7 @@ import type { Localized, TextLanguage } from '@shopbell/shared/languages';
 export type Translations = Partial<Record<TextLanguage, string>>;
 
 /** A review or a reply, or a sentence of one, that the fake understands because it was told. */
-export interface KnownText {
+interface KnownText {
   /** The same words in each language, the original included. */
   translations: Translations;
   praised?: ReviewTopic[];

@@ -1,10 +1,10 @@
 import { Any, LessThan } from 'typeorm';
 import type { NotificationKind } from '@shopbell/shared/api/notifications';
 import { DAY, HOUR } from '@shopbell/shared/durations';
+import { isDaytime } from '../../../server/src/common/shop-time';
 import { DeliveryService } from '../../../server/src/notifications/delivery.service';
 import { NoticeEntity } from '../../../server/src/notifications/entities/notice.entity';
 import { NotificationEntity } from '../../../server/src/notifications/entities/notification.entity';
-import { isDaytime } from '../../../server/src/notifications/hours';
 import { LiveService } from '../../../server/src/notifications/live.service';
 import { NoticesService } from '../../../server/src/notifications/notices.service';
 import { Recipients } from '../../../server/src/notifications/recipients';

@@ -2,7 +2,7 @@ import type { SelectQueryBuilder } from 'typeorm';
 import type { DirectoryQuery } from '@shopbell/shared/api/agencies';
 import type { Page } from '@shopbell/shared/api/page';
 import { pageNewestFirst, type Position } from '../common/database/paging';
-import { searchPattern } from '../reviews/search-pattern';
+import { searchPattern } from '../common/database/search-pattern';
 
 /** A page of the rows whose `searchedSql` holds the query's words. */
 export function directoryPage<Row extends Position>(

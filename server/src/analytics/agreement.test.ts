@@ -7,7 +7,7 @@ import { DAY, MINUTE } from '@shopbell/shared/durations';
 import { addDays } from '@shopbell/shared/numbers/calendar';
 import { rangeMonths } from '@shopbell/shared/numbers/ranges';
 import { figuresStandIn, review } from '../../../test/helpers/figures';
-import { boundsOf, dayIn } from './shop-days';
+import { boundsOf, dayIn } from '../common/shop-time';
 
 const { standIn, shopAt } = await figuresStandIn();
 

@@ -5,10 +5,10 @@ import type { Day, Span } from '@shopbell/shared/numbers/calendar';
 import { AppError } from '../common/app-error';
 import { Clock } from '../common/clock';
 import { Database, prepared } from '../common/database/database';
+import { dayIn } from '../common/shop-time';
 import type { ShopEntity } from '../shops/entities/shop.entity';
 import { lastReportedDay } from './coverage';
 import type { SalesAssumptionsEntity } from './entities/sales-assumptions.entity';
-import { dayIn } from './shop-days';
 
 interface ShopSettings extends Pick<
   ShopEntity,

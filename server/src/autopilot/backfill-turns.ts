@@ -1,8 +1,9 @@
+import { clamp } from '@shopbell/shared/numbers/arithmetic';
 import moment from 'moment-timezone';
 import { BACKFILL_PER_DAY } from '@shopbell/shared/api/autopilot';
 import { HOUR, MINUTE } from '@shopbell/shared/durations';
+import { daytime } from '../common/shop-time';
 
-const HOURS = { first: 9, last: 21 };
 const GAP = { shortest: 10 * MINUTE, longest: HOUR };
 
 /**
@@ -12,9 +13,9 @@ const GAP = { shortest: 10 * MINUTE, longest: HOUR };
 export function backfillTurns(since: Date, now: Date, timeZone: string): number {
   const today = moment.tz(now, timeZone);
   const at = (hour: number) => today.clone().hour(hour).startOf('hour').valueOf();
-  const start = today.isSame(since, 'day') ? since.getTime() : at(HOURS.first);
-  const evenGap = (at(HOURS.last) - start) / BACKFILL_PER_DAY;
-  const gap = Math.min(Math.max(evenGap, GAP.shortest), GAP.longest);
+  const start = today.isSame(since, 'day') ? since.getTime() : at(daytime.from);
+  const evenGap = (at(daytime.until) - start) / BACKFILL_PER_DAY;
+  const gap = clamp(evenGap, GAP.shortest, GAP.longest);
   const turns = Math.floor((now.getTime() - start) / gap) + 1;
-  return Math.min(Math.max(turns, 0), BACKFILL_PER_DAY);
+  return clamp(turns, 0, BACKFILL_PER_DAY);
 }

@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { LessThanOrEqual } from 'typeorm';
 import type { HoldReason } from '@shopbell/shared/api/autopilot';
+import { nextAttemptAt } from '../common/back-off';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
-import { nextAttemptAt } from '../keywords/next-attempt';
 import { ReplyWriteEntity } from '../replies/entities/reply-write.entity';
 import { ReviewEntity } from '../reviews/entities/review.entity';
 import { AutopilotCaseEntity } from './entities/autopilot-case.entity';

@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { And, In, LessThan, MoreThanOrEqual } from 'typeorm';
-import { boundsOf, dayIn } from '../analytics/shop-days';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
+import { boundsOf, dayIn } from '../common/shop-time';
 import { mayHaveArrived } from '../replies/write-log';
 import type { ShopEntity } from '../shops/entities/shop.entity';
 import { CaseBook } from './case-book';

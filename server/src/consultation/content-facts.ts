@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { firstCharacters } from '@shopbell/shared/text';
 import { IsNull } from 'typeorm';
 import { toMajorUnits } from '@shopbell/shared/numbers/currency';
 import { Database } from '../common/database/database';
@@ -9,7 +10,7 @@ import { ReviewEntity } from '../reviews/entities/review.entity';
 
 const MOST = { reviews: 12, posts: 5, menuItems: 40, characters: 300 };
 
-const excerpt = (text: string) => [...text].slice(0, MOST.characters).join('');
+const excerpt = (text: string) => firstCharacters(text, MOST.characters);
 
 /** A sample of what is written by and about a shop, small enough for every prompt. */
 @Injectable()
@@ -42,13 +43,11 @@ export class ContentFacts {
   }
 
   async firstMenuItems(shopId: string) {
-    const items = await this.database
-      .repository(MenuItemEntity)
-      .find({
-        where: { shopId, removed: false },
-        order: { position: 'ASC' },
-        take: MOST.menuItems,
-      });
+    const items = await this.database.repository(MenuItemEntity).find({
+      where: { shopId, removed: false },
+      order: { position: 'ASC' },
+      take: MOST.menuItems,
+    });
     return items.map(({ name, price, currency }) => ({
       name,
       price: `${toMajorUnits(price, currency)} ${currency}`,

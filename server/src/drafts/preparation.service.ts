@@ -1,8 +1,8 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { LessThanOrEqual } from 'typeorm';
-import { HOUR, MINUTE } from '@shopbell/shared/durations';
 import { isBlank } from '@shopbell/shared/text';
 import { AppError } from '../common/app-error';
+import { waitAfter } from '../common/back-off';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
 import { isOutage } from '../integrations/ai/ai-failures';
@@ -77,7 +77,7 @@ export class PreparationService {
   private async planRetry(reviewId: string, isNeeded: boolean): Promise<unknown> {
     const { failures = 0 } = (await this.retries().findOneBy({ reviewId })) ?? {};
     if (!isNeeded || failures >= MAX_RETRIES) return this.retries().delete({ reviewId });
-    const retryAt = this.clock.after(Math.min(MINUTE * 2 ** failures, HOUR));
+    const retryAt = this.clock.after(waitAfter(failures));
     return this.retries().upsert({ reviewId, failures: failures + 1, retryAt }, ['reviewId']);
   }
 

@@ -21,7 +21,7 @@ export type Place =
   | { kind: 'agency'; agencyId: string };
 
 /** The operator's command has no user. The mail is written in the inviter's language. */
-export interface Inviter {
+interface Inviter {
   userId?: string;
   language: DisplayLanguage;
 }
@@ -74,13 +74,11 @@ export class InvitesService {
     const code = this.shortCodes.draw();
     const names = invites.map(invite => presentInvite(invite).name).join(' / ');
     await this.mailer.send(first.email, inviteLetter(first.kind, names, code)[inviter.language]);
-    await this.database
-      .repository(InviteEntity)
-      .update(where, {
-        codeHash: this.shortCodes.hash(code),
-        guesses: 0,
-        expiresAt: this.expiry(),
-      });
+    await this.database.repository(InviteEntity).update(where, {
+      codeHash: this.shortCodes.hash(code),
+      guesses: 0,
+      expiresAt: this.expiry(),
+    });
   }
 
   /** For a first mail, whose failure must not undo what was made. Says whether it went out. */

@@ -2,6 +2,7 @@ import { Injectable, Logger } from '@nestjs/common';
 import { LessThanOrEqual } from 'typeorm';
 import type { Spelling } from '@shopbell/shared/api/keywords';
 import type { TextLanguage } from '@shopbell/shared/languages';
+import { nextAttemptAt } from '../common/back-off';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
 import { OnEvent, Sweep, type JobKind } from '../common/jobs/declarations';
@@ -13,7 +14,6 @@ import { keywordAdded, keywordsChanged, type AboutKeyword } from './keywords.eve
 import { spellingsPrompt, spellingsShape } from './keywords.prompts';
 import { KeywordsService } from './keywords.service';
 import { mergeSpellings } from './merge-spellings';
-import { nextAttemptAt } from './next-attempt';
 import { wellWritten } from './vetting';
 
 // prettier-ignore

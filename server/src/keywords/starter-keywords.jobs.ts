@@ -1,5 +1,6 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { IsNull, LessThanOrEqual, Not } from 'typeorm';
+import { nextAttemptAt } from '../common/back-off';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
 import { OnEvent, Sweep, type JobKind } from '../common/jobs/declarations';
@@ -7,7 +8,6 @@ import { Jobs } from '../common/jobs/jobs';
 import { setupCompleted, type AboutShop } from '../shops/shops.events';
 import { StarterKeywordsEntity } from './entities/starter-keywords.entity';
 import { KeywordsService } from './keywords.service';
-import { nextAttemptAt } from './next-attempt';
 import { SuggestionsService } from './suggestions.service';
 
 const STARTER_COUNT = 3;

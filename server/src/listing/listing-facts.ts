@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import type { ListingValues } from '@shopbell/shared/listing/values';
 import type { Day } from '@shopbell/shared/numbers/calendar';
-import { dayIn } from '../analytics/shop-days';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
+import { dayIn } from '../common/shop-time';
 import { ShopsService } from '../shops/shops.service';
 import { ListingEntity } from './entities/listing.entity';
 

@@ -1,9 +1,9 @@
 import type { NotificationKind } from '@shopbell/shared/api/notifications';
+import { isDaytime } from '../common/shop-time';
 import type { ReviewEntity } from '../reviews/entities/review.entity';
 import type { ShopEntity } from '../shops/entities/shop.entity';
 import type { NoticeEntity } from './entities/notice.entity';
 import type { Message } from './entities/notification.entity';
-import { isDaytime } from './hours';
 
 type Review = Pick<ReviewEntity, 'id' | 'answered' | 'flagReason' | 'replyModeration'>;
 

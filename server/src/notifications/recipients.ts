@@ -5,7 +5,7 @@ import { PROXY_IDLE_LIFETIME } from '../access/standing.service';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
 
-export interface Recipient {
+interface Recipient {
   userId: string;
   proxied: boolean;
   /** Null for the owner and for a proxy, who hear everything. */

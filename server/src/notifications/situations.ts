@@ -2,10 +2,10 @@ import { Injectable } from '@nestjs/common';
 import { Any, IsNull } from 'typeorm';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
+import { isDaytime } from '../common/shop-time';
 import { ReviewEntity } from '../reviews/entities/review.entity';
 import { ShopEntity } from '../shops/entities/shop.entity';
 import type { Situation } from './compose';
-import { isDaytime } from './hours';
 
 /** Reads what decides whether news is told now: the hour at its shop, and the state of its subject. */
 @Injectable()

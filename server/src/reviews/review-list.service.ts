@@ -3,8 +3,8 @@ import { DEFAULT_PAGE_SIZE, type Page } from '@shopbell/shared/api/page';
 import type { Review, ReviewListQuery } from '@shopbell/shared/api/reviews';
 import { Database, prepared, type PreparedQuery } from '../common/database/database';
 import { readCursor, toPage } from '../common/database/paging';
+import { searchPattern } from '../common/database/search-pattern';
 import { filterConditions, reviewColumns, reviewsWithDrafts } from './review-sql';
-import { searchPattern } from './search-pattern';
 
 const searchedText = `normalize(concat_ws(' ', r.author, r.text, r.translation), NFKC)`;
 

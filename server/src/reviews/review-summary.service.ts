@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { QueueScope, ReviewQueue, ReviewSummary } from '@shopbell/shared/api/reviews';
 import { Clock } from '../common/clock';
 import { Database, prepared } from '../common/database/database';
+import { onlyRow } from '../common/database/only-row';
 import { filterConditions } from './review-sql';
 import { backlogCutoff, scopeConditions, waitingCountsSql } from './waiting-reviews';
 
@@ -22,12 +23,8 @@ export class ReviewSummaryService {
   ) {}
 
   async summary(shopId: string): Promise<ReviewSummary> {
-    const [summary] = await this.database.rows<ReviewSummary>(summaryQuery, [
-      shopId,
-      backlogCutoff(this.clock),
-    ]);
-    // Aggregates always give one row.
-    return summary as ReviewSummary;
+    const values = [shopId, backlogCutoff(this.clock)];
+    return onlyRow(await this.database.rows<ReviewSummary>(summaryQuery, values));
   }
 
   async queue(shopId: string, scope: QueueScope): Promise<ReviewQueue> {

@@ -1,4 +1,5 @@
 import { starRatings, type AnswerValue, type Question } from '@shopbell/shared/api/surveys';
+import { sumBy } from '@shopbell/shared/numbers/arithmetic';
 
 /** The guests who gave one question the same answer. Written answers make one group without values. */
 export interface AnswerGroup {
@@ -6,8 +7,6 @@ export interface AnswerGroup {
   value: AnswerValue;
   count: number;
 }
-
-const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
 
 export function tally({ options, ...question }: Question, allGroups: AnswerGroup[]) {
   const groups = allGroups.filter(({ questionId }) => questionId === question.id);
@@ -20,7 +19,7 @@ export function tally({ options, ...question }: Question, allGroups: AnswerGroup
       counts.set(chosen, (counts.get(chosen) ?? 0) + count);
   }
 
-  const answerCount = sum(groups.map(({ count }) => count));
+  const answerCount = sumBy(groups, ({ count }) => count);
   return {
     ...question,
     answerCount,
@@ -31,7 +30,7 @@ export function tally({ options, ...question }: Question, allGroups: AnswerGroup
     })),
     averageStars:
       rated && answerCount > 0
-        ? sum(groups.map(({ value, count }) => Number(value) * count)) / answerCount
+        ? sumBy(groups, ({ value, count }) => Number(value) * count) / answerCount
         : null,
   };
 }

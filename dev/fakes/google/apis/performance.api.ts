@@ -7,7 +7,7 @@ import {
   type Day,
   type Span,
 } from '@shopbell/shared/numbers/calendar';
-import { dayIn } from '../../../../server/src/analytics/shop-days';
+import { dayIn } from '../../../../server/src/common/shop-time';
 import type { DailyMetrics } from '../../../../server/src/integrations/google/google-performance';
 import { invalidArgument } from '../api-error';
 import type { FakeGoogle } from '../fake-google';

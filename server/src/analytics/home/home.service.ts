@@ -8,12 +8,12 @@ import { percentOf } from '@shopbell/shared/numbers/shares';
 import { countLeads, revenueOf } from '@shopbell/shared/numbers/simulation';
 import { Clock } from '../../common/clock';
 import { Database, prepared } from '../../common/database/database';
+import { onlyRow } from '../../common/database/only-row';
 import type { ShopCaller } from '../../common/http/access';
+import { dayIn } from '../../common/shop-time';
 import { backlogCutoff, waitingCountsSql } from '../../reviews/waiting-reviews';
 import { MetricSums } from '../metrics/metric-sums';
-import { onlyRow } from '../only-row';
 import { ShopBasisService, type ShopBasis } from '../shop-basis.service';
-import { dayIn } from '../shop-days';
 import { assumptionsOf } from '../simulation/assumptions-of';
 import {
   comparedBounds,

@@ -9,8 +9,8 @@ import {
   type Ratings,
 } from '@shopbell/shared/numbers/rating-goal';
 import { prepared } from '../../common/database/database';
+import { boundsOf } from '../../common/shop-time';
 import { RATINGS, SHOP_REVIEWS, writtenBetween } from '../reviews/review-queries';
-import { boundsOf } from '../shop-days';
 
 export interface ReviewFigures extends Ratings {
   firstWrittenAt: Date | null;

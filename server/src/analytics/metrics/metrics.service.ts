@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Metrics, WeekdayAverages } from '@shopbell/shared/api/analytics';
+import { sumBy } from '@shopbell/shared/numbers/arithmetic';
 import { countDays, later, weekdayOf, type Span } from '@shopbell/shared/numbers/calendar';
 import {
   bucketUnits,
@@ -34,7 +35,7 @@ export class MetricsService {
       this.sums.byWeekday(shopId, range),
     ]);
 
-    const total = (name: keyof WeekdaySums) => weekdays.reduce((sum, day) => sum + day[name], 0);
+    const total = (name: keyof WeekdaySums) => sumBy(weekdays, day => day[name]);
     const totals = eachMetric(total);
     const reportedDays = dataThrough ? countDays({ from: range.from, to: dataThrough }) : 0;
     return {

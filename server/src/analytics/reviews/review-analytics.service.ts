@@ -16,9 +16,9 @@ import {
 import { meanOf, shownMean, type Ratings } from '@shopbell/shared/numbers/rating-goal';
 import { percentOf } from '@shopbell/shared/numbers/shares';
 import { Database } from '../../common/database/database';
-import { onlyRow } from '../only-row';
+import { onlyRow } from '../../common/database/only-row';
+import { boundsOf } from '../../common/shop-time';
 import { ShopBasisService } from '../shop-basis.service';
-import { boundsOf } from '../shop-days';
 import { breakdownQuery, spanRatingsQuery, type BreakdownRow } from './review-queries';
 
 const BEFORE_ANY_REVIEW = '1970-01-01';

@@ -16,10 +16,10 @@ import {
 import { simulate, type LeadCounts } from '@shopbell/shared/numbers/simulation';
 import { AppError } from '../../common/app-error';
 import { Database } from '../../common/database/database';
+import { dayIn } from '../../common/shop-time';
 import { comparableStretches } from '../coverage';
 import { SalesAssumptionsEntity } from '../entities/sales-assumptions.entity';
 import { ShopBasisService, type ShopBasis } from '../shop-basis.service';
-import { dayIn } from '../shop-days';
 import { MetricSums } from '../metrics/metric-sums';
 import { assumptionsOf } from './assumptions-of';
 

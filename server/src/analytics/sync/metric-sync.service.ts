@@ -4,13 +4,14 @@ import { DAY, HOUR } from '@shopbell/shared/durations';
 import { addDays, addMonths, later, type Span } from '@shopbell/shared/numbers/calendar';
 import { Clock } from '../../common/clock';
 import { Database } from '../../common/database/database';
+import { dayIn } from '../../common/shop-time';
 import { GoogleError } from '../../integrations/google/google-error';
 import { GooglePerformance } from '../../integrations/google/google-performance';
 import { LinkAccessService } from '../../link/link-access.service';
+import { LINK_WORKS } from '../../link/link-state';
 import type { AboutShop } from '../../shops/shops.events';
 import { MetricDayEntity } from '../entities/metric-day.entity';
 import { ShopBasisService, type ShopBasis } from '../shop-basis.service';
-import { dayIn } from '../shop-days';
 
 const HISTORY_MONTHS = 18;
 /** Google revises a day for about this long. */
@@ -50,7 +51,7 @@ export class MetricSyncService {
   dueShops(limit: number): Promise<AboutShop[]> {
     return this.database.rows(
       `SELECT id AS "shopId" FROM shops LEFT JOIN metric_syncs ON "shopId" = id
-       WHERE "linkState" IN ('linked', 'stalled') AND ("dueAt" IS NULL OR "dueAt" <= $1)
+       WHERE ${LINK_WORKS} AND ("dueAt" IS NULL OR "dueAt" <= $1)
        ORDER BY "dueAt" NULLS FIRST LIMIT $2`,
       [this.clock.now(), limit],
     );

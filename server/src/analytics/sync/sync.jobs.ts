@@ -1,13 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Injectable } from '@nestjs/common';
-import { Not } from 'typeorm';
 import { MINUTE, SECOND } from '@shopbell/shared/durations';
 import { Clock } from '../../common/clock';
 import { Database } from '../../common/database/database';
 import { OnEvent, OnJob, Sweep, type JobKind } from '../../common/jobs/declarations';
 import { Jobs } from '../../common/jobs/jobs';
+import { hasLink } from '../../link/link-state';
 import { shopLinked } from '../../link/link.events';
-import { ShopEntity } from '../../shops/entities/shop.entity';
 import type { AboutShop } from '../../shops/shops.events';
 import { MetricSyncEntity } from '../entities/metric-sync.entity';
 import { MetricSyncService } from './metric-sync.service';
@@ -50,7 +49,7 @@ export class SyncJobs {
   /** Syncs unless the figures are fresh, and waits for it. False if the wait ran out. */
   async refresh(shopId: string): Promise<boolean> {
     const last = await this.lastAttempt(shopId);
-    if (this.isFresh(last) || !(await this.hasLink(shopId))) return true;
+    if (this.isFresh(last) || !(await hasLink(this.database, shopId))) return true;
     const afterAttempt = last?.attempts ?? 0;
     await this.jobs.enqueue(syncMetricsJob, { shopId, afterAttempt });
 
@@ -66,7 +65,7 @@ export class SyncJobs {
   async syncMetrics({ shopId, afterAttempt }: SyncRequest): Promise<void> {
     const personWaits = afterAttempt !== undefined;
     if (personWaits && (await this.attemptedSince(shopId, afterAttempt))) return;
-    if (!(await this.hasLink(shopId))) return;
+    if (!(await hasLink(this.database, shopId))) return;
     await this.metrics.sync(shopId, { personWaits });
     if (await this.searchTerms.isRecent(shopId)) return;
     await this.jobs.enqueue(syncSearchTermsJob, { shopId });
@@ -74,7 +73,7 @@ export class SyncJobs {
 
   @OnJob(syncSearchTermsJob)
   async syncSearchTerms({ shopId }: AboutShop): Promise<void> {
-    if (await this.hasLink(shopId)) await this.searchTerms.sync(shopId);
+    if (await hasLink(this.database, shopId)) await this.searchTerms.sync(shopId);
   }
 
   @Sweep('sync-due-metrics')
@@ -93,9 +92,5 @@ export class SyncJobs {
 
   private async attemptedSince(shopId: string, attempt: number): Promise<boolean> {
     return ((await this.lastAttempt(shopId))?.attempts ?? 0) > attempt;
-  }
-
-  private hasLink(id: string): Promise<boolean> {
-    return this.database.repository(ShopEntity).existsBy({ id, linkState: Not('unlinked') });
   }
 }

@@ -18,7 +18,7 @@ import { readInput } from './read-input';
  */
 export type RateTier = 'ai' | 'credentials' | 'mail' | 'survey';
 
-export interface RouteDeclaration {
+interface RouteDeclaration {
   endpoint: Endpoint;
   access: AccessRule;
   rate?: RateTier;

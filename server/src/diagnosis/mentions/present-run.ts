@@ -1,9 +1,9 @@
 import type { AioRun, MentionCount } from '@shopbell/shared/api/diagnosis';
+import { sumBy } from '@shopbell/shared/numbers/arithmetic';
 import type { AioRunEntity } from '../entities/aio-run.entity';
 
 function rateOf(counts: MentionCount[]): number | null {
-  const total = (field: 'answers' | 'mentions') =>
-    counts.reduce((sum, each) => sum + each[field], 0);
+  const total = (field: 'answers' | 'mentions') => sumBy(counts, each => each[field]);
   return total('answers') === 0 ? null : total('mentions') / total('answers');
 }
 

@@ -1,8 +1,9 @@
 import { AIO_MONTHLY_QUOTA, type AioQuota } from '@shopbell/shared/api/diagnosis';
 import { WEEK } from '@shopbell/shared/durations';
 import { foldKeyword } from '@shopbell/shared/keywords/fold';
+import { sumBy } from '@shopbell/shared/numbers/arithmetic';
 import { endOfMonth, startOfMonth } from '@shopbell/shared/numbers/calendar';
-import { boundsOf, dayIn } from '../../analytics/shop-days';
+import { boundsOf, dayIn } from '../../common/shop-time';
 import type { AioRunEntity } from '../entities/aio-run.entity';
 
 interface Worded {
@@ -42,7 +43,7 @@ export class RunLedger {
   }
 
   quotaFor(keywords: Worded[]): AioQuota {
-    const needed = keywords.reduce((sum, keyword) => sum + this.weeklyRunsAhead(keyword), 0);
+    const needed = sumBy(keywords, keyword => this.weeklyRunsAhead(keyword));
     const { left, renewsAt } = this;
     return { left, renewsAt: renewsAt.toISOString(), coversWeeklyRuns: needed <= left };
   }

@@ -3,7 +3,7 @@ import type { Industry } from '@shopbell/shared/api/shops';
 import type { Voice } from '@shopbell/shared/api/voice';
 import { DAY } from '@shopbell/shared/durations';
 import type { TextLanguage } from '@shopbell/shared/languages';
-import { isBlank } from '@shopbell/shared/text';
+import { firstCharacters, isBlank } from '@shopbell/shared/text';
 import { detectLanguage } from '../../common/language/detect-language';
 import { sentencesOf, type TextRules } from '../checks/text-rules';
 import type { PastReplies } from '../voice/reply-history';
@@ -56,7 +56,7 @@ function approachTo({ stars, text, isComplaint }: ReviewToAnswer): Approach {
 }
 
 export const excerpts = (texts: string[], { count, length }: typeof EXAMPLES) =>
-  [...new Set(texts.map(text => [...text].slice(0, length).join('')))].slice(0, count);
+  [...new Set(texts.map(text => firstCharacters(text, length)))].slice(0, count);
 
 /** The first sentence, past a greeting such as "Hello," on a line of its own. */
 const openingOf = (reply: string) =>

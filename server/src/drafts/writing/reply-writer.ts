@@ -17,7 +17,7 @@ import { replyRules, type ReplyRequest, type ReviewToAnswer } from './reply-rule
 import { putInName } from './reviewer-name';
 import { ShopContexts } from './shop-context';
 
-export interface WrittenReply extends CheckedText {
+interface WrittenReply extends CheckedText {
   lang: TextLanguage;
   /** Still a near copy of a recent reply, after one more try. */
   repetitive: boolean;

@@ -44,7 +44,7 @@ const OPENING_ADDRESS = new RegExp(
 const INNER_ADDRESS = new RegExp(`[,、，]? ?${ADDRESS}`, 'giu');
 
 /** Takes the name's token out, with the title and the comma that belong to it. */
-export function dropName(text: string): string {
+function dropName(text: string): string {
   return text
     .replace(new RegExp(`${TOKENS.source} ?(?:様|さま|さん)(?=[のにがはをもへと])`, 'gi'), 'お客様')
     .replace(new RegExp(`${TOKENS.source} ?(?:고객)?님(?=\\p{L})`, 'giu'), '고객님')

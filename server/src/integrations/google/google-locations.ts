@@ -76,16 +76,10 @@ export class GoogleLocations {
     url: string,
     query: Query,
   ): Promise<WireLists[List][]> {
-    const answer = await this.transport.read<WirePage & { nextPageToken?: string }>(
-      access,
-      url,
-      query,
-    );
-    const page: WirePage = answer;
-    const rest = answer.nextPageToken
-      ? await this.everyPage(access, list, url, { ...query, pageToken: answer.nextPageToken })
-      : [];
-    return [...(page[list] ?? []), ...rest];
+    const pages: AsyncIterable<WirePage> = this.transport.readPages<WirePage>(access, url, query);
+    const items: WireLists[List][] = [];
+    for await (const page of pages) items.push(...(page[list] ?? []));
+    return items;
   }
 }
 

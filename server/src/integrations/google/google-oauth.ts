@@ -6,7 +6,7 @@ import { Settings } from '../../common/config/settings';
 import { routed } from './addresses';
 import { GoogleError, type GoogleProblem } from './google-error';
 
-export interface AccessToken {
+interface AccessToken {
   accessToken: string;
   expiresAt: Date;
 }

@@ -32,7 +32,6 @@ interface WireTerm {
 
 interface WireTerms {
   searchKeywordsCounts?: WireTerm[];
-  nextPageToken?: string;
 }
 
 const LOCATIONS_URL = 'https://businessprofileperformance.googleapis.com/v1/locations';
@@ -74,14 +73,9 @@ export class GooglePerformance {
       ...monthQuery('monthlyRange.endMonth', to),
       pageSize: 100,
     };
+    const pages = this.transport.readPages<WireTerms>(access, url, query, MAX_TERM_PAGES);
     const terms: SearchTerm[] = [];
-    let pageToken: string | undefined;
-    for (let page = 0; page < MAX_TERM_PAGES; page++) {
-      const answer: WireTerms = await this.transport.read(access, url, { ...query, pageToken });
-      terms.push(...(answer.searchKeywordsCounts ?? []).map(readTerm));
-      pageToken = answer.nextPageToken;
-      if (!pageToken) break;
-    }
+    for await (const page of pages) terms.push(...(page.searchKeywordsCounts ?? []).map(readTerm));
     return terms.sort((a, b) => b.count - a.count || Number(a.fewerThan) - Number(b.fewerThan));
   }
 }

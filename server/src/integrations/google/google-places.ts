@@ -3,6 +3,7 @@ import { DEEPEST_RANK } from '@shopbell/shared/api/diagnosis';
 import { Settings } from '../../common/config/settings';
 import { routed } from './addresses';
 import { GoogleError } from './google-error';
+import { pagesOf, type Paged } from './pages';
 import { readFailure } from './read-failure';
 
 interface LatLng {
@@ -17,9 +18,8 @@ interface PlaceSearch {
   centre?: LatLng;
 }
 
-interface WireResults {
+interface WireResults extends Paged {
   places?: { id: string }[];
-  nextPageToken?: string;
 }
 
 const PAGE_SIZE = 20;
@@ -41,21 +41,19 @@ export class GooglePlaces {
 
   /** The place's position among the results, from 1. Null if it is not among them. */
   async rankOf(placeId: string, { centre, ...search }: PlaceSearch): Promise<number | null> {
-    const ids: string[] = [];
-    let pageToken: string | undefined;
-    for (let page = 0; page < DEEPEST_RANK / PAGE_SIZE; page++) {
-      // Asking for more than ids would move the search to a paid tier.
-      const results = await this.call<WireResults>('places:searchText', 'places.id,nextPageToken', {
+    // Asking for more than ids would move the search to a paid tier.
+    const read = (pageToken?: string) =>
+      this.call<WireResults>('places:searchText', 'places.id,nextPageToken', {
         ...search,
         locationBias: centre && { circle: { center: centre, radius: BIAS_METRES } },
         includePureServiceAreaBusinesses: true,
         pageSize: PAGE_SIZE,
         pageToken,
       });
-      ids.push(...(results.places ?? []).map(({ id }) => id));
-      pageToken = results.nextPageToken;
+    const ids: string[] = [];
+    for await (const page of pagesOf(read, DEEPEST_RANK / PAGE_SIZE)) {
+      ids.push(...(page.places ?? []).map(({ id }) => id));
       if (ids.includes(placeId)) return ids.indexOf(placeId) + 1;
-      if (!pageToken) break;
     }
     return null;
   }

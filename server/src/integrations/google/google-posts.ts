@@ -29,7 +29,6 @@ export interface WirePost {
 
 interface WirePage {
   localPosts?: WirePost[];
-  nextPageToken?: string;
 }
 
 const postsUrl = (access: LocationAccess) => `${v4LocationUrl(access)}/localPosts`;
@@ -54,13 +53,11 @@ const toWire = ({ text, imageUrl }: GooglePostContent) => ({
 export class GooglePosts {
   constructor(private readonly transport: GoogleTransport) {}
 
-  async listAll(access: LocationAccess, pageToken?: string): Promise<GooglePost[]> {
-    const page = await this.transport.read<WirePage>(access, postsUrl(access), {
-      pageSize: 100,
-      pageToken,
-    });
-    const rest = page.nextPageToken ? await this.listAll(access, page.nextPageToken) : [];
-    return [...(page.localPosts ?? []).map(readPost), ...rest];
+  async listAll(access: LocationAccess): Promise<GooglePost[]> {
+    const pages = this.transport.readPages<WirePage>(access, postsUrl(access), { pageSize: 100 });
+    const posts: GooglePost[] = [];
+    for await (const page of pages) posts.push(...(page.localPosts ?? []).map(readPost));
+    return posts;
   }
 
   async exists(access: LocationAccess, externalId: string): Promise<boolean> {

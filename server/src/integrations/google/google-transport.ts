@@ -6,6 +6,7 @@ import { routed } from './addresses';
 import type { GoogleAccess } from './google-access';
 import { GoogleError, isGoogleProblem } from './google-error';
 import { Pacer } from './pacer';
+import { pagesOf, type Paged } from './pages';
 import { readFailure } from './read-failure';
 
 /** A list repeats its parameter, and `undefined` leaves it out. */
@@ -42,6 +43,13 @@ export class GoogleTransport {
       shouldRetry: ({ error }) =>
         isGoogleProblem(error, 'unavailable') && timeUntil(access.deadline) > 0,
     });
+  }
+
+  readPages<Page>(access: GoogleAccess, url: string, query: Query, mostPages?: number) {
+    return pagesOf(
+      pageToken => this.read<Page & Paged>(access, url, { ...query, pageToken }),
+      mostPages,
+    );
   }
 
   /** Repeats the request only after a 401, which proves that it had no effect. */

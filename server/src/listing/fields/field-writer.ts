@@ -7,7 +7,7 @@ import { explainRefusal } from '../refusals';
 import { ListingMirror } from '../sync/listing-mirror';
 import { ListingTurns } from '../sync/listing-turns';
 
-export interface FieldWrite {
+interface FieldWrite {
   patch: WireListing;
   /** Runs in the transaction that stores the listing as the write left it. */
   record(written: WireListing): Promise<void>;

@@ -1,5 +1,4 @@
 import { Injectable, Logger } from '@nestjs/common';
-import { Not } from 'typeorm';
 import { HOUR } from '@shopbell/shared/durations';
 import { Clock } from '../../common/clock';
 import { Database } from '../../common/database/database';
@@ -10,8 +9,8 @@ import { GoogleError } from '../../integrations/google/google-error';
 import { GoogleListings } from '../../integrations/google/google-listings';
 import { GoogleMenus } from '../../integrations/google/google-menus';
 import { LinkAccessService } from '../../link/link-access.service';
+import { hasLink, LINK_WORKS } from '../../link/link-state';
 import { shopLinked } from '../../link/link.events';
-import { ShopEntity } from '../../shops/entities/shop.entity';
 import type { AboutShop } from '../../shops/shops.events';
 import { ListingSyncEntity } from '../entities/listing-sync.entity';
 import { MenuMirror } from '../menu/menu-mirror';
@@ -45,8 +44,7 @@ export class ListingSyncJobs {
 
   @OnEvent(shopLinked, syncListingJob)
   async sync({ shopId }: AboutShop): Promise<void> {
-    const shops = this.database.repository(ShopEntity);
-    if (!(await shops.existsBy({ id: shopId, linkState: Not('unlinked') }))) return;
+    if (!(await hasLink(this.database, shopId))) return;
     await this.database
       .repository(ListingSyncEntity)
       .upsert({ shopId, dueAt: this.clock.after(HOUR) }, ['shopId']);
@@ -62,7 +60,7 @@ export class ListingSyncJobs {
   async syncDue(): Promise<void> {
     const due = await this.database.rows<AboutShop>(
       `SELECT id AS "shopId" FROM shops LEFT JOIN listing_syncs ON "shopId" = id
-       WHERE "linkState" IN ('linked', 'stalled') AND ("dueAt" IS NULL OR "dueAt" <= $1)
+       WHERE ${LINK_WORKS} AND ("dueAt" IS NULL OR "dueAt" <= $1)
        ORDER BY "dueAt" NULLS FIRST LIMIT $2`,
       [this.clock.now(), SHOPS_PER_SWEEP],
     );

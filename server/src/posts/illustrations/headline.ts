@@ -1,3 +1,4 @@
+import { sumBy } from '@shopbell/shared/numbers/arithmetic';
 import type { Glyph } from 'fontkit';
 import sharp from 'sharp';
 import { boldGlyphOf, UNITS_PER_EM } from '../../common/bundled-font';
@@ -21,7 +22,7 @@ export const tidyHeadline = (headline: string) => headline.normalize().replace(/
 export const isPrintable = (headline: string) => [...headline].every(boldGlyphOf);
 
 const glyphsOf = (line: string) => [...line].flatMap(character => boldGlyphOf(character) ?? []);
-const widthOf = (glyphs: Glyph[]) => glyphs.reduce((sum, glyph) => sum + glyph.advanceWidth, 0);
+const widthOf = (glyphs: Glyph[]) => sumBy(glyphs, glyph => glyph.advanceWidth);
 
 /** A long headline becomes two lines, if it can be broken near its middle. */
 export function toLines(headline: string): string[] {

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { HOUR, MINUTE, SECOND } from '@shopbell/shared/durations';
+import { nextAttemptAt } from '../../common/back-off';
 import { Clock } from '../../common/clock';
 import { Database } from '../../common/database/database';
+import { LINK_WORKS } from '../../link/link-state';
 import type { AboutShop } from '../../shops/shops.events';
 import { PostSyncEntity } from '../entities/post-sync.entity';
 
-const SHORTEST_WAIT = MINUTE;
-const LONGEST_WAIT = 6 * HOUR;
+const waits = { shortest: MINUTE, longest: 6 * HOUR };
 const FRESH_FOR = 15 * SECOND;
 const SHOPS_PER_SWEEP = 30;
 
@@ -22,7 +23,7 @@ export class PostSyncLog {
   dueShops(): Promise<AboutShop[]> {
     return this.database.rows(
       `SELECT shops.id AS "shopId" FROM shops LEFT JOIN post_syncs sync ON sync."shopId" = shops.id
-       WHERE "linkState" IN ('linked', 'stalled') AND (sync."dueAt" IS NULL OR sync."dueAt" <= $1)
+       WHERE ${LINK_WORKS} AND (sync."dueAt" IS NULL OR sync."dueAt" <= $1)
        ORDER BY sync."dueAt" NULLS FIRST LIMIT $2`,
       [this.clock.now(), SHOPS_PER_SWEEP],
     );
@@ -42,7 +43,7 @@ export class PostSyncLog {
       shopId,
       lastWriteId: randomUUID(),
       lastWriteAt: this.clock.now(),
-      dueAt: this.clock.after(SHORTEST_WAIT),
+      dueAt: this.clock.after(waits.shortest),
     });
   }
 
@@ -52,9 +53,8 @@ export class PostSyncLog {
 
   /** A rejection is likeliest soon after a write, so the waits start short there and double. */
   async planNextRead(shopId: string): Promise<void> {
-    const lastWriteAt = (await this.of(shopId))?.lastWriteAt?.getTime() ?? 0;
-    const wait = Math.max(SHORTEST_WAIT, this.clock.now().getTime() - lastWriteAt);
-    await this.note({ shopId, dueAt: this.clock.after(Math.min(wait, LONGEST_WAIT)) });
+    const lastWriteAt = (await this.of(shopId))?.lastWriteAt ?? new Date(0);
+    await this.note({ shopId, dueAt: nextAttemptAt(this.clock, lastWriteAt, waits) });
   }
 
   private of(shopId: string): Promise<PostSyncEntity | null> {

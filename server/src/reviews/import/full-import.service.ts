@@ -1,6 +1,7 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { IsNull, LessThan, MoreThan } from 'typeorm';
-import { DAY, HOUR, MINUTE } from '@shopbell/shared/durations';
+import { DAY } from '@shopbell/shared/durations';
+import { waitAfter } from '../../common/back-off';
 import { Clock } from '../../common/clock';
 import { Database } from '../../common/database/database';
 import type { JobKind } from '../../common/jobs/declarations';
@@ -17,7 +18,6 @@ import { ReviewMirror } from './review-mirror';
 import { ReviewReader } from './review-reader';
 
 const FULL_IMPORT_INTERVAL = 7 * DAY;
-const LONGEST_RETRY_WAIT = HOUR;
 /** About half an hour of retries. */
 const MAX_PART_FAILURES = 6;
 
@@ -51,7 +51,7 @@ export class FullImportService {
     const stored = await this.imports().findOneBy({ shopId });
     if (!stored) return;
     // Set before the work, so that a crash is retried like any other failure.
-    const resumeAt = this.clock.after(Math.min(2 ** stored.attempts * MINUTE, LONGEST_RETRY_WAIT));
+    const resumeAt = this.clock.after(waitAfter(stored.attempts));
     await this.imports().update(shopId, { resumeAt, attempts: stored.attempts + 1 });
 
     const { phase, pageToken, firstReading } =

@@ -3,6 +3,7 @@ import { SECOND } from '@shopbell/shared/durations';
 import { Clock } from '../../common/clock';
 import { Settings } from '../../common/config/settings';
 import { Database } from '../../common/database/database';
+import { LINK_WORKS } from '../../link/link-state';
 import type { AboutShop } from '../../shops/shops.events';
 import { turnsPerMinute } from './budget';
 import type { ReviewAtGoogle } from './review-mirror';
@@ -10,7 +11,7 @@ import type { ReviewAtGoogle } from './review-mirror';
 /** Turns are given out once a minute, a little early or late, so this is every second turn. */
 const POLL_AFTER = 90 * SECOND;
 
-const hasWorkingLink = `"shopId" IN (SELECT id FROM shops WHERE "linkState" IN ('linked', 'stalled'))`;
+const hasWorkingLink = `"shopId" IN (SELECT id FROM shops WHERE ${LINK_WORKS})`;
 
 /** Gives out one minute's turns, longest wait first, so that a short budget slows all shops alike. */
 @Injectable()

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Any, IsNull, LessThan, LessThanOrEqual, Not } from 'typeorm';
 import { Clock } from '../../common/clock';
 import { Database } from '../../common/database/database';
+import { onlyRow } from '../../common/database/only-row';
 import { Jobs } from '../../common/jobs/jobs';
 import type { GoogleReply, GoogleReview } from '../../integrations/google/google-review';
 import { ShopEntity } from '../../shops/entities/shop.entity';
@@ -46,10 +47,8 @@ export class ReviewMirror {
   ) {}
 
   async nextReading(): Promise<number> {
-    const [row] = await this.database.rows<{ nextval: number }>(
-      `SELECT nextval('review_readings')`,
-    );
-    return Number(row?.nextval);
+    const rows = await this.database.rows<{ nextval: number }>(`SELECT nextval('review_readings')`);
+    return Number(onlyRow(rows).nextval);
   }
 
   /** By external id. */

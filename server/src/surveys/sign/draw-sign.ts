@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import { sumBy } from '@shopbell/shared/numbers/arithmetic';
 import PDFDocument from 'pdfkit';
 import QRCode from 'qrcode';
 import { matchDisplayLanguage, type Localized } from '@shopbell/shared/languages';
@@ -67,7 +68,7 @@ function drawLine(
     ...run,
     width: sheet.font(run.font).fontSize(size).widthOfString(run.text),
   }));
-  const fullWidth = runs.reduce((total, { width }) => total + width, 0);
+  const fullWidth = sumBy(runs, ({ width }) => width);
   const scale = Math.min(1, TEXT_WIDTH / fullWidth);
   let left = (WIDTH - fullWidth * scale) / 2;
   sheet.fontSize(size * scale).fillColor(color);

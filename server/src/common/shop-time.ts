@@ -4,7 +4,7 @@ import { addDays, dateParts, type Day, type Span } from '@shopbell/shared/number
 export const dayIn = (timeZone: string, time: Date): Day =>
   moment.tz(time, timeZone).format('YYYY-MM-DD');
 
-export function startOfDay(timeZone: string, date: Day): Date {
+function startOfDay(timeZone: string, date: Day): Date {
   const { year, month, day } = dateParts(date);
   return moment.tz([year, month - 1, day], timeZone).toDate();
 }
@@ -14,3 +14,11 @@ export const boundsOf = (timeZone: string, { from, to }: Span): [start: Date, en
   startOfDay(timeZone, from),
   startOfDay(timeZone, addDays(to, 1)),
 ];
+
+/** The hours in which a shop's people may be disturbed. */
+export const daytime = { from: 9, until: 21 };
+
+export function isDaytime(timeZone: string, time: Date): boolean {
+  const hour = moment.tz(time, timeZone).hour();
+  return hour >= daytime.from && hour < daytime.until;
+}
