@@ -1,9 +1,6 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { IconButton } from './IconButton';
-import { ConfirmDialog } from './overlays/ConfirmDialog';
+import { BinButton } from './BinButton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -20,7 +17,6 @@ interface Props {
 /** One entry of a list that a person keeps: a tap edits it, and its bin deletes it. */
 export function EntryRow({ text, caption, deleteQuestion, onEdit, onDelete, disabled }: Props) {
   const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
   return (
     <View className="flex-row items-center gap-1">
       <Touchable
@@ -36,21 +32,14 @@ export function EntryRow({ text, caption, deleteQuestion, onEdit, onDelete, disa
         ) : null}
         <Text className="text-left">{text}</Text>
       </Touchable>
-      <IconButton
-        icon={Trash2}
+      <BinButton
         tone="muted"
         label={`${t('common.delete')}: ${caption ?? text}`}
         disabled={disabled}
-        onPress={() => setAsking(true)}
         className="-mr-3"
-      />
-      <ConfirmDialog
-        open={asking}
-        onClose={() => setAsking(false)}
         title={deleteQuestion}
         message={text}
         confirmLabel={t('common.delete')}
-        destructive
         onConfirm={onDelete}
       />
     </View>

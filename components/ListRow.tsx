@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Switch, View } from 'react-native';
 import { lightPalette } from '../theme/palettes';
 import { usePalette } from '../theme/PaletteScope';
+import { Detail } from './Detail';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -26,11 +27,7 @@ function RowWording({ label, detail, icon, leading, destructive }: Wording) {
         <Text weight="semibold" tone={destructive ? 'danger' : 'strong'}>
           {label}
         </Text>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <Detail text={detail} />
       </View>
     </>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Detail } from './Detail';
 import { Text } from './Text';
 
 interface Props {
@@ -20,11 +21,7 @@ export function Section({ title, detail, aside, children }: Props) {
           </Text>
           {aside}
         </View>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <Detail text={detail} />
       </View>
       {children}
     </View>

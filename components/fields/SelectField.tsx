@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import type { ChoiceProps } from '../choices';
 import { OptionSheet } from '../overlays/OptionSheet';
+import { useOverlay } from '../overlays/useOverlay';
 import type { FieldProps } from './FieldFrame';
 import { PickerField } from './PickerField';
 
@@ -9,7 +9,7 @@ export function SelectField<Value extends string | number>({
   error,
   ...choice
 }: FieldProps & ChoiceProps<Value>) {
-  const [open, setOpen] = useState(false);
+  const [sheet, openSheet] = useOverlay();
   const shown =
     choice.options.find(option => option.value === choice.value)?.label ?? choice.value?.toString();
   return (
@@ -19,9 +19,9 @@ export function SelectField<Value extends string | number>({
         hint={hint}
         error={error}
         shown={shown}
-        onPress={() => setOpen(true)}
+        onPress={openSheet}
       />
-      <OptionSheet {...choice} open={open} onClose={() => setOpen(false)} />
+      <OptionSheet {...choice} {...sheet} />
     </>
   );
 }

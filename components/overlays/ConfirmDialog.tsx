@@ -5,12 +5,15 @@ import { Button } from '../Button';
 import { Text } from '../Text';
 import { Overlay, type OverlayProps } from './Overlay';
 
-interface Props extends OverlayProps {
+export interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;
   /** Called after `onClose`. */
   onConfirm: () => void;
+}
+
+interface Props extends Confirmation, OverlayProps {
   destructive?: boolean;
   children?: ReactNode;
 }

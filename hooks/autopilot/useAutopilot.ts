@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import {
   autopilotApi,
@@ -8,6 +7,7 @@ import {
 import { SECOND } from '@shopbell/shared/durations';
 import { useShop } from '../../contexts/ShopsContext';
 import { endpointQuery, useEndpoint } from '../api/useEndpoint';
+import { useFreshOnReturn } from '../api/useFreshOnReturn';
 import { useInstantSave } from '../api/useInstantSave';
 import { usePages } from '../api/usePages';
 import { useRefresh } from '../api/useRefresh';
@@ -22,7 +22,7 @@ export const useAutopilotStatus = () =>
   useEndpoint(
     autopilotApi.status,
     { shopId: useShop().id },
-    { enabled: useIsFocused(), staleTime: 0, refetchInterval: STATUS_POLL },
+    { ...useFreshOnReturn(), refetchInterval: STATUS_POLL },
   );
 
 export function useAutopilotChanges(saved: Autopilot) {

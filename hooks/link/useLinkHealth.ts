@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { linkApi } from '@shopbell/shared/api/link';
@@ -7,6 +6,7 @@ import { SECOND } from '@shopbell/shared/durations';
 import { useShop, useShops } from '../../contexts/ShopsContext';
 import { useAction } from '../api/useAction';
 import { useEndpoint } from '../api/useEndpoint';
+import { useFreshOnReturn } from '../api/useFreshOnReturn';
 import { useRefresh } from '../api/useRefresh';
 
 const LINK_POLL = 15 * SECOND;
@@ -18,7 +18,7 @@ export function useLinkState(): LinkState {
   const { data, dataUpdatedAt } = useEndpoint(
     shopsApi.read,
     { shopId },
-    { enabled: useIsFocused(), staleTime: 0, refetchInterval: LINK_POLL },
+    { ...useFreshOnReturn(), refetchInterval: LINK_POLL },
   );
   // Either copy may be the older one, so a difference only asks for the list again.
   const differs = data !== undefined && data.linkState !== linkState;

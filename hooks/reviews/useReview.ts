@@ -6,7 +6,7 @@ import type { Review } from '@shopbell/shared/api/reviews';
 import { SECOND } from '@shopbell/shared/durations';
 import { findListed, refreshOverviews } from '../../services/reviewCache';
 import { useEndpoint } from '../api/useEndpoint';
-import { useOnChange } from './useOnChange';
+import { useOnChange } from '../useOnChange';
 
 /** A row of a list, with the rest of the detail once that has loaded. */
 export type KnownReview = Review & Partial<ReviewDetail>;

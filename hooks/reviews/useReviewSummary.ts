@@ -4,7 +4,7 @@ import { SECOND } from '@shopbell/shared/durations';
 import { useShop } from '../../contexts/ShopsContext';
 import { useEndpoint } from '../api/useEndpoint';
 import { useRefresh } from '../api/useRefresh';
-import { useOnChange } from './useOnChange';
+import { useOnChange } from '../useOnChange';
 
 /** The counts, kept current. Watching them is cheap, so the lists reload only when they move. */
 export function useReviewSummary() {

@@ -10,7 +10,7 @@ import { serverUrl } from '../../config';
 import { useAction } from '../api/useAction';
 import { endpointQuery } from '../api/useEndpoint';
 import { useForm } from '../api/useForm';
-import { useOnChange } from '../reviews/useOnChange';
+import { useOnChange } from '../useOnChange';
 
 const typedFields = ['subtitle', 'notices', 'links'] as const;
 

@@ -7,7 +7,7 @@ import type { OverlayProps } from '../../components/overlays/Overlay';
 import { Sheet } from '../../components/overlays/Sheet';
 import { RowGroup } from '../../components/RowGroup';
 import { useAccount } from '../../contexts/AccountContext';
-import { LogOutButton } from '../auth/LogOutButton';
+import { LogOutButton } from '../common/LogOutButton';
 
 export function AccountSheet({ agencyName, open, onClose }: OverlayProps & { agencyName: string }) {
   const { t } = useTranslation();

@@ -1,10 +1,11 @@
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { agenciesApi } from '@shopbell/shared/api/agencies';
 import { IconButton } from '../../components/IconButton';
 import { Page } from '../../components/layout/Page';
 import { TitleBar } from '../../components/layout/TitleBar';
+import { useOverlay } from '../../components/overlays/useOverlay';
 import { Text } from '../../components/Text';
 import { useEndpoint } from '../../hooks/api/useEndpoint';
 import { AccountSheet } from './AccountSheet';
@@ -18,7 +19,7 @@ interface Props {
 export function ConsolePage({ title, header, children }: Props) {
   const { t } = useTranslation();
   const agencyName = useEndpoint(agenciesApi.own, {}).data?.name ?? t('agency.console');
-  const [accountOpen, setAccountOpen] = useState(false);
+  const [sheet, openSheet] = useOverlay();
   const heading = (
     <>
       <Text variant="small" tone="muted" numberOfLines={1}>
@@ -30,12 +31,7 @@ export function ConsolePage({ title, header, children }: Props) {
     </>
   );
   const account = (
-    <IconButton
-      raised
-      icon={CircleUserRound}
-      label={t('agency.account')}
-      onPress={() => setAccountOpen(true)}
-    />
+    <IconButton raised icon={CircleUserRound} label={t('agency.account')} onPress={openSheet} />
   );
   return (
     <Page
@@ -48,11 +44,7 @@ export function ConsolePage({ title, header, children }: Props) {
       }
     >
       {children}
-      <AccountSheet
-        agencyName={agencyName}
-        open={accountOpen}
-        onClose={() => setAccountOpen(false)}
-      />
+      <AccountSheet agencyName={agencyName} {...sheet} />
     </Page>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Contact } from '@shopbell/shared/api/agencies';
 import { Badge } from '../../components/Badge';
+import { Detail } from '../../components/Detail';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useOnline } from '../../hooks/api/useOnline';
@@ -42,11 +43,7 @@ export function DirectoryRow({
       <View className="-mr-3 flex-row items-start">
         <View className="min-h-11 flex-1 justify-center">
           <Text weight="semibold">{name}</Text>
-          {detail ? (
-            <Text variant="small" tone="muted">
-              {detail}
-            </Text>
-          ) : null}
+          <Detail text={detail} />
         </View>
         <IconButton
           {...tool}

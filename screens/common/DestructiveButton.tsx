@@ -1,28 +1,17 @@
-import { useState } from 'react';
-import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
+import type { ButtonProps } from '../../components/Button';
+import { ConfirmDialog, type Confirmation } from '../../components/overlays/ConfirmDialog';
+import { useOverlay } from '../../components/overlays/useOverlay';
 import { OnlineButton } from './OnlineButton';
 
-interface Props {
-  label: string;
-  busy: boolean;
-  title: string;
-  message: string;
-  confirmLabel: string;
-  onConfirm: () => void;
-}
+type Props = Confirmation & Pick<ButtonProps, 'label' | 'size' | 'busy'>;
 
 /** A quiet red button that asks before it acts. */
-export function DestructiveButton({ label, busy, ...question }: Props) {
-  const [asking, setAsking] = useState(false);
+export function DestructiveButton({ label, size, busy, ...question }: Props) {
+  const [dialog, ask] = useOverlay();
   return (
     <>
-      <OnlineButton
-        label={label}
-        variant="quietDanger"
-        busy={busy}
-        onPress={() => setAsking(true)}
-      />
-      <ConfirmDialog {...question} open={asking} onClose={() => setAsking(false)} destructive />
+      <OnlineButton label={label} variant="quietDanger" size={size} busy={busy} onPress={ask} />
+      <ConfirmDialog {...question} {...dialog} destructive />
     </>
   );
 }

@@ -1,11 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Globe from 'lucide-react-native/icons/globe';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { displayLanguages, type Localized } from '@shopbell/shared/languages';
 import { Chip } from '../../components/Chip';
 import { ChoiceRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/overlays/OptionSheet';
+import { useOverlay } from '../../components/overlays/useOverlay';
 import { RowGroup } from '../../components/RowGroup';
 import { useDisplayLanguage } from '../../hooks/useDisplayLanguage';
 import { chooseDisplayLanguage } from '../../services/displayLanguage';
@@ -33,7 +33,7 @@ export function LanguageChoice() {
 export function LanguageChip() {
   const { t } = useTranslation();
   const language = useDisplayLanguage();
-  const [open, setOpen] = useState(false);
+  const [sheet, openSheet] = useOverlay();
   return (
     <>
       <Chip
@@ -41,11 +41,10 @@ export function LanguageChip() {
         trailingIcon={ChevronDown}
         label={ownNames[language]}
         spokenLabel={`${t('common.language')}: ${ownNames[language]}`}
-        onPress={() => setOpen(true)}
+        onPress={openSheet}
       />
       <OptionSheet
-        open={open}
-        onClose={() => setOpen(false)}
+        {...sheet}
         label={t('common.language')}
         options={options}
         value={language}

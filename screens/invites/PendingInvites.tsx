@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Invite } from '@shopbell/shared/api/invites';
 import { Card } from '../../components/Card';
 import { Monogram } from '../../components/Monogram';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
+import { useOverlay } from '../../components/overlays/useOverlay';
 import { Text } from '../../components/Text';
 import { useInviteAnswer, usePendingInvites } from '../../hooks/invites/usePendingInvites';
 import { OnlineButton } from '../common/OnlineButton';
@@ -18,7 +18,7 @@ function InviteCard({ invite }: { invite: Invite }) {
   const { t } = useTranslation();
   const { kind, name, permissions } = invite;
   const { accept, decline, accepting, declining } = useInviteAnswer(invite);
-  const [asking, setAsking] = useState(false);
+  const [dialog, ask] = useOverlay();
   return (
     <Card className="gap-3">
       <View className="flex-row gap-3">
@@ -41,7 +41,7 @@ function InviteCard({ invite }: { invite: Invite }) {
           label={t('invites.decline.action')}
           busy={declining}
           disabled={accepting}
-          onPress={() => setAsking(true)}
+          onPress={ask}
           className="flex-1"
         />
         <OnlineButton
@@ -54,8 +54,7 @@ function InviteCard({ invite }: { invite: Invite }) {
         />
       </View>
       <ConfirmDialog
-        open={asking}
-        onClose={() => setAsking(false)}
+        {...dialog}
         title={t('invites.decline.title')}
         message={t('invites.decline.message', { name })}
         confirmLabel={t('invites.decline.action')}

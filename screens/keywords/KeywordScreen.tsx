@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Scroll } from '../../components/layout/Scroll';
 import { Placard } from '../../components/Placard';
 import { useKeywords } from '../../hooks/keywords/useKeywords';
+import { useLeave } from '../../hooks/useLeave';
 import type { ScreenProps } from '../../navigation/types';
 import { Loaded } from '../common/Loaded';
 import { Screen } from '../common/Screen';
@@ -12,15 +13,11 @@ import { RemoveKeywordButton } from './RemoveKeywordButton';
 import { ReplyUse } from './ReplyUse';
 import { Spellings } from './Spellings';
 
-export function KeywordScreen({ route, navigation }: ScreenProps<'Keyword'>) {
+export function KeywordScreen({ route }: ScreenProps<'Keyword'>) {
   const { t } = useTranslation();
   const query = useKeywords();
   const keyword = query.data?.find(({ id }) => id === route.params.keywordId);
-
-  function leave() {
-    // A slow removal can end after the person has gone back by themselves.
-    if (navigation.isFocused()) navigation.goBack();
-  }
+  const leave = useLeave();
 
   return (
     <Screen title={keyword?.text ?? t('keywords.title')}>

@@ -5,11 +5,11 @@ import { Scroll } from '../../components/layout/Scroll';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useBulkMenu } from '../../hooks/listing/useBulkMenu';
+import { useLeave } from '../../hooks/useLeave';
 import { OnlineButton } from '../common/OnlineButton';
 import { Screen } from '../common/Screen';
 import { UnsavedGuard } from '../common/UnsavedGuard';
 import { LinePreview } from './menu/LinePreview';
-import { useLeave } from './useLeave';
 
 export function BulkMenuScreen() {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useFieldForm } from '../../hooks/listing/useFieldForm';
 import { useListing } from '../../hooks/listing/useListing';
+import { useLeave } from '../../hooks/useLeave';
 import type { ScreenProps } from '../../navigation/types';
 import { Screen } from '../common/Screen';
 import { SubmitButton } from '../common/SubmitButton';
@@ -12,7 +13,6 @@ import { Unloaded } from '../common/Unloaded';
 import { UnsavedGuard } from '../common/UnsavedGuard';
 import { AlertNotice } from './changes/AlertNotice';
 import { FieldInput } from './fields/FieldInput';
-import { useLeave } from './useLeave';
 
 export function ListingFieldScreen({ route }: ScreenProps<'ListingField'>) {
   const { t } = useTranslation();

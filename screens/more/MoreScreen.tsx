@@ -1,13 +1,13 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Scroll } from '../../components/layout/Scroll';
 import { ListRow } from '../../components/ListRow';
 import { Monogram } from '../../components/Monogram';
+import { useOverlay } from '../../components/overlays/useOverlay';
 import { RowGroup } from '../../components/RowGroup';
 import { useAccount } from '../../contexts/AccountContext';
 import { useShop } from '../../contexts/ShopsContext';
 import type { ScreenProps } from '../../navigation/types';
-import { LogOutButton } from '../auth/LogOutButton';
+import { LogOutButton } from '../common/LogOutButton';
 import { Screen } from '../common/Screen';
 import { ShopSheet } from '../shops/ShopSheet';
 import { destinationsFor } from './destinations';
@@ -16,7 +16,7 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>) {
   const { t } = useTranslation();
   const { user } = useAccount();
   const shop = useShop();
-  const [switching, setSwitching] = useState(false);
+  const [sheet, openSheet] = useOverlay();
   return (
     <Screen title={t('common.tabs.More')}>
       <Scroll>
@@ -25,7 +25,7 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>) {
             leading={<Monogram name={shop.name} />}
             label={shop.name}
             detail={user.email}
-            onPress={() => setSwitching(true)}
+            onPress={openSheet}
           />
         </RowGroup>
         {destinationsFor(shop).map((group, place) => (
@@ -42,7 +42,7 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>) {
         ))}
         <LogOutButton variant="secondary" />
       </Scroll>
-      <ShopSheet open={switching} onClose={() => setSwitching(false)} />
+      <ShopSheet {...sheet} />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PostContentInput, type Post } from '@shopbell/shared/api/posts';
@@ -10,6 +9,7 @@ import { useImageUpload } from '../../hooks/media/useImageUpload';
 import { useIllustration } from '../../hooks/posts/useIllustration';
 import { usePostDrafting } from '../../hooks/posts/usePostDrafting';
 import { usePostEditor } from '../../hooks/posts/usePostEditor';
+import { useLeave } from '../../hooks/useLeave';
 import { OnlineButton } from '../common/OnlineButton';
 import { Screen } from '../common/Screen';
 import { UnsavedGuard } from '../common/UnsavedGuard';
@@ -22,8 +22,7 @@ import { PublishBar } from './PublishBar';
 
 export function PostEditor({ opened }: { opened?: Post }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const leave = () => void (navigation.isFocused() && navigation.goBack());
+  const leave = useLeave();
   const editor = usePostEditor(opened, leave);
   const { post, text, picture, change } = editor;
   const setText = (typed: string) => change({ text: typed });

@@ -1,10 +1,10 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { postsApi, type Post } from '@shopbell/shared/api/posts';
 import { ListRow } from '../../components/ListRow';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
+import { useOverlay } from '../../components/overlays/useOverlay';
 import { RowGroup } from '../../components/RowGroup';
 import { Spinner } from '../../components/Spinner';
 import { useAction } from '../../hooks/api/useAction';
@@ -19,7 +19,7 @@ interface Props {
 /** The ways to take a post back: off the schedule, or away altogether. */
 export function PostRemoval({ post: { id: postId, state }, onDeleting, onDeleted }: Props) {
   const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
+  const [dialog, ask] = useOverlay();
   const unschedule = useAction(postsApi.unschedule, {
     refreshes: [postsApi.list, postsApi.read],
     doneMessage: t('posts.schedule.cancelled'),
@@ -54,12 +54,11 @@ export function PostRemoval({ post: { id: postId, state }, onDeleting, onDeleted
           label={t('posts.remove.action')}
           trailing={remove.busy && <Spinner />}
           disabled={disabled}
-          onPress={() => setAsking(true)}
+          onPress={ask}
         />
       </RowGroup>
       <ConfirmDialog
-        open={asking}
-        onClose={() => setAsking(false)}
+        {...dialog}
         title={t('posts.remove.title')}
         message={t(state === 'published' ? 'posts.remove.fromGoogle' : 'posts.remove.forGood')}
         confirmLabel={t('common.delete')}

@@ -2,10 +2,10 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 import type { ReviewFilter } from '@shopbell/shared/api/reviews';
 import { IconButton } from '../../components/IconButton';
 import { useReviewSummary } from '../../hooks/reviews/useReviewSummary';
+import { useSearchWords } from '../../hooks/useSearchWords';
 import type { ScreenProps } from '../../navigation/types';
 import { Screen } from '../common/Screen';
 import { LinkBanner } from '../link/LinkBanner';
@@ -16,13 +16,11 @@ import { NoReviews } from './list/NoReviews';
 import { ReviewList } from './list/ReviewList';
 import { SearchPanel, type ReviewSearch } from './list/SearchPanel';
 
-const TYPING_PAUSE = 300;
-
 export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>) {
   const { t } = useTranslation();
   const summary = useReviewSummary();
   const [search, setSearch] = useState<ReviewSearch>();
-  const [words] = useDebounce(search?.words.trim() || undefined, TYPING_PAUSE);
+  const words = useSearchWords(search?.words);
   const filter = route.params?.filter ?? 'unanswered';
   const setFilter = (chosen: ReviewFilter) => navigation.setParams({ filter: chosen });
 

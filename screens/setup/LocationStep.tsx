@@ -6,6 +6,7 @@ import { matchesSearch } from '@shopbell/shared/search';
 import { SearchBox } from '../../components/fields/SearchBox';
 import { ChoiceRow } from '../../components/ListRow';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
+import { useOverlay } from '../../components/overlays/useOverlay';
 import { Placard } from '../../components/Placard';
 import { RowGroup } from '../../components/RowGroup';
 import { useShop } from '../../contexts/ShopsContext';
@@ -22,7 +23,7 @@ export function LocationStep({ ticket }: { ticket: string }) {
   const restart = useStartLink();
   const [search, setSearch] = useState('');
   const [picked, setPicked] = useState<GoogleLocation>();
-  const [askingToTakeOver, setAskingToTakeOver] = useState(false);
+  const [dialog, ask] = useOverlay();
 
   const all = locations.data?.items ?? [];
   const found = all.filter(({ title, address }) => matchesSearch(`${title} ${address}`, search));
@@ -35,7 +36,7 @@ export function LocationStep({ ticket }: { ticket: string }) {
         label={t('setup.location.action')}
         disabled={!chosen}
         busy={complete.busy}
-        onPress={chosen?.linkedElsewhere ? () => setAskingToTakeOver(true) : link}
+        onPress={chosen?.linkedElsewhere ? ask : link}
       />
       <OnlineButton
         variant="quiet"
@@ -78,8 +79,7 @@ export function LocationStep({ ticket }: { ticket: string }) {
         }
       </Loaded>
       <ConfirmDialog
-        open={askingToTakeOver}
-        onClose={() => setAskingToTakeOver(false)}
+        {...dialog}
         title={t('setup.location.takeOver.title')}
         message={t('setup.location.takeOver.message')}
         confirmLabel={t('setup.location.takeOver.confirm')}

@@ -12,7 +12,7 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useShops } from '../../contexts/ShopsContext';
 import { dismissLinkReturn } from '../../hooks/setup/useGoogleLink';
 import { AddressChangeNotice } from '../agency/AddressChangeNotice';
-import { LogOutButton } from '../auth/LogOutButton';
+import { LogOutButton } from '../common/LogOutButton';
 import { PendingInvites } from '../invites/PendingInvites';
 import { DeleteAccountLink } from '../settings/account/DeleteAccountLink';
 

@@ -8,7 +8,7 @@ import { Placard } from '../../components/Placard';
 import { Text } from '../../components/Text';
 import { useRefresh } from '../../hooks/api/useRefresh';
 import { usePendingInvites } from '../../hooks/invites/usePendingInvites';
-import { LogOutButton } from '../auth/LogOutButton';
+import { LogOutButton } from '../common/LogOutButton';
 import { OnlineButton } from '../common/OnlineButton';
 import { Unloaded, type Reading } from '../common/Unloaded';
 import { PendingInvites } from '../invites/PendingInvites';

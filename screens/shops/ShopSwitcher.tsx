@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
+import { useOverlay } from '../../components/overlays/useOverlay';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useShop } from '../../contexts/ShopsContext';
@@ -15,13 +16,13 @@ const ONE_LINE = 48;
 export function ShopSwitcher({ caption }: { caption?: string }) {
   const { t } = useTranslation();
   const { name } = useShop();
-  const [open, setOpen] = useState(false);
+  const [sheet, openSheet] = useOverlay();
   const [longName, setLongName] = useState<string>();
   return (
     <>
       <Touchable
         accessibilityHint={t('shops.switch')}
-        onPress={() => setOpen(true)}
+        onPress={openSheet}
         className="min-h-11 justify-center"
       >
         {caption ? (
@@ -43,7 +44,7 @@ export function ShopSwitcher({ caption }: { caption?: string }) {
           <Icon glyph={ChevronDown} />
         </View>
       </Touchable>
-      <ShopSheet open={open} onClose={() => setOpen(false)} />
+      <ShopSheet {...sheet} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import type { Skin } from '@shopbell/shared/api/skins';
 import { isBlank } from '@shopbell/shared/text';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Detail } from '../../components/Detail';
 import { Monogram } from '../../components/Monogram';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -43,11 +44,7 @@ export function AgencyCard({ skin, inert }: Props) {
           <Text role="heading" variant="section">
             {agencyName}
           </Text>
-          {subtitle ? (
-            <Text variant="small" tone="muted">
-              {subtitle}
-            </Text>
-          ) : null}
+          <Detail text={subtitle} />
         </View>
       </View>
       {filled(notices).map(notice => (

@@ -1,20 +1,17 @@
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { skinsApi, type SkinProposal } from '@shopbell/shared/api/skins';
 import { skinColorNames, type SkinColors } from '@shopbell/shared/skins/colors';
-import { InputField } from '../../components/fields/InputField';
 import { ChoiceRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Section } from '../../components/Section';
 import { useAction } from '../../hooks/api/useAction';
 import type { SkinForm } from '../../hooks/skins/useSkinForm';
-import { OnlineButton } from '../common/OnlineButton';
+import { AiRequest } from '../common/AiRequest';
 
 export function Proposals({ form: { values, field } }: { form: SkinForm }) {
   const { t } = useTranslation();
-  const [wish, setWish] = useState('');
   const [proposals, setProposals] = useState<SkinProposal[]>([]);
   const propose = useAction(skinsApi.propose, {
     onSuccess: answer => setProposals(answer.proposals),
@@ -29,18 +26,12 @@ export function Proposals({ form: { values, field } }: { form: SkinForm }) {
 
   return (
     <Section title={t('skins.ai.title')}>
-      <InputField
+      <AiRequest
         label={t('skins.ai.wish')}
-        placeholder={t('skins.ai.example')}
-        value={wish}
-        onChange={setWish}
-      />
-      <OnlineButton
-        label={t('skins.ai.action')}
-        icon={Sparkles}
-        variant="accent"
+        example={t('skins.ai.example')}
+        action={t('skins.ai.action')}
         busy={propose.busy}
-        onPress={() => propose.run({ wish })}
+        onAsk={wish => propose.run({ wish })}
       />
       <RowGroup>
         {proposals.map((proposal, place) => (

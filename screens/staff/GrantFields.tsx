@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { permissions, type Permission } from '@shopbell/shared/api/shops';
@@ -9,6 +8,7 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { SwitchRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/overlays/OptionSheet';
+import { useOverlay } from '../../components/overlays/useOverlay';
 import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
 import { firstGrantIn } from '../../hooks/staff/useStaffEditor';
@@ -22,7 +22,7 @@ interface Props {
 /** The shops that one person works in, each with its own permissions. */
 export function GrantFields({ shops, value: grants, onChange }: Props) {
   const { t } = useTranslation();
-  const [choosing, setChoosing] = useState(false);
+  const [sheet, openSheet] = useOverlay();
   const others = shops.filter(({ id }) => !grants.some(({ shopId }) => shopId === id));
   return (
     <>
@@ -47,12 +47,11 @@ export function GrantFields({ shops, value: grants, onChange }: Props) {
           size="small"
           icon={Plus}
           label={t('staff.addShop')}
-          onPress={() => setChoosing(true)}
+          onPress={openSheet}
         />
       )}
       <OptionSheet
-        open={choosing}
-        onClose={() => setChoosing(false)}
+        {...sheet}
         label={t('staff.addShop')}
         options={others.map(({ id, name }) => ({ value: id, label: name }))}
         value={undefined}

@@ -1,11 +1,8 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { StaffMember, StaffPlace } from '@shopbell/shared/api/staff';
-import { IconButton } from '../../components/IconButton';
+import { BinButton } from '../../components/BinButton';
 import { Monogram } from '../../components/Monogram';
-import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useOnline } from '../../hooks/api/useOnline';
@@ -26,7 +23,6 @@ export function StaffRow({
   const { t } = useTranslation();
   const online = useOnline();
   const { resend, remove } = useStaffActions();
-  const [asking, setAsking] = useState(false);
   const [here, ...elsewhere] = places;
   if (!here) return null;
 
@@ -46,13 +42,15 @@ export function StaffRow({
             {elsewhere.length > 0 && <OtherShops places={elsewhere} />}
           </View>
         </Touchable>
-        <IconButton
-          icon={Trash2}
+        <BinButton
           tone="muted"
           label={`${t('staff.remove.action')}: ${email}`}
           disabled={!online || remove.busy}
-          onPress={() => setAsking(true)}
           className="-mr-3"
+          title={t('staff.remove.title')}
+          message={t('staff.remove.message', { email, shop: shopName })}
+          confirmLabel={t('staff.remove.action')}
+          onConfirm={() => remove.run({ shopId, email })}
         />
       </View>
       {places.some(place => place.invite) && (
@@ -72,15 +70,6 @@ export function StaffRow({
           />
         </View>
       )}
-      <ConfirmDialog
-        open={asking}
-        onClose={() => setAsking(false)}
-        title={t('staff.remove.title')}
-        message={t('staff.remove.message', { email, shop: shopName })}
-        confirmLabel={t('staff.remove.action')}
-        destructive
-        onConfirm={() => remove.run({ shopId, email })}
-      />
     </View>
   );
 }

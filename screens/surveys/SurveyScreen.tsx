@@ -7,7 +7,8 @@ import { Scroll } from '../../components/layout/Scroll';
 import { useEndpoint } from '../../hooks/api/useEndpoint';
 import { useOnline } from '../../hooks/api/useOnline';
 import { useRefresh } from '../../hooks/api/useRefresh';
-import { useOnChange } from '../../hooks/reviews/useOnChange';
+import { useLeave } from '../../hooks/useLeave';
+import { useOnChange } from '../../hooks/useOnChange';
 import type { ScreenProps } from '../../navigation/types';
 import { Loaded } from '../common/Loaded';
 import { Screen } from '../common/Screen';
@@ -19,6 +20,7 @@ export function SurveyScreen({ route: { params }, navigation }: ScreenProps<'Sur
   const { t } = useTranslation();
   const online = useOnline();
   const refresh = useRefresh();
+  const leave = useLeave();
   const query = useEndpoint(surveysApi.read, params, { staleTime: 0 });
   useOnChange(query.data?.answerCount, () => void refresh(surveysApi.list));
   const edit = (
@@ -38,10 +40,7 @@ export function SurveyScreen({ route: { params }, navigation }: ScreenProps<'Sur
             <View className="gap-6">
               <SignCard survey={survey} />
               <Results survey={survey} />
-              <DeleteSurveyButton
-                survey={survey}
-                onDeleted={() => navigation.isFocused() && navigation.goBack()}
-              />
+              <DeleteSurveyButton survey={survey} onDeleted={leave} />
             </View>
           )}
         </Loaded>

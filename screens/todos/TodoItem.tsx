@@ -4,6 +4,7 @@ import { todoStates, type Todo } from '@shopbell/shared/api/todos';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { FactRow } from '../../components/charts/FactRow';
+import { Detail } from '../../components/Detail';
 import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
 import { useOnline } from '../../hooks/api/useOnline';
@@ -27,11 +28,7 @@ export function TodoItem({ todo }: { todo: Todo }) {
           </Text>
           <DeleteTodoButton todo={todo} />
         </View>
-        {detail ? (
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
-        ) : null}
+        <Detail text={detail} />
       </View>
       <View className="flex-row flex-wrap gap-1.5">
         {finding?.fixed && <Badge label={t('diagnosis.fixed')} mood="positive" />}

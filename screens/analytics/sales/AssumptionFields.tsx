@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { AmountField } from '../../../components/fields/AmountField';
 import { Notice } from '../../../components/Notice';
 import type { SalesForm } from '../../../hooks/analytics/useSalesForm';
 import { useFormats } from '../../../hooks/useFormats';
 import { SubmitButton } from '../../common/SubmitButton';
-import { AmountField } from './AmountField';
 
 export function AssumptionFields({ form }: { form: SalesForm }) {
   const { t } = useTranslation();

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { FactRow } from '../../../components/charts/FactRow';
 import { Panel } from '../../../components/charts/Panel';
+import { AmountField } from '../../../components/fields/AmountField';
 import { Notice } from '../../../components/Notice';
 import type { SalesForm } from '../../../hooks/analytics/useSalesForm';
 import { useSalesTarget } from '../../../hooks/analytics/useSalesTarget';
 import { useFormats } from '../../../hooks/useFormats';
-import { AmountField } from './AmountField';
 import { leadKinds } from './leadKinds';
 
 export function SalesTarget({ form }: { form: SalesForm }) {

@@ -1,13 +1,13 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
+import { useOverlay } from '../../../components/overlays/useOverlay';
 import { useChangeDecision } from '../../../hooks/listing/useChangeDecision';
 import { OnlineButton } from '../../common/OnlineButton';
 
 export function Decision({ changeId }: { changeId: string }) {
   const { t } = useTranslation();
-  const [asking, setAsking] = useState(false);
+  const [dialog, ask] = useOverlay();
   const revert = useChangeDecision('revert');
   const accept = useChangeDecision('accept');
   return (
@@ -17,7 +17,7 @@ export function Decision({ changeId }: { changeId: string }) {
         variant="secondary"
         busy={accept.busy}
         disabled={revert.busy}
-        onPress={() => setAsking(true)}
+        onPress={ask}
         className="flex-1"
       />
       <OnlineButton
@@ -28,8 +28,7 @@ export function Decision({ changeId }: { changeId: string }) {
         className="flex-1"
       />
       <ConfirmDialog
-        open={asking}
-        onClose={() => setAsking(false)}
+        {...dialog}
         title={t('listing.changes.acceptQuestion')}
         message={t('listing.changes.acceptMessage')}
         confirmLabel={t('listing.changes.acceptConfirm')}

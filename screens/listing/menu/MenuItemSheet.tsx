@@ -1,17 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AmountField } from '../../../components/fields/AmountField';
 import { InputField } from '../../../components/fields/InputField';
-import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
 import { useShop } from '../../../contexts/ShopsContext';
 import type { useMenuEditor } from '../../../hooks/listing/useMenuEditor';
-import { AmountField } from '../../analytics/sales/AmountField';
+import { DestructiveButton } from '../../common/DestructiveButton';
 import { FormSheet } from '../../common/FormSheet';
-import { OnlineButton } from '../../common/OnlineButton';
 
 export function MenuItemSheet({ editor }: { editor: ReturnType<typeof useMenuEditor> }) {
   const { t } = useTranslation();
   const { form, isOpen, edited, close, remove } = editor;
-  const [asking, setAsking] = useState(false);
   return (
     <FormSheet
       open={isOpen}
@@ -23,24 +20,15 @@ export function MenuItemSheet({ editor }: { editor: ReturnType<typeof useMenuEdi
       <AmountField {...form.field('price')} label={t('menu.price')} unit={useShop().currency} />
       <InputField {...form.field('description')} label={t('menu.description')} multiline />
       {edited && (
-        <>
-          <OnlineButton
-            label={t('menu.delete')}
-            variant="quietDanger"
-            size="small"
-            busy={remove.busy}
-            onPress={() => setAsking(true)}
-          />
-          <ConfirmDialog
-            open={asking}
-            onClose={() => setAsking(false)}
-            title={t('menu.deleteQuestion')}
-            message={edited.name}
-            confirmLabel={t('common.delete')}
-            destructive
-            onConfirm={() => remove.run({ menuItemId: edited.id })}
-          />
-        </>
+        <DestructiveButton
+          label={t('menu.delete')}
+          size="small"
+          busy={remove.busy}
+          title={t('menu.deleteQuestion')}
+          message={edited.name}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => remove.run({ menuItemId: edited.id })}
+        />
       )}
     </FormSheet>
   );

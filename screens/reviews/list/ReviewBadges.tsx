@@ -5,7 +5,7 @@ import type { Review } from '@shopbell/shared/api/reviews';
 import { Badge } from '../../../components/Badge';
 import { useShop } from '../../../contexts/ShopsContext';
 import { useDisplayLanguage } from '../../../hooks/useDisplayLanguage';
-import { useLanguageNames } from '../../../hooks/reviews/useLanguageNames';
+import { useLanguageNames } from '../../../hooks/useLanguageNames';
 
 /** Past a month, the review's date says it better than a count of days. */
 const OVERDUE_DAYS = { from: 2, to: 30 };

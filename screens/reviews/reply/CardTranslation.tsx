@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { TextLanguage } from '@shopbell/shared/languages';
 import type { Translated } from '../../../hooks/reviews/useTranslated';
-import { useLanguageNames } from '../../../hooks/reviews/useLanguageNames';
+import { useLanguageNames } from '../../../hooks/useLanguageNames';
 import { TranslatedText } from './TranslatedText';
 import { TranslationLabel } from './TranslationLabel';
 

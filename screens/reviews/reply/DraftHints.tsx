@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
-import { useLanguageNames } from '../../../hooks/reviews/useLanguageNames';
+import { useLanguageNames } from '../../../hooks/useLanguageNames';
 import { OnlineButton } from '../../common/OnlineButton';
 import type { DraftControlProps } from './draftControl';
 

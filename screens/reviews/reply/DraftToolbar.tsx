@@ -2,12 +2,12 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Languages from 'lucide-react-native/icons/languages';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chip';
-import { useLanguageNames } from '../../../hooks/reviews/useLanguageNames';
+import { useOverlay } from '../../../components/overlays/useOverlay';
+import { useLanguageNames } from '../../../hooks/useLanguageNames';
 import { OnlineButton } from '../../common/OnlineButton';
 import type { DraftControlProps } from './draftControl';
 import { LanguageSheet } from './LanguageSheet';
@@ -15,7 +15,7 @@ import { LanguageSheet } from './LanguageSheet';
 export function DraftToolbar({ draft, locked }: DraftControlProps) {
   const { t } = useTranslation();
   const { titleOf } = useLanguageNames();
-  const [choosing, setChoosing] = useState(false);
+  const [sheet, openSheet] = useOverlay();
   const language = titleOf(draft.lang);
   return (
     <View className="flex-row flex-wrap justify-between gap-2">
@@ -25,7 +25,7 @@ export function DraftToolbar({ draft, locked }: DraftControlProps) {
         label={language}
         spokenLabel={`${t('reply.language')}: ${language}`}
         disabled={locked || draft.writing}
-        onPress={() => setChoosing(true)}
+        onPress={openSheet}
       />
       {draft.writing ? (
         <Button
@@ -46,8 +46,7 @@ export function DraftToolbar({ draft, locked }: DraftControlProps) {
         />
       )}
       <LanguageSheet
-        open={choosing}
-        onClose={() => setChoosing(false)}
+        {...sheet}
         label={t('reply.language')}
         value={draft.lang}
         onChange={draft.chooseLanguage}

@@ -6,7 +6,7 @@ import type { OverlayProps } from '../../../components/overlays/Overlay';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useForm } from '../../../hooks/api/useForm';
 import type { Draft } from '../../../hooks/replies/useDraft';
-import { useLanguageNames } from '../../../hooks/reviews/useLanguageNames';
+import { useLanguageNames } from '../../../hooks/useLanguageNames';
 import { SubmitButton } from '../../common/SubmitButton';
 
 export function InstructionSheet({ draft, ...overlay }: OverlayProps & { draft: Draft }) {

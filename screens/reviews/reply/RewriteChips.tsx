@@ -1,17 +1,17 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { rewrites } from '@shopbell/shared/api/drafts';
 import { Chip } from '../../../components/Chip';
+import { useOverlay } from '../../../components/overlays/useOverlay';
 import { useOnline } from '../../../hooks/api/useOnline';
 import type { DraftControlProps } from './draftControl';
 import { InstructionSheet } from './InstructionSheet';
 
 export function RewriteChips({ draft, locked }: DraftControlProps) {
   const { t } = useTranslation();
-  const [instructing, setInstructing] = useState(false);
+  const [sheet, openSheet] = useOverlay();
   const busy = locked || draft.writing;
   const unavailable = !useOnline() || busy;
   const rewriting = rewrites.map(rewrite => ({
@@ -21,7 +21,7 @@ export function RewriteChips({ draft, locked }: DraftControlProps) {
   const instruct = {
     label: t('reply.instruction.open'),
     icon: PencilLine,
-    onPress: () => setInstructing(true),
+    onPress: openSheet,
   };
   const undo = { label: t('reply.ai.undo'), icon: Undo2, disabled: busy, onPress: draft.undo };
   const chips = [...(draft.blank ? [] : rewriting), instruct, ...(draft.canUndo ? [undo] : [])];
@@ -33,7 +33,7 @@ export function RewriteChips({ draft, locked }: DraftControlProps) {
           <Chip disabled={unavailable} {...chip} />
         </View>
       ))}
-      <InstructionSheet open={instructing} onClose={() => setInstructing(false)} draft={draft} />
+      <InstructionSheet {...sheet} draft={draft} />
     </View>
   );
 }

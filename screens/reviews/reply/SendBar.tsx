@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { replyErrors } from '@shopbell/shared/api/replies';
 import { Notice } from '../../../components/Notice';
 import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
-import { useLanguageNames } from '../../../hooks/reviews/useLanguageNames';
 import type { ReplyWork } from '../../../hooks/replies/replyWork';
 import type { SendGuard } from '../../../hooks/replies/useSendGuard';
+import { useLanguageNames } from '../../../hooks/useLanguageNames';
 import { OnlineButton } from '../../common/OnlineButton';
 
 /** In a narrower row, the button has no room to name the language. */

@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { TextLanguage } from '@shopbell/shared/languages';
+import { useOverlay } from '../../../components/overlays/useOverlay';
 import type { Draft } from '../../../hooks/replies/useDraft';
 import { OnlineButton } from '../../common/OnlineButton';
 import { LanguageSheet } from './LanguageSheet';
@@ -15,11 +15,11 @@ interface Props {
 /** One tap, unless the draft is in that language already: then it asks for another. */
 export function TranslateButton({ draft, into, onTranslate }: Props) {
   const { t } = useTranslation();
-  const [choosing, setChoosing] = useState(false);
+  const [sheet, openSheet] = useOverlay();
 
   function translate() {
     Keyboard.dismiss();
-    if (into === (draft.writtenIn ?? draft.lang)) setChoosing(true);
+    if (into === (draft.writtenIn ?? draft.lang)) openSheet();
     else onTranslate(into);
   }
 
@@ -32,8 +32,7 @@ export function TranslateButton({ draft, into, onTranslate }: Props) {
         onPress={translate}
       />
       <LanguageSheet
-        open={choosing}
-        onClose={() => setChoosing(false)}
+        {...sheet}
         label={t('reply.translation.ofReply')}
         value={undefined}
         onChange={onTranslate}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import type { DraftTranslation } from '../../../hooks/replies/useDraftTranslation';
-import { useLanguageNames } from '../../../hooks/reviews/useLanguageNames';
+import { useLanguageNames } from '../../../hooks/useLanguageNames';
 import { TranslatedText } from './TranslatedText';
 import { TranslationLabel } from './TranslationLabel';
 

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon } from '../../../components/Icon';
+import { useOverlay } from '../../../components/overlays/useOverlay';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useOnline } from '../../../hooks/api/useOnline';
@@ -15,13 +15,13 @@ interface Props extends LanguageChoiceProps {
 /** The small heading of a translation, which opens the choice of its language. */
 export function TranslationLabel({ label, purpose, ...choice }: Props) {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
+  const [sheet, openSheet] = useOverlay();
   return (
     <>
       <Touchable
         aria-label={choice.value ? `${purpose}: ${t(`languages.${choice.value}`)}` : purpose}
         disabled={!useOnline()}
-        onPress={() => setOpen(true)}
+        onPress={openSheet}
         className="z-10 -my-3.5 min-h-11 min-w-11 max-w-full flex-row items-center gap-1 self-start py-3.5"
       >
         <Text variant="caption" weight="semibold" tone="muted" className="shrink">
@@ -29,7 +29,7 @@ export function TranslationLabel({ label, purpose, ...choice }: Props) {
         </Text>
         <Icon glyph={ChevronDown} tone="muted" size={14} />
       </Touchable>
-      <LanguageSheet {...choice} label={purpose} open={open} onClose={() => setOpen(false)} />
+      <LanguageSheet {...choice} label={purpose} {...sheet} />
     </>
   );
 }

@@ -1,6 +1,5 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LoggedInDevice } from '@shopbell/shared/api/account-settings';
@@ -8,6 +7,7 @@ import { Badge } from '../../../components/Badge';
 import { Scroll } from '../../../components/layout/Scroll';
 import { ListRow } from '../../../components/ListRow';
 import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
+import { useOverlay } from '../../../components/overlays/useOverlay';
 import { RowGroup } from '../../../components/RowGroup';
 import { Text } from '../../../components/Text';
 import { useDevices } from '../../../hooks/account/useDevices';
@@ -21,7 +21,7 @@ const currentFirst = (a: LoggedInDevice, b: LoggedInDevice) =>
 export function DeviceSettings() {
   const { t } = useTranslation();
   const { query, logOutOthers } = useDevices();
-  const [asking, setAsking] = useState(false);
+  const [dialog, ask] = useOverlay();
   return (
     <Scroll onRefresh={() => query.refetch()}>
       <Loaded query={query}>
@@ -39,15 +39,14 @@ export function DeviceSettings() {
                 icon={LogOut}
                 label={t('account.devices.logOutOthers')}
                 busy={logOutOthers.busy}
-                onPress={() => setAsking(true)}
+                onPress={ask}
               />
             )}
           </>
         )}
       </Loaded>
       <ConfirmDialog
-        open={asking}
-        onClose={() => setAsking(false)}
+        {...dialog}
         title={t('account.devices.title')}
         message={t('account.devices.message')}
         confirmLabel={t('account.devices.logOutOthers')}

@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BACKFILL_PER_DAY, type Autopilot } from '@shopbell/shared/api/autopilot';
 import { Footnote } from '../../../components/charts/Footnote';
 import { SwitchRow } from '../../../components/ListRow';
 import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
+import { useOverlay } from '../../../components/overlays/useOverlay';
 import { RowGroup } from '../../../components/RowGroup';
 import { useOnline } from '../../../hooks/api/useOnline';
 import { useAutopilotChanges } from '../../../hooks/autopilot/useAutopilot';
@@ -14,7 +14,7 @@ export function AutopilotControls({ saved }: { saved: Autopilot }) {
   const { t } = useTranslation();
   const disabled = !useOnline();
   const { settings, change } = useAutopilotChanges(saved);
-  const [askingConsent, setAskingConsent] = useState(false);
+  const [dialog, ask] = useOverlay();
   return (
     <View className="gap-2">
       <RowGroup>
@@ -23,7 +23,7 @@ export function AutopilotControls({ saved }: { saved: Autopilot }) {
           detail={t('autopilot.enabled.detail')}
           value={settings.enabled}
           disabled={disabled}
-          onChange={on => (on ? setAskingConsent(true) : change({ enabled: false }))}
+          onChange={on => (on ? ask() : change({ enabled: false }))}
         />
         <TargetRow
           minStars={settings.minStars}
@@ -40,8 +40,7 @@ export function AutopilotControls({ saved }: { saved: Autopilot }) {
       </RowGroup>
       <Footnote>{t('autopilot.neverAnswers')}</Footnote>
       <ConfirmDialog
-        open={askingConsent}
-        onClose={() => setAskingConsent(false)}
+        {...dialog}
         title={t('autopilot.consent.title')}
         message={t('autopilot.consent.message')}
         confirmLabel={t('autopilot.consent.confirm')}

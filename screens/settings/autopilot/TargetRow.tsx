@@ -1,7 +1,7 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
 import { OptionSheet } from '../../../components/overlays/OptionSheet';
+import { useOverlay } from '../../../components/overlays/useOverlay';
 
 interface Props {
   minStars: number;
@@ -11,7 +11,7 @@ interface Props {
 
 export function TargetRow({ minStars, onChange, disabled }: Props) {
   const { t } = useTranslation();
-  const [choosing, setChoosing] = useState(false);
+  const [sheet, openSheet] = useOverlay();
   const options = [
     { value: 1, label: t('autopilot.target.all') },
     ...[2, 3, 4].map(stars => ({ value: stars, label: t('autopilot.target.from', { stars }) })),
@@ -23,11 +23,10 @@ export function TargetRow({ minStars, onChange, disabled }: Props) {
         label={t('autopilot.target.label')}
         detail={options.find(({ value }) => value === minStars)?.label}
         disabled={disabled}
-        onPress={() => setChoosing(true)}
+        onPress={openSheet}
       />
       <OptionSheet
-        open={choosing}
-        onClose={() => setChoosing(false)}
+        {...sheet}
         label={t('autopilot.target.label')}
         options={options}
         value={minStars}

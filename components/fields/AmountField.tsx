@@ -1,5 +1,5 @@
-import { InputField, type InputFieldProps } from '../../../components/fields/InputField';
-import { Text } from '../../../components/Text';
+import { Text } from '../Text';
+import { InputField, type InputFieldProps } from './InputField';
 
 export function AmountField({ unit, ...field }: InputFieldProps & { unit: string }) {
   return (
