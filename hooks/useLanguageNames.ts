@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { TextLanguage } from '@shopbell/shared/languages';
-import { capitalised } from '../../utils/capitalised';
+import { capitalised } from '../utils/capitalised';
 
 export function useLanguageNames() {
   const { t } = useTranslation();

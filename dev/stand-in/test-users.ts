@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { hash } from '@node-rs/argon2';
 import { DAY } from '@shopbell/shared/durations';
+import { StaffGrantEntity } from '../../server/src/access/entities/staff-grant.entity';
 import { AccessTokens } from '../../server/src/accounts/access-tokens';
 import { SessionEntity } from '../../server/src/accounts/entities/session.entity';
 import { UserEntity } from '../../server/src/accounts/entities/user.entity';
@@ -43,4 +44,14 @@ export async function addTestUser(
     email,
     token: app.get(AccessTokens).issue({ sessionId: session.id }, 365 * DAY),
   };
+}
+
+export async function addTestStaff(
+  standIn: StandIn,
+  grant: Pick<StaffGrantEntity, 'shopId' | 'permissions'>,
+  fields: Partial<UserEntity> = {},
+): Promise<TestUser> {
+  const user = await addTestUser(standIn, { role: 'staff', ...fields });
+  await standIn.database.repository(StaffGrantEntity).save({ ...grant, userId: user.userId });
+  return user;
 }

@@ -1,5 +1,15 @@
 import { TEST_PASSWORD } from '../../dev/stand-in/test-logins';
-import { button, expect, field, ownDemo, shown, tab, test } from '../helpers/browser';
+import {
+  button,
+  expect,
+  field,
+  inDialog,
+  openFromMore,
+  ownDemo,
+  shown,
+  tab,
+  test,
+} from '../helpers/browser';
 import { storedOnDevice } from '../helpers/device-storage';
 import { addFigureShop } from '../helpers/figure-shops';
 import { expectNoOverflow } from '../helpers/overflow';
@@ -7,7 +17,6 @@ import { addStaff } from '../helpers/staff';
 
 const demo = ownDemo();
 const reviews = [{ externalId: 'a', stars: 5, author: 'Camille', comment: 'Lovely broth.' }];
-const inDialog = (page, name) => button(page.getByRole('dialog').last(), name);
 
 async function logIn(page, email) {
   await field(page, 'E-mail').fill(email);
@@ -16,8 +25,7 @@ async function logIn(page, email) {
 }
 
 async function openSettings(page, name) {
-  await tab(page, 'More').click();
-  await button(page, 'Settings').click();
+  await openFromMore(page, 'Settings');
   await tab(page, name).click();
 }
 
@@ -152,8 +160,7 @@ test('logout warns of a draft that is only on this phone, and then clears it', a
   await page.getByRole('textbox').fill('Half a thought');
   await expect.poll(() => storedOnDevice(page)).toContain('Half a thought');
   await button(page, 'Back').click();
-  await tab(page, 'More').click();
-  await button(page, 'Log out').click();
+  await openFromMore(page, 'Log out');
   await expect(shown(page, '1 draft is saved only on this phone')).toBeVisible();
   await inDialog(page, 'Log out').click();
   await expect(button(page, 'Log in')).toBeVisible();

@@ -1,7 +1,7 @@
 import { agencyBuilder, newAddress } from '../helpers/agencies';
-import { button, expect, field, ownDemo, shown, tab, test } from '../helpers/browser';
+import { button, choice, expect, field, ownDemo, shown, tab, test } from '../helpers/browser';
 import { storedOnDevice } from '../helpers/device-storage';
-import { camille, choice, editor, FRENCH_REPLY, hannah, row } from '../helpers/inbox';
+import { camille, editor, FRENCH_REPLY, hannah, row } from '../helpers/inbox';
 import { expectNoOverflow } from '../helpers/overflow';
 
 const demo = ownDemo();

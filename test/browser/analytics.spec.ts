@@ -1,9 +1,7 @@
-import { button, expect, field, ownDemo, shown, tab, test } from '../helpers/browser';
+import { button, choice, expect, field, ownDemo, shown, tab, test } from '../helpers/browser';
 import { addFigureShop } from '../helpers/figure-shops';
 
 const demo = ownDemo();
-
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 async function openAnalytics(page) {
   const shop = await addFigureShop(demo.api, 'full');
@@ -18,7 +16,7 @@ test('a chart gives its total, its changes, a summary and the value under a fing
   page,
 }) => {
   await openAnalytics(page);
-  await choose(page, 'Routes');
+  await choice(page, 'Routes').click();
   await expect(shown(page, '+20% on the 27 days before')).toBeVisible();
   await expect(shown(page, '+20% on last year')).toBeVisible();
   await expect(shown(page, 'The last 3 days are not reported yet')).toBeVisible();
@@ -34,7 +32,7 @@ test('a chart gives its total, its changes, a summary and the value under a fing
   await page.mouse.up();
   await expect(shown(page, 'May 23 · not reported yet')).toBeVisible();
 
-  await choose(page, '12M');
+  await choice(page, '12M').click();
   await expect(page.getByRole('img', { name: 'Latest: May 2026 (part) · 240' })).toBeVisible();
   // The data starts less than two years ago.
   await expect(shown(page, /days before|on last year/)).toHaveCount(0);

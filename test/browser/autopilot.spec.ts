@@ -1,14 +1,9 @@
-import { button, expect, ownDemo, shown, tab, test } from '../helpers/browser';
+import { button, expect, openFromMore, ownDemo, shown, tab, test } from '../helpers/browser';
 import { addStaff } from '../helpers/staff';
 
 const demo = ownDemo();
 
 test.beforeEach(() => demo.api.settle('2026-03-10T03:00Z'));
-
-async function openFromMore(page, row) {
-  await tab(page, 'More').click();
-  await button(page, row).click();
-}
 
 async function receive({ shopId }, changes) {
   await demo.api.changeGoogle(shopId, changes);

@@ -1,11 +1,10 @@
-import { button, expect, field, ownDemo, shown, tab, test } from '../helpers/browser';
+import { button, expect, field, openFromMore, ownDemo, shown, tab, test } from '../helpers/browser';
 import { expectNoOverflow } from '../helpers/overflow';
 
 const demo = ownDemo();
 
 async function openChat(page) {
-  await tab(page, 'More').click();
-  await button(page, 'AI consultation').click();
+  await openFromMore(page, 'AI consultation');
 }
 
 async function shopInChat(page) {

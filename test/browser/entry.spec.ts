@@ -1,4 +1,4 @@
-import { button, expect, field, ownDemo, shown, tab, test } from '../helpers/browser';
+import { button, expect, field, openFromMore, ownDemo, shown, tab, test } from '../helpers/browser';
 
 const demo = ownDemo();
 
@@ -71,8 +71,7 @@ test('a new owner signs up, links a shop at the second try and reaches Home', as
   await button(page, 'Finish setup').click();
   await expect(tab(page, 'Home')).toHaveAttribute('aria-selected', 'true');
   await expect(shown(page, 'Menya Kaede')).toBeVisible();
-  await tab(page, 'More').click();
-  await button(page, 'Keywords').click();
+  await openFromMore(page, 'Keywords');
   await expect(shown(page, keyword).first()).toBeVisible();
 });
 
@@ -101,8 +100,7 @@ test('a second shop can be left half set up and resumed from the switcher', asyn
 
 test('the shop profile asks before a change is thrown away', async ({ page }) => {
   await demo.openAs(page, await demo.api.addShop());
-  await tab(page, 'More').click();
-  await button(page, 'Shop profile').click();
+  await openFromMore(page, 'Shop profile');
   await field(page, 'Shop name').fill('Kissa Hinata');
   await button(page, 'Back').click();
   await button(page, 'Cancel').click();

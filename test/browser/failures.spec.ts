@@ -1,5 +1,5 @@
 import { TEST_PASSWORD } from '../../dev/stand-in/test-logins';
-import { button, expect, field, ownDemo, shown, tab, test } from '../helpers/browser';
+import { button, expect, field, openFromMore, ownDemo, shown, tab, test } from '../helpers/browser';
 import { storedOnDevice } from '../helpers/device-storage';
 
 const demo = ownDemo();
@@ -76,8 +76,7 @@ test('after logout and another login, nothing of the first user is on the device
 }) => {
   const first = await openCachedList(page);
   const second = await demo.api.addShop({ name: 'Kissa Hinata' });
-  await tab(page, 'More').click();
-  await button(page, 'Log out').click();
+  await openFromMore(page, 'Log out');
   await page.getByRole('dialog').getByRole('button', { name: 'Log out' }).click();
   await field(page, 'E-mail').fill(second.email);
   await field(page, 'Password').fill(TEST_PASSWORD);

@@ -1,13 +1,12 @@
-import { button, expect, field, ownDemo, shown, tab, test } from '../helpers/browser';
+import { button, expect, field, openFromMore, ownDemo, shown, tab, test } from '../helpers/browser';
 
 const demo = ownDemo();
 
-async function openFromMore(page, row, options = {}) {
+async function openInNewShop(page, row, options = {}) {
   const shop = await demo.api.addShop({ language: 'en', ...options });
   await demo.api.settle();
   await demo.openAs(page, shop);
-  await tab(page, 'More').click();
-  await button(page, row).click();
+  await openFromMore(page, row);
   return {
     read: async (path = '') => (await shop.owner.send('GET', `/shops/${shop.shopId}${path}`)).body,
   };
@@ -23,7 +22,7 @@ async function saveSheet(page) {
 test.describe('Keywords', () => {
   test('adds a typed and a recommended one, and says why it refuses a twin', async ({ page }) => {
     const reviews = [{ externalId: 'a', stars: 5, reply: 'Glad you liked the Homemade Gyoza!' }];
-    await openFromMore(page, 'Keywords', { reviews });
+    await openInNewShop(page, 'Keywords', { reviews });
     await expect(shown(page, 'No keywords yet')).toBeVisible();
 
     await field(page, 'New keyword').fill(' homemade  gyoza ');
@@ -50,7 +49,7 @@ test.describe('Keywords', () => {
       { lang: 'de', text: 'Teigtaschen' },
     ];
     const keywords = [{ text: 'dumplings', spellings }, 'ramen'];
-    const { read } = await openFromMore(page, 'Keywords', { keywords });
+    const { read } = await openInNewShop(page, 'Keywords', { keywords });
     await button(page, /^dumplings/).click();
 
     await button(page, /^French/).click();
@@ -93,7 +92,7 @@ test.describe('Reply settings', () => {
   const keywords = ['homemade gyoza', 'rich broth'];
 
   async function openReplySettings(page) {
-    const opened = await openFromMore(page, 'Settings', { keywords });
+    const opened = await openInNewShop(page, 'Settings', { keywords });
     await tab(page, 'Reply settings').click();
     return opened;
   }

@@ -1,15 +1,14 @@
-import { button, expect, field, ownDemo, shown, tab, test } from '../helpers/browser';
+import { button, expect, field, openFromMore, ownDemo, shown, test } from '../helpers/browser';
 
 const demo = ownDemo();
 const DAYTIME = '2026-03-11T01:30Z';
 
-async function openFromMore(page, row, options = {}, byGoogle = {}) {
+async function openInNewShop(page, row, options = {}, byGoogle = {}) {
   const shop = await demo.api.addShop({ language: 'ja', displayLanguage: 'en', ...options });
   await demo.api.changeGoogle(shop.shopId, byGoogle);
   await demo.api.settle(DAYTIME);
   await demo.openAs(page, shop);
-  await tab(page, 'More').click();
-  await button(page, row).click();
+  await openFromMore(page, row);
   return {
     google: () => demo.api.readGoogle(shop.shopId),
     changeGoogle: changes => demo.api.changeGoogle(shop.shopId, changes),
@@ -26,7 +25,7 @@ const APPROVE = 'Approve and send to Google';
 test('Google changes the phone number: an alert appears, and Revert restores it', async ({
   page,
 }) => {
-  const shop = await openFromMore(
+  const shop = await openInNewShop(
     page,
     'Basic info',
     { phone: '075-222-0111' },
@@ -51,7 +50,7 @@ test('Google changes the phone number: an alert appears, and Revert restores it'
 test('fields are approved one by one, and special days are set and taken back', async ({
   page,
 }) => {
-  const shop = await openFromMore(page, 'Basic info');
+  const shop = await openInNewShop(page, 'Basic info');
   await button(page, /^Description/).click();
   await field(page, 'Description').fill('Book at suzuya.jp');
   await button(page, APPROVE).click();
@@ -86,7 +85,7 @@ test('fields are approved one by one, and special days are set and taken back', 
 test('the menu blocks an empty name, previews bulk lines, and is sent on approval', async ({
   page,
 }) => {
-  const shop = await openFromMore(page, 'Menu', { menu: [{ name: 'Beer', price: 500 }] });
+  const shop = await openInNewShop(page, 'Menu', { menu: [{ name: 'Beer', price: 500 }] });
   await button(page, 'Add an item').click();
   await field(page, 'Price').fill('３００円');
   await button(page, 'Save').click();

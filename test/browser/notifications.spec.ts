@@ -1,4 +1,4 @@
-import { button, expect, ownDemo, shown, tab, test } from '../helpers/browser';
+import { button, expect, openFromMore, ownDemo, shown, tab, test } from '../helpers/browser';
 import { addInbox, camille, editor, hannah, row } from '../helpers/inbox';
 import { expectNoOverflow } from '../helpers/overflow';
 
@@ -66,8 +66,7 @@ test('a banner opens its subject in its own shop, from a cold start too, until l
 
   await button(page, 'Ring a test notification').click();
   await expect(banners(page)).toHaveCount(3);
-  await tab(page, 'More').click();
-  await button(page, 'Log out').click();
+  await openFromMore(page, 'Log out');
   await page.getByRole('dialog').getByRole('button', { name: 'Log out' }).click();
   await expect(button(page, 'Log in')).toBeVisible();
   await expect(banners(page)).toHaveCount(0);

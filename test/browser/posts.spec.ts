@@ -1,4 +1,14 @@
-import { button, expect, field, ownDemo, shown, tab, test } from '../helpers/browser';
+import {
+  button,
+  expect,
+  field,
+  inDialog,
+  openFromMore,
+  ownDemo,
+  shown,
+  tab,
+  test,
+} from '../helpers/browser';
 import { expectNoOverflow } from '../helpers/overflow';
 import { plainPicture } from '../helpers/pictures';
 import { addPostingShop, afterNoon } from '../helpers/posting-shop';
@@ -12,7 +22,6 @@ const TEXT = 'Yuzu ramen is back.';
 const editor = page => field(page, 'Post text');
 const rows = page => page.getByTestId('post-row').filter({ visible: true });
 const toggle = (page, name) => page.getByRole('switch', { name });
-const inDialog = (page, name) => button(page.getByRole('dialog'), name);
 
 async function openPosts(page, options = {}) {
   await demo.api.settle(afterNoon());
@@ -170,8 +179,7 @@ test('"approve for me" asks every time, also after auto-creation was off', async
     await expect(question).toBeHidden();
   }
 
-  await tab(page, 'More').click();
-  await button(page, 'Settings').click();
+  await openFromMore(page, 'Settings');
   await page.getByRole('tablist', { name: 'Settings' }).getByRole('tab', { name: 'Posts' }).click();
   await creating.click();
   await approving.click();

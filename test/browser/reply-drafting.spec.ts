@@ -1,7 +1,6 @@
-import { button, expect, field, ownDemo, shown, tab, test } from '../helpers/browser';
+import { button, choice, expect, field, ownDemo, shown, tab, test } from '../helpers/browser';
 import {
   camille,
-  choice,
   editor,
   FRENCH_REPLY,
   hannah,

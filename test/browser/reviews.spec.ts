@@ -1,7 +1,6 @@
-import { button, expect, ownDemo, shown, test } from '../helpers/browser';
+import { button, choice, expect, ownDemo, shown, test } from '../helpers/browser';
 import {
   camille,
-  choice,
   daysAgo,
   editor,
   hannah,

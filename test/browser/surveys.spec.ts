@@ -1,14 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { parse } from 'csv-parse/sync';
-import { button, expect, field, ownDemo, shown, tab, test } from '../helpers/browser';
+import { button, expect, field, openFromMore, ownDemo, shown, test } from '../helpers/browser';
 import { printSign } from '../helpers/signs';
 
 const demo = ownDemo();
 
 async function openSurveys(page, shop) {
   await demo.openAs(page, shop);
-  await tab(page, 'More').click();
-  await button(page, 'Surveys').click();
+  await openFromMore(page, 'Surveys');
 }
 
 async function download(page, label) {

@@ -1,4 +1,4 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { expect, test as base, type Locator, type Page } from '@playwright/test';
 import { openPreviewAs } from '../../dev/browser/open-preview';
 import { StandInClient } from '../../dev/stand-in/client';
 import { spawnServer } from '../../dev/stand-in/spawn-server';
@@ -71,13 +71,23 @@ export function ownDemo({ seeded = false } = {}) {
   return demo;
 }
 
-export const button = (page: Page, name: string | RegExp) =>
+export const button = (page: Page | Locator, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
 export const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
+
+export const choice = (page: Page, name: string | RegExp) =>
+  page.getByRole('radio', { name, exact: true });
 
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
 /** Text on the screen in front. Screens behind it stay in the page, hidden. */
 export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
+
+export const inDialog = (page: Page, name: string) => button(page.getByRole('dialog').last(), name);
+
+export async function openFromMore(page: Page, row: string) {
+  await tab(page, 'More').click();
+  await button(page, row).click();
+}

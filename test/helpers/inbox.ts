@@ -31,8 +31,6 @@ export const rows = (page: Page) => page.getByTestId('review-row').filter({ visi
 export const row = (page: Page, { author }) => rows(page).filter({ hasText: author });
 export const editor = (page: Page) => field(page, 'Your reply');
 export const sendButton = (page: Page) => button(page, /^Send in /);
-export const choice = (page: Page, name: string | RegExp) =>
-  page.getByRole('radio', { name, exact: true });
 
 /** A shop whose `backlog` predates its link, and whose `arrived` reviews came with drafts. */
 export async function addInbox({ api }, { backlog = [], arrived = [], ...options }) {

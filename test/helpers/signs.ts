@@ -1,7 +1,7 @@
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 import jsQR from 'jsqr';
 
-/** Prints a sign and scans it. The renderer is WebAssembly, which can reach no font of this machine. */
+/** Prints a sign and scans it. The renderer is WebAssembly, which can reach no installed font. */
 export async function printSign(pdf: Uint8Array) {
   const scale = 2;
   const library = await PDFiumLibrary.init();

@@ -1,13 +1,11 @@
 import { testLogins } from '../../dev/stand-in/test-logins';
-import { button, field, ownDemo, shown, tab } from '../helpers/browser';
+import { button, choice, field, ownDemo, shown, tab } from '../helpers/browser';
 import { addFigureShop } from '../helpers/figure-shops';
 import { tour } from '../helpers/screenshots';
 
 const seeded = ownDemo({ seeded: true });
 // These shops move the clock, which the seeded ones must not feel.
 const dated = ownDemo();
-
-const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
 tour('Home, analytics and the simulation', async ({ page, snap, t }) => {
   const whole = name => snap(name, { whole: true });
@@ -22,9 +20,9 @@ tour('Home, analytics and the simulation', async ({ page, snap, t }) => {
   await button(page, t('simulation.open')).waitFor();
   await page.getByRole('img').first().click();
   await whole('analytics');
-  await choose(page, t('analytics.subjects.views'));
+  await choice(page, t('analytics.subjects.views')).click();
   for (const count of [3, 12]) {
-    await choose(page, t('analytics.range.short', { count }));
+    await choice(page, t('analytics.range.short', { count })).click();
     await page
       .getByRole('img', { name: t(`analytics.chart.by.${count === 3 ? 'week' : 'month'}`) })
       .waitFor();
@@ -40,7 +38,7 @@ tour('Home, analytics and the simulation', async ({ page, snap, t }) => {
   await snap('simulation-refused');
   await button(page, t('common.back')).click();
 
-  await choose(page, t('analytics.subjects.reviews'));
+  await choice(page, t('analytics.subjects.reviews')).click();
   await shown(page, t('analytics.replies.title')).waitFor();
   await whole('analytics-reviews');
 });

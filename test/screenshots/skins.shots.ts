@@ -1,6 +1,6 @@
 import { drawBanner, drawLogo } from '../../dev/seed/artwork';
 import { agencyBuilder } from '../helpers/agencies';
-import { button, field, ownDemo, shown, tab } from '../helpers/browser';
+import { button, choice, field, ownDemo, shown, tab } from '../helpers/browser';
 import { tour } from '../helpers/screenshots';
 import { choosePicture } from '../helpers/skins';
 
@@ -13,7 +13,7 @@ const notices = {
 };
 
 tour('skins', async ({ page, snap, t, language }) => {
-  const pick = name => page.getByRole('radio', { name, exact: true }).click();
+  const pick = name => choice(page, name).click();
   const build = agencyBuilder(demo.api);
   const client = await build.addAgency({ language });
   await demo.openAs(page, client.agent);

@@ -2,8 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { proxyApi } from '@shopbell/shared/api/proxy';
 import { permissions, shopsApi } from '@shopbell/shared/api/shops';
 import { MINUTE } from '@shopbell/shared/durations';
-import { addTestUser } from '../../dev/stand-in/test-users';
-import { StaffGrantEntity } from '../../server/src/access/entities/staff-grant.entity';
+import { addTestStaff, addTestUser } from '../../dev/stand-in/test-users';
 import { AgencyEntity } from '../../server/src/accounts/entities/agency.entity';
 import { AppError } from '../../server/src/common/app-error';
 import { RateLimitGuard } from '../../server/src/common/http/rate-limit.guard';
@@ -18,10 +17,7 @@ const routes = servedRoutes(app);
 clock.hold(clock.now());
 
 async function staffWith(granted) {
-  const { userId, token } = await addTestUser(standIn, { role: 'staff' });
-  await database
-    .repository(StaffGrantEntity)
-    .save({ userId, shopId: shop.shopId, permissions: granted });
+  const { token } = await addTestStaff(standIn, { shopId: shop.shopId, permissions: granted });
   return token;
 }
 

@@ -6,6 +6,7 @@ import { shopsApi } from '@shopbell/shared/api/shops';
 import { DAY } from '@shopbell/shared/durations';
 import { addTestUser } from '../../../dev/stand-in/test-users';
 import { TEST_PASSWORD } from '../../../dev/stand-in/test-logins';
+import { newAddress } from '../../../test/helpers/agencies';
 import { ownStandIn } from '../../../test/helpers/stand-in';
 import { AgencyEntity } from '../accounts/entities/agency.entity';
 import { ShopsService } from '../shops/shops.service';
@@ -19,7 +20,6 @@ const inviter = { language: 'en' };
 const shop = await api.addShop({ name: 'Suzuya' });
 const asStaff = { kind: 'staff', shopId: shop.shopId, permissions: ['reviews'] };
 
-const newAddress = () => `${randomUUID()}@example.com`;
 const shopsOf = async token => (await api.as(token).call(shopsApi.list)).items;
 const joinStatus = async input => (await api.attempt(invitesApi.join, input)).status;
 

@@ -3,9 +3,8 @@ import { afterEach, describe, expect, test } from 'vitest';
 import { keywordsApi, MAX_KEYWORDS } from '@shopbell/shared/api/keywords';
 import { shopsApi } from '@shopbell/shared/api/shops';
 import { MINUTE } from '@shopbell/shared/durations';
-import { addTestUser } from '../../../dev/stand-in/test-users';
+import { addTestStaff, addTestUser } from '../../../dev/stand-in/test-users';
 import { ownStandIn } from '../../../test/helpers/stand-in';
-import { StaffGrantEntity } from '../access/entities/staff-grant.entity';
 import { Jobs } from '../common/jobs/jobs';
 import { setupCompleted } from '../shops/shops.events';
 
@@ -126,10 +125,7 @@ describe('a shop’s keywords', () => {
   test('are read by staff, changed only by the owner, and hidden from strangers', async () => {
     const { shopId, add } = await newShop();
     const { body: keyword } = await add('つけ麺');
-    const { userId, token } = await addTestUser(standIn, { role: 'staff' });
-    await standIn.database
-      .repository(StaffGrantEntity)
-      .save({ userId, shopId, permissions: ['posts'] });
+    const { token } = await addTestStaff(standIn, { shopId, permissions: ['posts'] });
 
     const statusesFor = caller =>
       Promise.all(

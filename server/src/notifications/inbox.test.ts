@@ -5,7 +5,7 @@ import { clientShopsApi } from '@shopbell/shared/api/agencies';
 import { notificationsApi } from '@shopbell/shared/api/notifications';
 import { staffApi } from '@shopbell/shared/api/staff';
 import { DAY, MINUTE } from '@shopbell/shared/durations';
-import { addTestUser } from '../../../dev/stand-in/test-users';
+import { addTestStaff } from '../../../dev/stand-in/test-users';
 import { inboxOf, kindsOf, notifyingStandIn, tokyo } from '../../../test/helpers/notified-shop';
 import { ProxySessionEntity } from '../access/entities/proxy-session.entity';
 import { StaffGrantEntity } from '../access/entities/staff-grant.entity';
@@ -19,9 +19,8 @@ const { api, standIn, addShop, passTime } = await notifyingStandIn();
 const { app, clock, database } = standIn;
 
 async function addStaff({ shopId }, permissions, language = 'en') {
-  const { userId, email, token } = await addTestUser(standIn, { role: 'staff', language });
-  await database.repository(StaffGrantEntity).save({ userId, shopId, permissions });
-  return Object.assign(api.as(token), { userId, email });
+  const { token, ...user } = await addTestStaff(standIn, { shopId, permissions }, { language });
+  return Object.assign(api.as(token), user);
 }
 
 async function startProxy(agencyToken, { shopId }) {

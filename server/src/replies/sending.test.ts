@@ -1,12 +1,11 @@
 import { describe, expect, test, vi } from 'vitest';
 import { MINUTE } from '@shopbell/shared/durations';
-import { addTestUser } from '../../../dev/stand-in/test-users';
+import { addTestStaff, addTestUser } from '../../../dev/stand-in/test-users';
 import { numberedReviews, reviewsStandIn } from '../../../test/helpers/review-shop';
 import { reviewToAnswer, THANKS } from '../../../test/helpers/review-to-answer';
 import { AccessTokens } from '../accounts/access-tokens';
 import { AgencyEntity } from '../accounts/entities/agency.entity';
 import { ProxySessionEntity } from '../access/entities/proxy-session.entity';
-import { StaffGrantEntity } from '../access/entities/staff-grant.entity';
 import { replyRejected, reviewEdited } from '../reviews/reviews.events';
 import { ShopEntity } from '../shops/entities/shop.entity';
 import { WriteLog } from './write-log';
@@ -18,8 +17,7 @@ const { app, database, clock } = standIn;
 const conflict = (code, details = {}) => ({ status: 409, body: { code, details } });
 
 async function staffOf(shopId) {
-  const { userId, token } = await addTestUser(standIn, { role: 'staff' });
-  await database.repository(StaffGrantEntity).save({ userId, shopId, permissions: ['reviews'] });
+  const { token } = await addTestStaff(standIn, { shopId, permissions: ['reviews'] });
   return api.as(token);
 }
 

@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { invitesApi } from '@shopbell/shared/api/invites';
 import { reviewsApi } from '@shopbell/shared/api/reviews';
 import { shopsApi } from '@shopbell/shared/api/shops';
 import { staffApi } from '@shopbell/shared/api/staff';
 import { DAY } from '@shopbell/shared/durations';
+import { newAddress } from '../../../test/helpers/agencies';
 import { addStaff } from '../../../test/helpers/staff';
 import { ownStandIn } from '../../../test/helpers/stand-in';
 import { AgencyEntity } from '../accounts/entities/agency.entity';
@@ -13,7 +13,6 @@ import { ShopsService } from '../shops/shops.service';
 const { api, standIn } = await ownStandIn();
 const { app, clock, database } = standIn;
 
-const newAddress = () => `${randomUUID()}@example.com`;
 const grant = (shopId, ...permissions) => ({ shopId, permissions });
 const staffOf = async (caller, shopId) => (await caller.call(staffApi.list, { shopId })).items;
 const rightsOf = async client =>

@@ -2,9 +2,8 @@ import { describe, expect, test, vi } from 'vitest';
 import { analyticsApi } from '@shopbell/shared/api/analytics';
 import { homeApi } from '@shopbell/shared/api/home';
 import { simulationApi } from '@shopbell/shared/api/simulation';
-import { addTestUser } from '../../../../dev/stand-in/test-users';
+import { addTestStaff } from '../../../../dev/stand-in/test-users';
 import { everyDay, figuresStandIn, noon, review } from '../../../../test/helpers/figures';
-import { StaffGrantEntity } from '../../access/entities/staff-grant.entity';
 
 const { api, standIn, shopAt } = await figuresStandIn();
 
@@ -13,10 +12,7 @@ const rated = (...ratings) => ratings.map(stars => review({ stars }));
 const ratingOf = async shop => (await shop.ask(homeApi.read)).rating;
 
 async function staffOf({ shopId }, permissions) {
-  const { userId, token } = await addTestUser(standIn, { role: 'staff' });
-  await standIn.database
-    .repository(StaffGrantEntity)
-    .save({ userId, shopId, permissions, createdAt: standIn.clock.now() });
+  const { token } = await addTestStaff(standIn, { shopId, permissions });
   return api.as(token);
 }
 
