@@ -68,7 +68,7 @@ export type EntryScreenProps<Name extends keyof EntryParams> = NativeStackScreen
   Name
 >;
 
-export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<
+export type RoutedProps<Name extends keyof StackParams> = NativeStackScreenProps<
   StackParams & TabParams,
   Name
 >;

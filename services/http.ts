@@ -11,14 +11,14 @@ import type { ShopProxy } from '@shopbell/shared/api/proxy';
 import { SECOND } from '@shopbell/shared/durations';
 import { serverUrl } from '../config';
 import { currentLanguage, i18n } from '../i18n';
-import { ApiError } from './apiError';
+import { CallFailure } from './callFailure';
 import { noteUnreachable } from './connectivity';
 import { amendSession, dropSession, session } from './session';
 import { toast } from './toast';
 
 export const CALL_TIMEOUT = 20 * SECOND;
 
-/** Calls an endpoint as the person who is logged in. Rejects with an `ApiError`. */
+/** Calls an endpoint as the person who is logged in. Rejects with a `CallFailure`. */
 export function callApi<E extends Endpoint>(
   endpoint: E,
   args: ArgumentsOf<E>,
@@ -52,11 +52,11 @@ export const headersFor = (token?: string): Record<string, string> => ({
 });
 
 /** An answer without our error shape came from something in between, or from nothing at all. */
-export function failureOf(status: number, body: unknown): ApiError {
+export function failureOf(status: number, body: unknown): CallFailure {
   if (typeof (body as Partial<ErrorBody> | undefined)?.code === 'string')
-    return new ApiError(status, body as ErrorBody);
+    return new CallFailure(status, body as ErrorBody);
   noteUnreachable();
-  return ApiError.unanswered('unreachable');
+  return CallFailure.unanswered('unreachable');
 }
 
 let renewal: Promise<void> | undefined;
@@ -73,7 +73,7 @@ function renewOnce(stale: SignedIn): Promise<void> {
 const isCurrent = ({ refreshToken }: SignedIn) => session.get()?.refreshToken === refreshToken;
 
 const isDeadToken = (error: unknown) =>
-  error instanceof ApiError && error.is(commonErrors.unauthenticated);
+  error instanceof CallFailure && error.is(commonErrors.unauthenticated);
 
 const endSessionIfDead = (tried: SignedIn) => async (error: unknown) => {
   if (isDeadToken(error) && isCurrent(tried)) await dropSession();
@@ -117,9 +117,9 @@ async function exchange<E extends Endpoint>(
   } catch (error) {
     if (!isAxiosError(error)) throw error;
     const { code, response } = error;
-    if (isCancel(error)) throw ApiError.unanswered('cancelled');
+    if (isCancel(error)) throw CallFailure.unanswered('cancelled');
     throw code === 'ETIMEDOUT'
-      ? ApiError.unanswered('timeout')
+      ? CallFailure.unanswered('timeout')
       : failureOf(response?.status ?? 0, response?.data);
   }
 }

@@ -6,7 +6,7 @@ import {
   type OutputOf,
 } from '@shopbell/shared/api/endpoint';
 import { serverUrl } from '../config';
-import { ApiError } from './apiError';
+import { CallFailure } from './callFailure';
 import { CALL_TIMEOUT, failureOf, headersFor, withSession } from './http';
 
 interface Listening<Progress> {
@@ -29,7 +29,7 @@ function listen<Output, Progress>(
   token: string | undefined,
   { onProgress, signal }: Listening<Progress>,
 ): Promise<Output> {
-  if (signal.aborted) return Promise.reject(ApiError.unanswered('cancelled'));
+  if (signal.aborted) return Promise.reject(CallFailure.unanswered('cancelled'));
   const { url, input } = fillPath(path, args);
   const source = new EventSource<'progress' | 'result' | 'failure'>(serverUrl + url, {
     method,
@@ -44,9 +44,9 @@ function listen<Output, Progress>(
 
   return new Promise<Output>((resolve, reject) => {
     const awaitNextEvent = () =>
-      setTimeout(() => reject(ApiError.unanswered('timeout')), CALL_TIMEOUT);
+      setTimeout(() => reject(CallFailure.unanswered('timeout')), CALL_TIMEOUT);
     silence = awaitNextEvent();
-    signal.addEventListener('abort', () => reject(ApiError.unanswered('cancelled')));
+    signal.addEventListener('abort', () => reject(CallFailure.unanswered('cancelled')));
 
     source.addEventListener('progress', ({ data }) => {
       clearTimeout(silence);
@@ -59,7 +59,7 @@ function listen<Output, Progress>(
       reject(failureOf(status, body));
     });
     source.addEventListener('error', event => {
-      if (event.type !== 'error') reject(ApiError.unanswered('unreachable'));
+      if (event.type !== 'error') reject(CallFailure.unanswered('unreachable'));
       else if (event.xhrState === XMLHttpRequest.DONE)
         reject(failureOf(event.xhrStatus, readJson(event.message)));
     });

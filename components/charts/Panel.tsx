@@ -1,12 +1,12 @@
 import type { ComponentProps } from 'react';
 import { Card } from '../Card';
-import { Section } from '../Section';
+import { TitledSection } from '../TitledSection';
 
 /** A card with a title. */
-export function Panel(section: ComponentProps<typeof Section>) {
+export function Panel(section: ComponentProps<typeof TitledSection>) {
   return (
     <Card>
-      <Section {...section} />
+      <TitledSection {...section} />
     </Card>
   );
 }

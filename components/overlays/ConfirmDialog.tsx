@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Button } from '../Button';
+import { CapsuleButton } from '../CapsuleButton';
 import { Text } from '../Text';
 import { Overlay, type OverlayProps } from './Overlay';
 
@@ -46,12 +46,12 @@ export function ConfirmDialog({
         <Text tone="muted">{message}</Text>
         {children}
         <View className="mt-2 gap-2">
-          <Button
+          <CapsuleButton
             label={confirmLabel}
             variant={destructive ? 'danger' : 'primary'}
             onPress={confirm}
           />
-          <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
+          <CapsuleButton label={t('common.cancel')} variant="secondary" onPress={onClose} />
         </View>
       </ScrollView>
     </Overlay>

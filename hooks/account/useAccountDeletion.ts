@@ -5,7 +5,7 @@ import {
   accountSettingsErrors,
   DeletionInput,
 } from '@shopbell/shared/api/account-settings';
-import type { ApiError } from '../../services/apiError';
+import type { CallFailure } from '../../services/callFailure';
 import { useAction } from '../api/useAction';
 import { useForm } from '../api/useForm';
 import { useClearDevice } from '../session/useClearDevice';
@@ -23,7 +23,7 @@ export function useAccountDeletion() {
     shape: DeletionInput,
     initialValues: { email: '' },
     submit: input =>
-      deletion.perform(input).catch((error: ApiError) => {
+      deletion.perform(input).catch((error: CallFailure) => {
         if (!error.is(accountSettingsErrors.shops_would_go)) throw error;
         setShopNames(error.details as string[]);
         setAsking(true);

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ArgumentsOf, Endpoint, OutputOf } from '@shopbell/shared/api/endpoint';
-import type { ApiError } from '../../services/apiError';
+import type { CallFailure } from '../../services/callFailure';
 import { callApi } from '../../services/http';
 import { toast } from '../../services/toast';
 import { useRefresh } from './useRefresh';
@@ -12,7 +12,7 @@ interface Options<E extends Endpoint> {
   doneMessage?: string;
   onSuccess?: (output: OutputOf<E>, args: ArgumentsOf<E>) => unknown;
   /** Takes the place of the toast that `run` shows for a failure. */
-  onFailure?: (error: ApiError) => void;
+  onFailure?: (error: CallFailure) => void;
 }
 
 /** Calls an endpoint that changes something. */
@@ -33,7 +33,9 @@ export function useAction<E extends Endpoint>(
   return {
     /** For a button: a failure is shown for you. */
     run: (args: ArgumentsOf<E>) =>
-      void mutateAsync(args).catch(onFailure ?? (({ reason }: ApiError) => toast.failed(reason))),
+      void mutateAsync(args).catch(
+        onFailure ?? (({ reason }: CallFailure) => toast.failed(reason)),
+      ),
     /** For a form or a sequence: a failure rejects. */
     perform: mutateAsync,
     busy: isPending,

@@ -2,7 +2,7 @@ import type { ClassConstructor } from 'class-transformer';
 import { useFormik, type FormikErrors } from 'formik';
 import { useState } from 'react';
 import { checkInput, localizeProblems } from '@shopbell/shared/input/check-input';
-import { ApiError } from '../../services/apiError';
+import { CallFailure } from '../../services/callFailure';
 import { useDisplayLanguage } from '../useDisplayLanguage';
 
 interface Options<Values, Input> {
@@ -38,7 +38,7 @@ export function useForm<Values extends object, Input>({
         await submit(checked.value);
         setSaved(values);
       } catch (error) {
-        if (!(error instanceof ApiError)) throw error;
+        if (!(error instanceof CallFailure)) throw error;
         if (error.fields) show(error.fields);
         else setFailure(error.message);
       }

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ArgumentsOf, Endpoint, OutputOf } from '@shopbell/shared/api/endpoint';
-import type { ApiError } from '../../services/apiError';
+import type { CallFailure } from '../../services/callFailure';
 import { callApi } from '../../services/http';
 import { toast } from '../../services/toast';
 
@@ -29,7 +29,7 @@ export function useInstantSave<E extends Endpoint>(
     run(args: ArgumentsOf<E>) {
       setUnsaved(args);
       void mutateAsync(args)
-        .catch(({ reason }: ApiError) => toast.failed(reason))
+        .catch(({ reason }: CallFailure) => toast.failed(reason))
         .finally(() => setUnsaved(latest => (latest === args ? undefined : latest)));
     },
     /** For a form: a failure rejects. */

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { ApiError } from '../../services/apiError';
+import type { CallFailure } from '../../services/callFailure';
 import { useAsking } from './useConversation';
 
 /** The question being typed. One that fails or is stopped comes back, ahead of any newer typing. */
@@ -10,7 +10,7 @@ export function useQuestion() {
 
   function put(question: string) {
     setFailure(undefined);
-    ask(question).catch(({ code, reason }: ApiError) => {
+    ask(question).catch(({ code, reason }: CallFailure) => {
       setText(typed => `${question}\n${typed}`.trim());
       if (code !== 'cancelled') setFailure(reason);
     });

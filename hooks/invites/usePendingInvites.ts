@@ -4,7 +4,7 @@ import { invitesApi, type Invite } from '@shopbell/shared/api/invites';
 import { shopsApi } from '@shopbell/shared/api/shops';
 import { useAccount } from '../../contexts/AccountContext';
 import { useShops } from '../../contexts/ShopsContext';
-import type { ApiError } from '../../services/apiError';
+import type { CallFailure } from '../../services/callFailure';
 import { toast } from '../../services/toast';
 import { useAction } from '../api/useAction';
 import { useEndpoint } from '../api/useEndpoint';
@@ -25,7 +25,7 @@ export function useInviteAnswer({ id: inviteId, name, shopId }: Invite) {
   const { switchTo } = useShops();
   const refresh = useRefresh();
 
-  function onFailure({ reason }: ApiError) {
+  function onFailure({ reason }: CallFailure) {
     toast.failed(reason);
     void refresh(invitesApi.pending);
   }

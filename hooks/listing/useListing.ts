@@ -3,7 +3,7 @@ import { changesApi, listingApi } from '@shopbell/shared/api/listing';
 import { menuApi } from '@shopbell/shared/api/menu';
 import { todosApi } from '@shopbell/shared/api/todos';
 import { useShop } from '../../contexts/ShopsContext';
-import type { ApiError } from '../../services/apiError';
+import type { CallFailure } from '../../services/callFailure';
 import { toast } from '../../services/toast';
 import { useAction } from '../api/useAction';
 import { useEndpoint } from '../api/useEndpoint';
@@ -25,5 +25,5 @@ export const useListing = () => useEndpoint(listingApi.read, { shopId: useShop()
 export function useAskGoogle() {
   const shopId = useShop().id;
   const { perform } = useAction(listingApi.refresh, { refreshes: listingReads });
-  return () => perform({ shopId }).catch(({ reason }: ApiError) => toast.failed(reason));
+  return () => perform({ shopId }).catch(({ reason }: CallFailure) => toast.failed(reason));
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { postsApi, type Post, type PostFilter } from '@shopbell/shared/api/posts';
 import { MINUTE, SECOND } from '@shopbell/shared/durations';
 import { useShop } from '../../contexts/ShopsContext';
-import type { ApiError } from '../../services/apiError';
+import type { CallFailure } from '../../services/callFailure';
 import { callApi } from '../../services/http';
 import { toast } from '../../services/toast';
 import { useEndpoint } from '../api/useEndpoint';
@@ -27,7 +27,7 @@ export function usePostList(filter: PostFilter) {
   if (anyUnderWay !== following) setFollowing(anyUnderWay);
 
   async function refreshFromGoogle() {
-    await callApi(postsApi.refresh, { shopId }).catch(({ message }: ApiError) =>
+    await callApi(postsApi.refresh, { shopId }).catch(({ message }: CallFailure) =>
       toast.failed(message),
     );
     await query.refetch();

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { repliesApi, replyErrors, type ReviewDetail } from '@shopbell/shared/api/replies';
-import type { ApiError } from '../../services/apiError';
+import type { CallFailure } from '../../services/callFailure';
 import { callApi } from '../../services/http';
 import { cacheReview, refreshOverviews } from '../../services/reviewCache';
 import { toast } from '../../services/toast';
@@ -24,12 +24,12 @@ export function useReplyWrites({ review, reviewVersion, onAnswered }: Options) {
   const cache = useQueryClient();
   const refresh = useRefresh();
   const [busy, setBusy] = useState(false);
-  const [failure, setFailure] = useState<{ error: ApiError; outcome: string }>();
+  const [failure, setFailure] = useState<{ error: CallFailure; outcome: string }>();
   const [replyInEdit, setReplyInEdit] = useState<string | null>(null);
   const reviewId = review.id;
   const editing = review.replyState === 'sent' && replyInEdit !== null;
 
-  function fail(error: ApiError) {
+  function fail(error: CallFailure) {
     const standing = error.details as ReviewDetail | undefined;
     if (standing) cacheReview(cache, standing);
     else void refresh(repliesApi.detail);

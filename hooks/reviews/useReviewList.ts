@@ -3,7 +3,7 @@ import { useCallback, useEffect } from 'react';
 import { repliesApi } from '@shopbell/shared/api/replies';
 import { reviewsApi, type ReviewListQuery } from '@shopbell/shared/api/reviews';
 import { useShop } from '../../contexts/ShopsContext';
-import type { ApiError } from '../../services/apiError';
+import type { CallFailure } from '../../services/callFailure';
 import { toast } from '../../services/toast';
 import { useAction } from '../api/useAction';
 import { endpointQuery } from '../api/useEndpoint';
@@ -32,7 +32,7 @@ export function useReviewList(selection: ReviewListQuery) {
   }, [query.data, prefetch]);
 
   async function askGoogle() {
-    await poll.perform({ shopId }).catch(({ reason }: ApiError) => toast.failed(reason));
+    await poll.perform({ shopId }).catch(({ reason }: CallFailure) => toast.failed(reason));
     await refresh(reviewsApi.list, reviewsApi.summary);
   }
 

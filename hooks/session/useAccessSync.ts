@@ -4,8 +4,8 @@ import { accountsApi } from '@shopbell/shared/api/accounts';
 import { commonErrors } from '@shopbell/shared/api/errors';
 import { shopsApi } from '@shopbell/shared/api/shops';
 import { useAccount } from '../../contexts/AccountContext';
-import { ApiError } from '../../services/apiError';
 import { keyOf } from '../../services/cacheKeys';
+import { CallFailure } from '../../services/callFailure';
 import { amendSession } from '../../services/session';
 import { useEndpoint } from '../api/useEndpoint';
 import { useRefresh } from '../api/useRefresh';
@@ -27,7 +27,7 @@ export function useAccessSync(): void {
       cache.getQueryCache().subscribe(event => {
         if (event.type !== 'updated' || event.action.type !== 'error') return;
         const error: unknown = event.action.error;
-        const refused = error instanceof ApiError && error.is(commonErrors.not_permitted);
+        const refused = error instanceof CallFailure && error.is(commonErrors.not_permitted);
         // A refusal means that the screens offered something which has since been taken away.
         if (refused && !matchQuery({ queryKey: keyOf(shopsApi.list) }, event.query))
           void refresh(shopsApi.list);

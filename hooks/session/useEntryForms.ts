@@ -8,7 +8,7 @@ import {
   SignUpInput,
 } from '@shopbell/shared/api/accounts';
 import { invitesApi, JoinInput } from '@shopbell/shared/api/invites';
-import type { ApiError } from '../../services/apiError';
+import type { CallFailure } from '../../services/callFailure';
 import { callApi } from '../../services/http';
 import { signInThrough } from '../../services/signIn';
 import { useForm } from '../api/useForm';
@@ -21,7 +21,7 @@ export function useLogInForm(onUnconfirmed: AwaitCode) {
     shape: CredentialsInput,
     initialValues: { email: '', password: '' },
     submit: credentials =>
-      signInThrough(accountsApi.logIn, credentials).catch((error: ApiError) => {
+      signInThrough(accountsApi.logIn, credentials).catch((error: CallFailure) => {
         if (!error.is(accountErrors.email_unconfirmed)) throw error;
         onUnconfirmed(credentials);
       }),

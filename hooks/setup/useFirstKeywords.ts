@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { keywordsApi } from '@shopbell/shared/api/keywords';
 import { shopsApi } from '@shopbell/shared/api/shops';
 import { useShops } from '../../contexts/ShopsContext';
-import type { ApiError } from '../../services/apiError';
+import type { CallFailure } from '../../services/callFailure';
 import { callApi } from '../../services/http';
 import { useEndpoint } from '../api/useEndpoint';
 
@@ -13,7 +13,7 @@ export function useFinishSetup(shopId: string) {
   return useMutation({
     async mutationFn(keywords: string[]) {
       for (const text of keywords) {
-        await callApi(keywordsApi.add, { shopId, text }).catch((error: ApiError) => {
+        await callApi(keywordsApi.add, { shopId, text }).catch((error: CallFailure) => {
           // An earlier attempt that stopped halfway has added it already.
           if (error.status !== 409) throw error;
         });

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { surveysApi, type Survey } from '@shopbell/shared/api/surveys';
-import { ApiError } from '../../services/apiError';
+import { CallFailure } from '../../services/callFailure';
 import { downloadFile, type FileKind } from '../../services/download';
 import { toast } from '../../services/toast';
 
@@ -14,7 +14,7 @@ export function useSurveyFile({ id: surveyId, title }: Survey, kind: FileKind) {
     mutationFn: () => downloadFile(endpoints[kind], { surveyId }, { title, kind }),
     onSuccess: () => toast.done(t(`surveys.ready.${kind}`)),
     onError: (error: unknown) =>
-      toast.failed(error instanceof ApiError ? error.reason : t('surveys.notSaved')),
+      toast.failed(error instanceof CallFailure ? error.reason : t('surveys.notSaved')),
   });
   return { onPress: () => mutate(), busy: isPending };
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Store from 'lucide-react-native/icons/store';
 import { useTranslation } from 'react-i18next';
 import { clientShopsApi, type ClientShop } from '@shopbell/shared/api/agencies';
-import { Button } from '../../components/Button';
+import { CapsuleButton } from '../../components/CapsuleButton';
 import { useConsoleChange, useMailingChange } from '../../hooks/agency/useConsoleActions';
 import { useDirectory } from '../../hooks/agency/useDirectory';
 import { useStartProxy } from '../../hooks/agency/useProxy';
@@ -52,7 +52,7 @@ export function ClientShopsScreen() {
             label={t('agency.shops.owner')}
             onPress={() => editingOwner.show(shop)}
           />
-          <Button
+          <CapsuleButton
             variant="quiet"
             size="small"
             label={t('agency.shops.staff')}

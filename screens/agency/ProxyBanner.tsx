@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
+import { CapsuleButton } from '../../components/CapsuleButton';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { Text } from '../../components/Text';
 import { useEndProxy } from '../../hooks/agency/useProxy';
@@ -19,7 +19,7 @@ export function ProxyBanner({ shopName }: { shopName: string }) {
             {shopName}
           </Text>
         </View>
-        <Button
+        <CapsuleButton
           variant="secondary"
           size="small"
           label={t('agency.proxy.end')}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PageTabs } from '../../components/PageTabs';
-import type { AnalyticsTab, ScreenProps } from '../../navigation/types';
+import type { AnalyticsTab, RoutedProps } from '../../navigation/types';
 import { Screen } from '../common/Screen';
 import { Improvable } from '../diagnosis/Improvable';
 import { Mentions } from '../diagnosis/Mentions';
@@ -10,7 +10,7 @@ import { Overview } from './Overview';
 
 const tabs: AnalyticsTab[] = ['overview', 'meo', 'aio', 'improve'];
 
-export function AnalyticsScreen({ navigation, route }: ScreenProps<'Analytics'>) {
+export function AnalyticsScreen({ navigation, route }: RoutedProps<'Analytics'>) {
   const { t } = useTranslation();
   const { tab: shown = 'overview', metric: subject = 'views' } = route.params ?? {};
   const title = t('common.tabs.Analytics');

@@ -7,7 +7,7 @@ import { Footnote } from '../../components/charts/Footnote';
 import { Scroll } from '../../components/layout/Scroll';
 import { useSimulation } from '../../hooks/analytics/useRangeFigures';
 import { useSalesForm } from '../../hooks/analytics/useSalesForm';
-import type { ScreenProps } from '../../navigation/types';
+import type { RoutedProps } from '../../navigation/types';
 import { Loaded } from '../common/Loaded';
 import { Screen } from '../common/Screen';
 import { RangePicker } from './RangePicker';
@@ -19,7 +19,7 @@ import { SalesSources } from './sales/SalesSources';
 import { SalesTarget } from './sales/SalesTarget';
 import { WhatIf } from './sales/WhatIf';
 
-export function SimulationScreen({ route }: ScreenProps<'Simulation'>) {
+export function SimulationScreen({ route }: RoutedProps<'Simulation'>) {
   const { t } = useTranslation();
   const [months, setMonths] = useState(route.params?.months ?? 1);
   const query = useSimulation(months);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { displayName } from '../../app.json';
 import { BrandMark } from '../../components/BrandMark';
-import { Button } from '../../components/Button';
+import { CapsuleButton } from '../../components/CapsuleButton';
 import { AddressField } from '../../components/fields/AddressField';
 import { SecretField } from '../../components/fields/SecretField';
 import { Page } from '../../components/layout/Page';
@@ -38,7 +38,7 @@ export function WelcomeScreen({ navigation }: EntryScreenProps<'Welcome'>) {
         />
         <View className="mt-1 gap-2">
           <SubmitButton form={form} label={t('auth.logIn')} />
-          <Button
+          <CapsuleButton
             variant="quiet"
             size="small"
             label={t('auth.forgot')}
@@ -46,12 +46,12 @@ export function WelcomeScreen({ navigation }: EntryScreenProps<'Welcome'>) {
           />
         </View>
         <View className="grow justify-end gap-2">
-          <Button
+          <CapsuleButton
             variant="secondary"
             label={t('auth.createAccount')}
             onPress={() => navigation.navigate('CreateAccount')}
           />
-          <Button
+          <CapsuleButton
             variant="quiet"
             size="small"
             label={t('invites.haveOne')}

@@ -1,9 +1,9 @@
-import type { ButtonProps } from '../../components/Button';
+import type { CapsuleButtonProps } from '../../components/CapsuleButton';
 import { ConfirmDialog, type Confirmation } from '../../components/overlays/ConfirmDialog';
 import { useOverlay } from '../../components/overlays/useOverlay';
 import { OnlineButton } from './OnlineButton';
 
-type Props = Confirmation & Pick<ButtonProps, 'label' | 'size' | 'busy'>;
+type Props = Confirmation & Pick<CapsuleButtonProps, 'label' | 'size' | 'busy'>;
 
 /** A quiet red button that asks before it acts. */
 export function DestructiveButton({ label, size, busy, ...question }: Props) {

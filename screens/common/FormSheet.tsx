@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { Button } from '../../components/Button';
+import { CapsuleButton } from '../../components/CapsuleButton';
 import { Notice } from '../../components/Notice';
 import type { OverlayProps } from '../../components/overlays/Overlay';
 import { Sheet } from '../../components/overlays/Sheet';
@@ -33,7 +33,7 @@ export function FormSheet({ open, onClose, title, submitLabel, form, children }:
           title={t('common.unsaved.title')}
           message={t('common.unsaved.message')}
         >
-          <Button
+          <CapsuleButton
             label={t('common.unsaved.discard')}
             variant="secondary"
             size="small"

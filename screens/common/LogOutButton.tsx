@@ -1,18 +1,18 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
-import { Button, type ButtonProps } from '../../components/Button';
+import { CapsuleButton, type CapsuleButtonProps } from '../../components/CapsuleButton';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { useAccount } from '../../contexts/AccountContext';
 import { useLogOut } from '../../hooks/session/useLogOut';
 
-export function LogOutButton(look: Pick<ButtonProps, 'variant' | 'size' | 'className'>) {
+export function LogOutButton(look: Pick<CapsuleButtonProps, 'variant' | 'size' | 'className'>) {
   const { t } = useTranslation();
   const { stage, unsyncedDrafts, ask, cancel, confirm } = useLogOut();
   // A proxy is left by its banner, and its user logs out from the console.
   if (useAccount().proxy) return null;
   return (
     <>
-      <Button
+      <CapsuleButton
         {...look}
         icon={LogOut}
         label={t('auth.logOut.action')}

@@ -1,7 +1,7 @@
-import { Button, type ButtonProps } from '../../components/Button';
+import { CapsuleButton, type CapsuleButtonProps } from '../../components/CapsuleButton';
 import { useOnline } from '../../hooks/api/useOnline';
 
 /** A button whose action needs the server. */
-export function OnlineButton({ disabled, ...button }: ButtonProps) {
-  return <Button {...button} disabled={!useOnline() || disabled} />;
+export function OnlineButton({ disabled, ...button }: CapsuleButtonProps) {
+  return <CapsuleButton {...button} disabled={!useOnline() || disabled} />;
 }

@@ -1,8 +1,8 @@
-import type { ButtonProps } from '../../components/Button';
+import type { CapsuleButtonProps } from '../../components/CapsuleButton';
 import { Notice } from '../../components/Notice';
 import { OnlineButton } from './OnlineButton';
 
-interface Props extends Omit<ButtonProps, 'onPress' | 'busy'> {
+interface Props extends Omit<CapsuleButtonProps, 'onPress' | 'busy'> {
   form: { submit: () => void; busy: boolean; failure?: string };
 }
 

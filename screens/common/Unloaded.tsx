@@ -4,7 +4,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
+import { CapsuleButton } from '../../components/CapsuleButton';
 import { Placard } from '../../components/Placard';
 import { Spinner } from '../../components/Spinner';
 import { useOnline } from '../../hooks/api/useOnline';
@@ -52,7 +52,7 @@ export function Unloaded({ query: { error, isFetching, refetch } }: { query: Rea
       title={t('common.couldNotLoad')}
       message={error.reason}
     >
-      <Button label={t('common.retry')} variant="secondary" onPress={() => void refetch()} />
+      <CapsuleButton label={t('common.retry')} variant="secondary" onPress={() => void refetch()} />
     </Placard>
   );
 }

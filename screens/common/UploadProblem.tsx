@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { CapsuleButton } from '../../components/CapsuleButton';
 import { Notice } from '../../components/Notice';
 import type { useImageUpload } from '../../hooks/media/useImageUpload';
 import { photos } from '../../services/native/photos';
@@ -10,7 +10,7 @@ export function UploadProblem({ upload }: { upload: ReturnType<typeof useImageUp
   return (
     <Notice mood={upload.denied ? 'caution' : 'danger'} message={upload.problem}>
       {upload.denied ? (
-        <Button
+        <CapsuleButton
           size="small"
           variant="secondary"
           label={t('media.openSettings')}

@@ -6,8 +6,8 @@ import { useQuestion } from '../../hooks/consultation/useQuestion';
 import { Loaded } from '../common/Loaded';
 import { Screen } from '../common/Screen';
 import { UnsavedGuard } from '../common/UnsavedGuard';
+import { ChatThread } from './ChatThread';
 import { ClearChatButton } from './ClearChatButton';
-import { Conversation } from './Conversation';
 import { QuestionBar } from './QuestionBar';
 import { Starters } from './Starters';
 
@@ -23,7 +23,7 @@ export function ConsultationScreen() {
       footer={<QuestionBar question={question} />}
     >
       {hasTurns || question.arriving ? (
-        <Conversation history={history} arriving={question.arriving} />
+        <ChatThread history={history} arriving={question.arriving} />
       ) : (
         <Scroll>
           <Loaded query={history}>{() => <Starters onPick={question.put} />}</Loaded>

@@ -3,7 +3,7 @@ import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isBlank } from '@shopbell/shared/text';
-import { Button } from '../../components/Button';
+import { CapsuleButton } from '../../components/CapsuleButton';
 import { BareInput } from '../../components/fields/BareInput';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
@@ -18,7 +18,7 @@ export function QuestionBar({ question }: { question: Question }) {
     <>
       {failure ? (
         <Notice mood="danger" message={failure}>
-          <Button {...sending} label={t('common.retry')} variant="secondary" size="small" />
+          <CapsuleButton {...sending} label={t('common.retry')} variant="secondary" size="small" />
         </Notice>
       ) : null}
       <View className="flex-row items-end gap-2 rounded-[28px] border border-rule bg-surface p-1.5 pl-4">

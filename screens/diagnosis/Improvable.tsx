@@ -11,7 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Placard } from '../../components/Placard';
 import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
+import { TitledSection } from '../../components/TitledSection';
 import { useShop } from '../../contexts/ShopsContext';
 import { useImprovable } from '../../hooks/diagnosis/useDiagnosis';
 import { Loaded } from '../common/Loaded';
@@ -60,14 +60,14 @@ function ToImprove({ findings }: { findings: Finding[] }) {
   }
 
   return (
-    <Section title={t('diagnosis.improve.title', { count: findings.length })}>
+    <TitledSection title={t('diagnosis.improve.title', { count: findings.length })}>
       {canManage && <BuildButton onBuilt={showTodos} />}
       <RowGroup>
         {findings.map(finding => (
           <FindingRow key={findingKey(finding)} finding={finding} />
         ))}
       </RowGroup>
-    </Section>
+    </TitledSection>
   );
 }
 
@@ -75,7 +75,7 @@ function AlreadyFixed({ findings }: { findings: Finding[] }) {
   const { t } = useTranslation();
   if (findings.length === 0) return null;
   return (
-    <Section title={t('diagnosis.improve.inOrder')}>
+    <TitledSection title={t('diagnosis.improve.inOrder')}>
       <RowGroup>
         {findings.map(finding => (
           <ListRow
@@ -90,6 +90,6 @@ function AlreadyFixed({ findings }: { findings: Finding[] }) {
           />
         ))}
       </RowGroup>
-    </Section>
+    </TitledSection>
   );
 }

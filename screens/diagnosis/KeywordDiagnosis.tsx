@@ -4,12 +4,12 @@ import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeywordReport } from '@shopbell/shared/api/diagnosis';
-import { Button } from '../../components/Button';
+import { CapsuleButton } from '../../components/CapsuleButton';
 import { Footnote } from '../../components/charts/Footnote';
 import { Scroll } from '../../components/layout/Scroll';
 import { Notice } from '../../components/Notice';
 import { Placard } from '../../components/Placard';
-import { Section } from '../../components/Section';
+import { TitledSection } from '../../components/TitledSection';
 import { useShop } from '../../contexts/ShopsContext';
 import { Loaded } from '../common/Loaded';
 
@@ -28,7 +28,7 @@ export function KeywordDiagnosis<Report extends KeywordReport<unknown>>({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toKeywords = useShop().canManage && (
-    <Button
+    <CapsuleButton
       label={t('todos.targets.keywords')}
       variant="secondary"
       onPress={() => navigation.navigate('Keywords')}
@@ -47,7 +47,10 @@ export function KeywordDiagnosis<Report extends KeywordReport<unknown>>({
               {toKeywords}
             </Placard>
           ) : (
-            <Section title={t(`diagnosis.${kind}.title`)} detail={t(`diagnosis.${kind}.detail`)}>
+            <TitledSection
+              title={t(`diagnosis.${kind}.title`)}
+              detail={t(`diagnosis.${kind}.detail`)}
+            >
               {report.obstacle && (
                 <Notice
                   title={t('diagnosis.notMeasured')}
@@ -57,7 +60,7 @@ export function KeywordDiagnosis<Report extends KeywordReport<unknown>>({
               {children(report)}
               <Footnote>{t(`diagnosis.${kind}.method`)}</Footnote>
               {toKeywords}
-            </Section>
+            </TitledSection>
           )
         }
       </Loaded>

@@ -3,7 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Placard } from '../../components/Placard';
-import { Section } from '../../components/Section';
+import { TitledSection } from '../../components/TitledSection';
 import { useKeywords } from '../../hooks/keywords/useKeywords';
 import { PagedList } from '../common/PagedList';
 import { Screen } from '../common/Screen';
@@ -31,7 +31,7 @@ export function KeywordHistory<Item extends { id: string }>({
         {...list}
         header={
           <View className="py-2">
-            <Section title={keyword?.text ?? t('diagnosis.history')}>{chart}</Section>
+            <TitledSection title={keyword?.text ?? t('diagnosis.history')}>{chart}</TitledSection>
           </View>
         }
         empty={

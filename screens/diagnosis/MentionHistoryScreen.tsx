@@ -6,12 +6,12 @@ import { FactRow } from '../../components/charts/FactRow';
 import { useFreshOnReturn } from '../../hooks/api/useFreshOnReturn';
 import { usePages } from '../../hooks/api/usePages';
 import { useFormats } from '../../hooks/useFormats';
-import type { ScreenProps } from '../../navigation/types';
+import type { RoutedProps } from '../../navigation/types';
 import { NO_FIGURE } from '../../utils/format';
 import { AssistantRates } from './AssistantRates';
 import { KeywordHistory } from './KeywordHistory';
 
-export function MentionHistoryScreen({ route: { params } }: ScreenProps<'MentionHistory'>) {
+export function MentionHistoryScreen({ route: { params } }: RoutedProps<'MentionHistory'>) {
   return (
     <KeywordHistory
       {...params}

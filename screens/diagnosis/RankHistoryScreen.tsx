@@ -5,12 +5,12 @@ import { FactRow } from '../../components/charts/FactRow';
 import { useFreshOnReturn } from '../../hooks/api/useFreshOnReturn';
 import { usePages } from '../../hooks/api/usePages';
 import { useFormats } from '../../hooks/useFormats';
-import type { ScreenProps } from '../../navigation/types';
+import type { RoutedProps } from '../../navigation/types';
 import { KeywordHistory } from './KeywordHistory';
 import { RankChart } from './RankChart';
 import { rankText } from './rankWording';
 
-export function RankHistoryScreen({ route: { params } }: ScreenProps<'RankHistory'>) {
+export function RankHistoryScreen({ route: { params } }: RoutedProps<'RankHistory'>) {
   const { t } = useTranslation();
   const formats = useFormats();
   const query = usePages(diagnosisApi.rankHistory, params, useFreshOnReturn());

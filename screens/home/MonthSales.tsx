@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { Figure } from '../../components/charts/Figure';
 import { Footnote } from '../../components/charts/Footnote';
 import { Icon } from '../../components/Icon';
-import { Section } from '../../components/Section';
+import { TitledSection } from '../../components/TitledSection';
 import { useFormats } from '../../hooks/useFormats';
 import { NO_FIGURE } from '../../utils/format';
 
@@ -20,7 +20,7 @@ export function MonthSales({ home: { sales, monthPending, dataThrough } }: { hom
   const amount = formats.money(showsLastMonth ? sales.lastMonth : sales.revenue, sales.currency);
   return (
     <Card onPress={() => navigation.navigate('Simulation')}>
-      <Section
+      <TitledSection
         title={t('simulation.estimate')}
         detail={showsLastMonth ? t('home.sales.lastMonth') : t('home.sales.thisMonth')}
         aside={<Icon glyph={ChevronRight} tone="muted" size={18} />}
@@ -29,7 +29,7 @@ export function MonthSales({ home: { sales, monthPending, dataThrough } }: { hom
           <Figure variant="hero" tone="brand" value={dataThrough ? amount : NO_FIGURE} />
           <Footnote>{sales.assumed ? t('home.sales.assumed') : t('simulation.ours')}</Footnote>
         </View>
-      </Section>
+      </TitledSection>
     </Card>
   );
 }

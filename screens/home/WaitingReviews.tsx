@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Home } from '@shopbell/shared/api/home';
 import type { QueueScope } from '@shopbell/shared/api/reviews';
-import { Button } from '../../components/Button';
+import { CapsuleButton } from '../../components/CapsuleButton';
 import { Card } from '../../components/Card';
 import { Footnote } from '../../components/charts/Footnote';
 import { Panel } from '../../components/charts/Panel';
@@ -64,7 +64,7 @@ function WaitingCard({ waiting, draftsReady }: Inbox) {
 function AnswerButton({ scope, label }: { scope: QueueScope; label: string }) {
   const navigation = useNavigation();
   const answer = () => navigation.navigate('Reply', { scope });
-  return <Button label={label} variant="accent" size="small" onPress={answer} />;
+  return <CapsuleButton label={label} variant="accent" size="small" onPress={answer} />;
 }
 
 function ImportCard({ imported, total }: NonNullable<Inbox['importing']>) {

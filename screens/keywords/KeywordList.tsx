@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { MAX_KEYWORDS, type Keyword, type KeywordUsage } from '@shopbell/shared/api/keywords';
 import { Placard } from '../../components/Placard';
 import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { TitledSection } from '../../components/TitledSection';
 import { KeywordRow } from './KeywordRow';
 
 export function KeywordList({ keywords, usage }: { keywords: Keyword[]; usage?: KeywordUsage }) {
@@ -27,7 +27,7 @@ export function KeywordList({ keywords, usage }: { keywords: Keyword[]; usage?: 
   // A keyword that was just typed appears right under its field.
   const newestFirst = [...keywords].reverse();
   return (
-    <Section
+    <TitledSection
       title={t('keywords.list.title')}
       aside={
         <Text variant="small" tone="muted">
@@ -45,6 +45,6 @@ export function KeywordList({ keywords, usage }: { keywords: Keyword[]; usage?: 
           />
         ))}
       </RowGroup>
-    </Section>
+    </TitledSection>
   );
 }

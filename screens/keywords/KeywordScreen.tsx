@@ -1,19 +1,19 @@
 import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../components/Button';
+import { CapsuleButton } from '../../components/CapsuleButton';
 import { Scroll } from '../../components/layout/Scroll';
 import { Placard } from '../../components/Placard';
 import { useKeywords } from '../../hooks/keywords/useKeywords';
 import { useLeave } from '../../hooks/useLeave';
-import type { ScreenProps } from '../../navigation/types';
+import type { RoutedProps } from '../../navigation/types';
 import { Loaded } from '../common/Loaded';
 import { Screen } from '../common/Screen';
 import { RemoveKeywordButton } from './RemoveKeywordButton';
 import { ReplyUse } from './ReplyUse';
 import { Spellings } from './Spellings';
 
-export function KeywordScreen({ route }: ScreenProps<'Keyword'>) {
+export function KeywordScreen({ route }: RoutedProps<'Keyword'>) {
   const { t } = useTranslation();
   const query = useKeywords();
   const keyword = query.data?.find(({ id }) => id === route.params.keywordId);
@@ -32,7 +32,11 @@ export function KeywordScreen({ route }: ScreenProps<'Keyword'>) {
               </View>
             ) : (
               <Placard icon={Tag} mood="neutral" title={t('keywords.gone.title')}>
-                <Button label={t('keywords.gone.back')} variant="secondary" onPress={leave} />
+                <CapsuleButton
+                  label={t('keywords.gone.back')}
+                  variant="secondary"
+                  onPress={leave}
+                />
               </Placard>
             )
           }

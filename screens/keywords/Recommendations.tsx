@@ -5,8 +5,8 @@ import type { Keyword } from '@shopbell/shared/api/keywords';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { TitledSection } from '../../components/TitledSection';
 import { Touchable } from '../../components/Touchable';
 import { useShop } from '../../contexts/ShopsContext';
 import { useOnline } from '../../hooks/api/useOnline';
@@ -35,7 +35,7 @@ export function Recommendations({ keywords }: { keywords: Keyword[] }) {
   const { t } = useTranslation();
   const { texts, failure, busy, ask } = useRecommendations(keywords);
   return (
-    <Section
+    <TitledSection
       title={t('keywords.recommendations.title')}
       detail={t('keywords.recommendations.intro')}
     >
@@ -53,6 +53,6 @@ export function Recommendations({ keywords }: { keywords: Keyword[] }) {
         busy={busy}
         onPress={ask}
       />
-    </Section>
+    </TitledSection>
   );
 }

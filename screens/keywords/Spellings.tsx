@@ -5,9 +5,9 @@ import { MAX_SPELLINGS, type Keyword } from '@shopbell/shared/api/keywords';
 import { EntryRow } from '../../components/EntryRow';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
+import { TitledSection } from '../../components/TitledSection';
 import { useOnline } from '../../hooks/api/useOnline';
 import { useSpellingEditor } from '../../hooks/keywords/useSpellingEditor';
 import { useLanguageOptions } from '../../hooks/useLanguageOptions';
@@ -22,7 +22,7 @@ export function Spellings({ keyword }: { keyword: Keyword }) {
   );
 
   return (
-    <Section title={t('keywords.spellings.title')} detail={t('keywords.spellings.intro')}>
+    <TitledSection title={t('keywords.spellings.title')} detail={t('keywords.spellings.intro')}>
       <RowGroup>
         <View className="py-2.5">
           <Text variant="caption" tone="muted">
@@ -56,6 +56,6 @@ export function Spellings({ keyword }: { keyword: Keyword }) {
         )}
       </RowGroup>
       <SpellingSheet keyword={keyword} editor={editor} />
-    </Section>
+    </TitledSection>
   );
 }

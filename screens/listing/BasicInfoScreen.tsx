@@ -5,10 +5,10 @@ import { editableFields } from '@shopbell/shared/api/listing';
 import { Scroll } from '../../components/layout/Scroll';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
+import { TitledSection } from '../../components/TitledSection';
 import { useAskGoogle, useListing } from '../../hooks/listing/useListing';
-import type { ScreenProps } from '../../navigation/types';
+import type { RoutedProps } from '../../navigation/types';
 import { Loaded } from '../common/Loaded';
 import { Screen } from '../common/Screen';
 import { AlertNotice } from './changes/AlertNotice';
@@ -16,7 +16,7 @@ import { FieldRow } from './fields/FieldRow';
 
 const readOnlyFields = ['address', 'category'] as const;
 
-export function BasicInfoScreen({ navigation }: ScreenProps<'BasicInfo'>) {
+export function BasicInfoScreen({ navigation }: RoutedProps<'BasicInfo'>) {
   const { t } = useTranslation();
   return (
     <Screen title={t('more.rows.BasicInfo')}>
@@ -50,7 +50,10 @@ export function BasicInfoScreen({ navigation }: ScreenProps<'BasicInfo'>) {
                   onPress={() => navigation.navigate('Menu')}
                 />
               </RowGroup>
-              <Section title={t('listing.readOnly.title')} detail={t('listing.readOnly.detail')}>
+              <TitledSection
+                title={t('listing.readOnly.title')}
+                detail={t('listing.readOnly.detail')}
+              >
                 <RowGroup>
                   {readOnlyFields.map(field => (
                     <ListRow
@@ -60,7 +63,7 @@ export function BasicInfoScreen({ navigation }: ScreenProps<'BasicInfo'>) {
                     />
                   ))}
                 </RowGroup>
-              </Section>
+              </TitledSection>
             </>
           )}
         </Loaded>

@@ -3,7 +3,7 @@ import { MAX_MENU_ITEMS } from '@shopbell/shared/api/menu';
 import { InputField } from '../../components/fields/InputField';
 import { Scroll } from '../../components/layout/Scroll';
 import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
+import { TitledSection } from '../../components/TitledSection';
 import { useBulkMenu } from '../../hooks/listing/useBulkMenu';
 import { useLeave } from '../../hooks/useLeave';
 import { OnlineButton } from '../common/OnlineButton';
@@ -40,7 +40,7 @@ export function BulkMenuScreen() {
           numberOfLines={6}
         />
         {lines.length > 0 && !tooMany && (
-          <Section
+          <TitledSection
             title={t('menu.bulk.preview')}
             detail={unread > 0 ? t('menu.bulk.unread', { count: unread }) : undefined}
           >
@@ -49,7 +49,7 @@ export function BulkMenuScreen() {
                 <LinePreview key={place} line={line} />
               ))}
             </RowGroup>
-          </Section>
+          </TitledSection>
         )}
       </Scroll>
       <UnsavedGuard when={lines.length > 0 && !busy} />

@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { useFieldForm } from '../../hooks/listing/useFieldForm';
 import { useListing } from '../../hooks/listing/useListing';
 import { useLeave } from '../../hooks/useLeave';
-import type { ScreenProps } from '../../navigation/types';
+import type { RoutedProps } from '../../navigation/types';
 import { Screen } from '../common/Screen';
 import { SubmitButton } from '../common/SubmitButton';
 import { Unloaded } from '../common/Unloaded';
@@ -14,7 +14,7 @@ import { UnsavedGuard } from '../common/UnsavedGuard';
 import { AlertNotice } from './changes/AlertNotice';
 import { FieldInput } from './fields/FieldInput';
 
-export function ListingFieldScreen({ route }: ScreenProps<'ListingField'>) {
+export function ListingFieldScreen({ route }: RoutedProps<'ListingField'>) {
   const { t } = useTranslation();
   const { field } = route.params;
   const query = useListing();

@@ -11,7 +11,7 @@ import { useEndpoint } from '../../hooks/api/useEndpoint';
 import { usePages } from '../../hooks/api/usePages';
 import { useAskGoogle } from '../../hooks/listing/useListing';
 import { useMenuEditor } from '../../hooks/listing/useMenuEditor';
-import type { ScreenProps } from '../../navigation/types';
+import type { RoutedProps } from '../../navigation/types';
 import { OnlineButton } from '../common/OnlineButton';
 import { PagedList } from '../common/PagedList';
 import { Screen } from '../common/Screen';
@@ -21,7 +21,7 @@ import { MenuRow } from './menu/MenuRow';
 
 const entryButton = { variant: 'accent', size: 'small', className: 'grow' } as const;
 
-export function MenuScreen({ navigation }: ScreenProps<'Menu'>) {
+export function MenuScreen({ navigation }: RoutedProps<'Menu'>) {
   const { t } = useTranslation();
   const shopId = useShop().id;
   const editor = useMenuEditor();

@@ -6,13 +6,13 @@ import { useOverlay } from '../../components/overlays/useOverlay';
 import { RowGroup } from '../../components/RowGroup';
 import { useAccount } from '../../contexts/AccountContext';
 import { useShop } from '../../contexts/ShopsContext';
-import type { ScreenProps } from '../../navigation/types';
+import type { RoutedProps } from '../../navigation/types';
 import { LogOutButton } from '../common/LogOutButton';
 import { Screen } from '../common/Screen';
 import { ShopSheet } from '../shops/ShopSheet';
 import { destinationsFor } from './destinations';
 
-export function MoreScreen({ navigation }: ScreenProps<'More'>) {
+export function MoreScreen({ navigation }: RoutedProps<'More'>) {
   const { t } = useTranslation();
   const { user } = useAccount();
   const shop = useShop();

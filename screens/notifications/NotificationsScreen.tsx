@@ -1,7 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { CapsuleButton } from '../../components/CapsuleButton';
 import { Notice } from '../../components/Notice';
 import { Placard } from '../../components/Placard';
 import { useInbox, useTrayBlocked } from '../../hooks/notifications/useInbox';
@@ -36,7 +36,7 @@ function BlockedNotice() {
   if (!useTrayBlocked()) return null;
   return (
     <Notice mood="caution" icon={BellOff} message={t('notifications.blocked.message')}>
-      <Button
+      <CapsuleButton
         label={t('notifications.blocked.openSettings')}
         variant="secondary"
         size="small"

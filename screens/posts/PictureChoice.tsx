@@ -9,8 +9,8 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow, SwitchRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
 import { Spinner } from '../../components/Spinner';
+import { TitledSection } from '../../components/TitledSection';
 import { useOnline } from '../../hooks/api/useOnline';
 import type { useImageUpload } from '../../hooks/media/useImageUpload';
 import type { Illustrating } from '../../hooks/posts/useIllustration';
@@ -31,7 +31,7 @@ export function PictureChoice({ picture, onRemove, upload, illustration, locked 
   const { t } = useTranslation();
   const online = useOnline();
   return (
-    <Section title={t('posts.picture.title')}>
+    <TitledSection title={t('posts.picture.title')}>
       {picture ? (
         <View>
           <PostPicture url={picture.url} />
@@ -65,7 +65,7 @@ export function PictureChoice({ picture, onRemove, upload, illustration, locked 
           {illustration.wanted && <IllustrationOrder illustration={illustration} />}
         </View>
       </RowGroup>
-    </Section>
+    </TitledSection>
   );
 }
 

@@ -2,7 +2,7 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import type { Post } from '@shopbell/shared/api/posts';
-import { Button } from '../../components/Button';
+import { CapsuleButton } from '../../components/CapsuleButton';
 import { Card } from '../../components/Card';
 import { Scroll } from '../../components/layout/Scroll';
 import { Notice } from '../../components/Notice';
@@ -10,7 +10,7 @@ import { Placard } from '../../components/Placard';
 import { Text } from '../../components/Text';
 import { useShop } from '../../contexts/ShopsContext';
 import { usePost } from '../../hooks/posts/usePosts';
-import type { ScreenProps } from '../../navigation/types';
+import type { RoutedProps } from '../../navigation/types';
 import { links } from '../../services/native/links';
 import { Screen } from '../common/Screen';
 import { Unloaded } from '../common/Unloaded';
@@ -18,7 +18,7 @@ import { PostEditor } from './PostEditor';
 import { PostPicture } from './PostPicture';
 import { PostStatus } from './PostStatus';
 
-export function PostScreen({ route }: ScreenProps<'Post'>) {
+export function PostScreen({ route }: RoutedProps<'Post'>) {
   const postId = route.params?.postId;
   return postId ? <SavedPost key={postId} postId={postId} /> : <PostEditor />;
 }
@@ -54,7 +54,7 @@ function ReadOnlyPost({ post }: { post: Post }) {
       title={t('posts.title')}
       footer={
         url ? (
-          <Button
+          <CapsuleButton
             icon={ExternalLink}
             label={t('posts.openOnGoogle')}
             onPress={() => void links.open(url)}

@@ -3,16 +3,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { postFilters, type PostFilter } from '@shopbell/shared/api/posts';
-import { Button } from '../../components/Button';
+import { CapsuleButton } from '../../components/CapsuleButton';
 import { ChipBar } from '../../components/ChipBar';
 import { Placard } from '../../components/Placard';
 import { usePostList } from '../../hooks/posts/usePosts';
-import type { ScreenProps } from '../../navigation/types';
+import type { RoutedProps } from '../../navigation/types';
 import { PagedList } from '../common/PagedList';
 import { Screen } from '../common/Screen';
 import { PostRow } from './PostRow';
 
-export function PostsScreen({ navigation }: ScreenProps<'Posts'>) {
+export function PostsScreen({ navigation }: RoutedProps<'Posts'>) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<PostFilter>('all');
   const { query, refreshFromGoogle } = usePostList(filter);
@@ -26,7 +26,7 @@ export function PostsScreen({ navigation }: ScreenProps<'Posts'>) {
   return (
     <Screen
       title={t('common.tabs.Posts')}
-      actions={<Button size="small" icon={Plus} label={t('posts.add')} onPress={write} />}
+      actions={<CapsuleButton size="small" icon={Plus} label={t('posts.add')} onPress={write} />}
       header={
         <ChipBar
           label={t('posts.filterLabel')}
@@ -49,11 +49,11 @@ export function PostsScreen({ navigation }: ScreenProps<'Posts'>) {
               title={t('posts.empty.title')}
               message={t('posts.empty.message')}
             >
-              <Button label={t('posts.empty.action')} onPress={write} />
+              <CapsuleButton label={t('posts.empty.action')} onPress={write} />
             </Placard>
           ) : (
             <Placard icon={Megaphone} mood="neutral" title={t('posts.empty.filtered')}>
-              <Button
+              <CapsuleButton
                 variant="secondary"
                 label={t('posts.empty.showAll')}
                 onPress={() => setFilter('all')}

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '../../navigation/types';
+import type { RoutedProps } from '../../navigation/types';
 import { Screen } from '../common/Screen';
 import { OpenReview } from './reply/OpenReview';
 import { ReplyQueue } from './reply/ReplyQueue';
 
-export function ReplyScreen({ route }: ScreenProps<'Reply'>) {
+export function ReplyScreen({ route }: RoutedProps<'Reply'>) {
   const { t } = useTranslation();
   const { reviewId, scope } = route.params;
   if (scope || !reviewId)

@@ -6,7 +6,7 @@ import type { ReviewFilter } from '@shopbell/shared/api/reviews';
 import { IconButton } from '../../components/IconButton';
 import { useReviewSummary } from '../../hooks/reviews/useReviewSummary';
 import { useSearchWords } from '../../hooks/useSearchWords';
-import type { ScreenProps } from '../../navigation/types';
+import type { RoutedProps } from '../../navigation/types';
 import { Screen } from '../common/Screen';
 import { LinkBanner } from '../link/LinkBanner';
 import { FilterBar } from './list/FilterBar';
@@ -16,7 +16,7 @@ import { NoReviews } from './list/NoReviews';
 import { ReviewList } from './list/ReviewList';
 import { SearchPanel, type ReviewSearch } from './list/SearchPanel';
 
-export function ReviewsScreen({ route, navigation }: ScreenProps<'Reviews'>) {
+export function ReviewsScreen({ route, navigation }: RoutedProps<'Reviews'>) {
   const { t } = useTranslation();
   const summary = useReviewSummary();
   const [search, setSearch] = useState<ReviewSearch>();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import type { Skin } from '@shopbell/shared/api/skins';
 import { isBlank } from '@shopbell/shared/text';
-import { Button } from '../../components/Button';
+import { CapsuleButton } from '../../components/CapsuleButton';
 import { Card } from '../../components/Card';
 import { Detail } from '../../components/Detail';
 import { Monogram } from '../../components/Monogram';
@@ -62,7 +62,7 @@ export function AgencyCard({ skin, inert }: Props) {
       {addresses.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
           {addresses.map(url => (
-            <Button
+            <CapsuleButton
               key={url}
               label={siteName(url)}
               icon={ExternalLink}

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { makeReadable, unreadableColor } from '@shopbell/shared/skins/colors';
-import { Button } from '../../components/Button';
+import { CapsuleButton } from '../../components/CapsuleButton';
 import { Notice } from '../../components/Notice';
-import { Section } from '../../components/Section';
+import { TitledSection } from '../../components/TitledSection';
 import { ColorPicker, type ColorsProps } from './ColorPicker';
 import { ColorPreview } from './ColorPreview';
 
@@ -10,12 +10,12 @@ export function ColorSection({ value: colors, onChange }: ColorsProps) {
   const { t } = useTranslation();
   const culprit = unreadableColor(colors);
   return (
-    <Section title={t('skins.colors.title')} detail={t('skins.colors.detail')}>
+    <TitledSection title={t('skins.colors.title')} detail={t('skins.colors.detail')}>
       <ColorPreview colors={colors} />
       <ColorPicker value={colors} onChange={onChange} />
       {culprit ? (
         <Notice mood="danger" message={t(`skins.unreadable.${culprit}`)}>
-          <Button
+          <CapsuleButton
             label={t('skins.unreadable.fix')}
             variant="secondary"
             size="small"
@@ -23,6 +23,6 @@ export function ColorSection({ value: colors, onChange }: ColorsProps) {
           />
         </Notice>
       ) : null}
-    </Section>
+    </TitledSection>
   );
 }

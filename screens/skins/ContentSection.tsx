@@ -4,7 +4,7 @@ import { skinLimits, type Skin } from '@shopbell/shared/api/skins';
 import { makeReadable, paletteOf } from '@shopbell/shared/skins/colors';
 import { InputField } from '../../components/fields/InputField';
 import { LinesField } from '../../components/fields/LinesField';
-import { Section } from '../../components/Section';
+import { TitledSection } from '../../components/TitledSection';
 import type { SkinForm } from '../../hooks/skins/useSkinForm';
 import { PaletteScope } from '../../theme/PaletteScope';
 import { AgencyCard } from './AgencyCard';
@@ -16,7 +16,7 @@ export function ContentSection({ form, preview }: { form: SkinForm; preview: Ski
   const logo = form.field('logoId');
   const banners = form.field('bannerIds');
   return (
-    <Section title={t('skins.content.title')} detail={t('skins.content.detail')}>
+    <TitledSection title={t('skins.content.title')} detail={t('skins.content.detail')}>
       <PaletteScope palette={paletteOf(makeReadable(preview.colors), mode)}>
         <AgencyCard skin={preview} inert />
       </PaletteScope>
@@ -49,6 +49,6 @@ export function ContentSection({ form, preview }: { form: SkinForm; preview: Ski
           banners.onChange(banners.value.filter((_, place) => place !== removed))
         }
       />
-    </Section>
+    </TitledSection>
   );
 }

@@ -5,7 +5,7 @@ import { skinsApi, type SkinProposal } from '@shopbell/shared/api/skins';
 import { skinColorNames, type SkinColors } from '@shopbell/shared/skins/colors';
 import { ChoiceRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
+import { TitledSection } from '../../components/TitledSection';
 import { useAction } from '../../hooks/api/useAction';
 import type { SkinForm } from '../../hooks/skins/useSkinForm';
 import { AiRequest } from '../common/AiRequest';
@@ -25,7 +25,7 @@ export function Proposals({ form: { values, field } }: { form: SkinForm }) {
   }
 
   return (
-    <Section title={t('skins.ai.title')}>
+    <TitledSection title={t('skins.ai.title')}>
       <AiRequest
         label={t('skins.ai.wish')}
         example={t('skins.ai.example')}
@@ -45,7 +45,7 @@ export function Proposals({ form: { values, field } }: { form: SkinForm }) {
           />
         ))}
       </RowGroup>
-    </Section>
+    </TitledSection>
   );
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { permissions, type Permission } from '@shopbell/shared/api/shops';
 import type { Grant, ShopChoice } from '@shopbell/shared/api/staff';
-import { Button } from '../../components/Button';
+import { CapsuleButton } from '../../components/CapsuleButton';
 import { IconButton } from '../../components/IconButton';
 import { SwitchRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/overlays/OptionSheet';
@@ -42,7 +42,7 @@ export function GrantFields({ shops, value: grants, onChange }: Props) {
         />
       ))}
       {others.length > 0 && (
-        <Button
+        <CapsuleButton
           variant="accent"
           size="small"
           icon={Plus}

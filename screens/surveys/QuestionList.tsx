@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MOST_QUESTIONS, type QuestionInput } from '@shopbell/shared/api/surveys';
-import { Button } from '../../components/Button';
+import { CapsuleButton } from '../../components/CapsuleButton';
 import { EntryRow } from '../../components/EntryRow';
 import { FieldFrame } from '../../components/fields/FieldFrame';
 import { IconButton } from '../../components/IconButton';
@@ -54,7 +54,7 @@ export function QuestionList({ value: questions, onChange, error }: Props) {
           ))}
         </RowGroup>
         {questions.length < MOST_QUESTIONS && (
-          <Button
+          <CapsuleButton
             label={t('surveys.question.add')}
             icon={Plus}
             variant="accent"

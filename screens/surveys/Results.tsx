@@ -2,7 +2,7 @@ import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 import { MOST_EXPORTED, surveysApi, type Survey } from '@shopbell/shared/api/surveys';
 import { Footnote } from '../../components/charts/Footnote';
-import { Section } from '../../components/Section';
+import { TitledSection } from '../../components/TitledSection';
 import { useEndpoint } from '../../hooks/api/useEndpoint';
 import { useSurveyFile } from '../../hooks/surveys/useSurveyFile';
 import { Loaded } from '../common/Loaded';
@@ -15,7 +15,7 @@ export function Results({ survey }: { survey: Survey }) {
   const csv = useSurveyFile(survey, 'csv');
   const count = survey.answerCount;
   return (
-    <Section
+    <TitledSection
       title={t('surveys.results.title')}
       detail={count > 0 ? t('surveys.answers', { count }) : t('surveys.results.none')}
       aside={
@@ -38,6 +38,6 @@ export function Results({ survey }: { survey: Survey }) {
           questions.map(totals => <QuestionResult key={totals.id} totals={totals} />)
         }
       </Loaded>
-    </Section>
+    </TitledSection>
   );
 }

@@ -2,12 +2,12 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { surveysApi } from '@shopbell/shared/api/surveys';
 import { useEndpoint } from '../../hooks/api/useEndpoint';
-import type { ScreenProps } from '../../navigation/types';
+import type { RoutedProps } from '../../navigation/types';
 import { Screen } from '../common/Screen';
 import { Unloaded } from '../common/Unloaded';
 import { SurveyForm } from './SurveyForm';
 
-export function SurveyEditorScreen({ route, navigation }: ScreenProps<'SurveyEditor'>) {
+export function SurveyEditorScreen({ route, navigation }: RoutedProps<'SurveyEditor'>) {
   const { t } = useTranslation();
   const { surveyId = '' } = route.params ?? {};
   const query = useEndpoint(surveysApi.read, { surveyId }, { enabled: surveyId !== '' });

@@ -9,14 +9,14 @@ import { useOnline } from '../../hooks/api/useOnline';
 import { useRefresh } from '../../hooks/api/useRefresh';
 import { useLeave } from '../../hooks/useLeave';
 import { useOnChange } from '../../hooks/useOnChange';
-import type { ScreenProps } from '../../navigation/types';
+import type { RoutedProps } from '../../navigation/types';
 import { Loaded } from '../common/Loaded';
 import { Screen } from '../common/Screen';
 import { DeleteSurveyButton } from './DeleteSurveyButton';
 import { Results } from './Results';
 import { SignCard } from './SignCard';
 
-export function SurveyScreen({ route: { params }, navigation }: ScreenProps<'Survey'>) {
+export function SurveyScreen({ route: { params }, navigation }: RoutedProps<'Survey'>) {
   const { t } = useTranslation();
   const online = useOnline();
   const refresh = useRefresh();

@@ -7,12 +7,12 @@ import { Placard } from '../../components/Placard';
 import { useShop } from '../../contexts/ShopsContext';
 import { usePages } from '../../hooks/api/usePages';
 import { useFormats } from '../../hooks/useFormats';
-import type { ScreenProps } from '../../navigation/types';
+import type { RoutedProps } from '../../navigation/types';
 import { OnlineButton } from '../common/OnlineButton';
 import { PagedList } from '../common/PagedList';
 import { Screen } from '../common/Screen';
 
-export function SurveysScreen({ navigation }: ScreenProps<'Surveys'>) {
+export function SurveysScreen({ navigation }: RoutedProps<'Surveys'>) {
   const { t } = useTranslation();
   const formats = useFormats();
   const query = usePages(surveysApi.list, { shopId: useShop().id });

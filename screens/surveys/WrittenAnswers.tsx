@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { QuestionTotals } from '@shopbell/shared/api/surveys';
-import { Button } from '../../components/Button';
+import { CapsuleButton } from '../../components/CapsuleButton';
 import { Footnote } from '../../components/charts/Footnote';
 import { Text } from '../../components/Text';
 import { useFormats } from '../../hooks/useFormats';
@@ -23,7 +23,7 @@ export function WrittenAnswers({ texts }: Pick<QuestionTotals, 'texts'>) {
         </View>
       ))}
       {shown.length < texts.length && (
-        <Button
+        <CapsuleButton
           label={t('surveys.results.showNewest', { most: texts.length })}
           variant="quiet"
           size="small"

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { CapsuleButton } from '../../components/CapsuleButton';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
-import { Section } from '../../components/Section';
+import { TitledSection } from '../../components/TitledSection';
 import { useShop } from '../../contexts/ShopsContext';
 import { useTodoLink } from '../../hooks/todos/useTodoLink';
 import { useTodoPlan } from '../../hooks/todos/useTodos';
@@ -25,10 +25,10 @@ function NextInPlan() {
 
   const seeAll = () => navigation.navigate('Todos');
   return (
-    <Section
+    <TitledSection
       title={t('todos.next.title')}
       aside={
-        <Button
+        <CapsuleButton
           label={t('todos.next.all')}
           variant="quiet"
           size="small"
@@ -50,6 +50,6 @@ function NextInPlan() {
           />
         ))}
       </RowGroup>
-    </Section>
+    </TitledSection>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { todoStates, type Todo } from '@shopbell/shared/api/todos';
 import { Badge } from '../../components/Badge';
-import { Button } from '../../components/Button';
+import { CapsuleButton } from '../../components/CapsuleButton';
 import { FactRow } from '../../components/charts/FactRow';
 import { Detail } from '../../components/Detail';
 import { Segments } from '../../components/Segments';
@@ -42,7 +42,7 @@ export function TodoItem({ todo }: { todo: Todo }) {
           tone={finding.fixed ? 'positive' : 'strong'}
         />
       )}
-      {todo.state !== 'done' && link && <Button {...link} variant="accent" size="small" />}
+      {todo.state !== 'done' && link && <CapsuleButton {...link} variant="accent" size="small" />}
       <Segments
         label={t('todos.state')}
         options={todoStates.map(value => ({ value, label: t(`todos.states.${value}`) }))}

@@ -1,7 +1,7 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import { draftErrors, type DraftEditInput, type ReplyDraft } from '@shopbell/shared/api/drafts';
 import { isBlank } from '@shopbell/shared/text';
-import type { ApiError } from '../apiError';
+import type { CallFailure } from '../callFailure';
 import { createStore } from '../store';
 
 const TYPING_PAUSE = 700;
@@ -123,7 +123,7 @@ export class DraftKeeper {
     try {
       this.continueFrom(await this.places.saveOnServer({ ...wording, version: edit.baseVersion }));
     } catch (error) {
-      const failure = error as ApiError;
+      const failure = error as CallFailure;
       if (!failure.is(draftErrors.draft_conflict)) return this.noteFailure(failure);
       this.meet(failure.details as ReplyDraft);
     }
@@ -144,7 +144,7 @@ export class DraftKeeper {
     this.update({ stored, edit: rest, rival: null, saveFailed: false });
   }
 
-  private noteFailure({ status }: ApiError): void {
+  private noteFailure({ status }: CallFailure): void {
     const { edit } = this.state.get();
     if (!edit) return;
     const wasRefused = status >= 400 && status < 500;

@@ -1,5 +1,5 @@
 import type { DraftProgress, DraftRequestInput, ReplyDraft } from '@shopbell/shared/api/drafts';
-import type { ApiError } from '../apiError';
+import type { CallFailure } from '../callFailure';
 import { createStore } from '../store';
 import type { DraftKeeper } from './DraftKeeper';
 
@@ -37,7 +37,7 @@ export class Redrafter {
       this.state.set({ stage: 'idle' });
     } catch (error) {
       if (signal.aborted) return;
-      this.state.set({ stage: 'failed', wish, reason: (error as ApiError).reason });
+      this.state.set({ stage: 'failed', wish, reason: (error as CallFailure).reason });
     }
   }
 

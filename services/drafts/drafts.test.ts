@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { ApiError } from '../apiError';
+import { CallFailure } from '../callFailure';
 import { DraftKeeper } from './DraftKeeper';
 import { Redrafter } from './Redrafter';
 
@@ -7,7 +7,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 const failure = (status, code = 'internal', details = undefined) =>
-  new ApiError(status, { code, message: code, details });
+  new CallFailure(status, { code, message: code, details });
 
 /** A device and a server that keep one draft by the real server's rule. */
 function createWorld() {
@@ -29,7 +29,7 @@ function createWorld() {
         if (version !== server.draft.version) throw failure(409, 'draft_conflict', server.draft);
         server.write(text);
       }
-      if (server.health === 'mute') throw ApiError.unanswered('timeout');
+      if (server.health === 'mute') throw CallFailure.unanswered('timeout');
       return server.draft;
     }),
   };

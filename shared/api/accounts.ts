@@ -16,7 +16,7 @@ export const CODE_LIFETIME_MINUTES = 15;
 
 export type Role = 'owner' | 'staff' | 'agency' | 'subagency';
 
-export interface User {
+export interface UserDetails {
   id: string;
   email: string;
   role: Role;
@@ -31,7 +31,7 @@ export interface Tokens {
 }
 
 export interface SignedIn extends Tokens {
-  user: User;
+  user: UserDetails;
 }
 
 export class AddressInput {
@@ -79,8 +79,8 @@ export const accountsApi = {
   setNewPassword: post('/auth/reset/confirm', NewPasswordInput).returns<SignedIn>(),
   refresh: post('/auth/refresh', RenewalInput).returns<Tokens>(),
   logOut: post('/auth/logout').returnsNothing(),
-  me: get('/me').returns<User>(),
-  setPreferences: patch('/me', PreferencesInput).returns<User>(),
+  me: get('/me').returns<UserDetails>(),
+  setPreferences: patch('/me', PreferencesInput).returns<UserDetails>(),
 };
 
 export const accountErrors = defineErrors({

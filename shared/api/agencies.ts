@@ -1,5 +1,5 @@
 import { CodeField, EmailField, Optional, TextField } from '../input/fields';
-import { AddressInput, CODE_DIGITS, type User } from './accounts';
+import { AddressInput, CODE_DIGITS, type UserDetails } from './accounts';
 import { get, patch, post, put, remove } from './endpoint';
 import { defineErrors } from './errors';
 import type { InviteState } from './invites';
@@ -108,7 +108,7 @@ export const agencyUsersApi = {
 /** The account holder's side of a change that an agency has asked for. */
 export const addressChangeApi = {
   read: get('/me/address-change').returns<{ requested: AddressChange | null }>(),
-  confirm: post('/me/address-change', AddressCodeInput).returns<User>(),
+  confirm: post('/me/address-change', AddressCodeInput).returns<UserDetails>(),
   decline: remove('/me/address-change').returnsNothing(),
 };
 

@@ -1,6 +1,6 @@
 import { ChoiceField, Optional } from '../input/fields';
 import { displayLanguages, type DisplayLanguage } from '../languages';
-import { NewPasswordInput, type SignedIn, type User } from './accounts';
+import { NewPasswordInput, type SignedIn, type UserDetails } from './accounts';
 import { get, post, remove } from './endpoint';
 import { defineErrors } from './errors';
 import { PageQuery, type Page } from './page';
@@ -31,7 +31,7 @@ export const invitesApi = {
   /** For someone who has no account yet. */
   join: post('/auth/invite', JoinInput).creates<SignedIn>(),
   pending: get('/me/invites', PageQuery).returns<Page<Invite>>(),
-  accept: post('/me/invites/:inviteId/accept').returns<User>(),
+  accept: post('/me/invites/:inviteId/accept').returns<UserDetails>(),
   decline: remove('/me/invites/:inviteId').returnsNothing(),
 };
 

@@ -1,7 +1,7 @@
 import { DiscoveryService, MetadataScanner } from '@nestjs/core';
 import { declarationOf } from '../../server/src/common/http/route';
 
-/** Every handler that Nest serves, whether or not it was declared with `Route`. */
+/** Every handler that Nest serves, whether or not it was declared with `Serves`. */
 export function servedRoutes(app) {
   return app
     .get(DiscoveryService)

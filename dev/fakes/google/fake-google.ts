@@ -1,8 +1,8 @@
 import { fastify, type FastifyRequest } from 'fastify';
 import type { Clock } from '../../../server/src/common/clock';
 import type { Faults } from '../faults';
-import { ApiError, errorBody, notFound } from './api-error';
 import { Directory, type FakeLocation, type FakeUser } from './directory';
+import { GoogleRefusal, errorBody, notFound } from './google-refusal';
 import type { StatePart } from './google-state';
 import { CLIENT, Grants } from './grants';
 import { sampleReviews } from './sample-reviews';
@@ -37,7 +37,7 @@ export class FakeGoogle {
   ) {
     this.grants = new Grants(clock);
     faults.applyTo(this.server, 'google', code => errorBody(code, 'The request failed.'));
-    this.server.setErrorHandler<Partial<ApiError>>(
+    this.server.setErrorHandler<Partial<GoogleRefusal>>(
       ({ statusCode = 500, message = '', details }, _, reply) =>
         reply.status(statusCode).send(errorBody(statusCode, message, details)),
     );
@@ -77,7 +77,7 @@ export class FakeGoogle {
 
   callerOf({ headers }: FastifyRequest): FakeUser {
     const user = this.grants.holderOf(headers.authorization?.replace('Bearer ', '') ?? '');
-    if (!user) throw new ApiError(401, 'Request had invalid authentication credentials.');
+    if (!user) throw new GoogleRefusal(401, 'Request had invalid authentication credentials.');
     return user;
   }
 
@@ -90,7 +90,7 @@ export class FakeGoogle {
       ({ id, locations }) => id === (accountId ?? id) && locations.includes(location),
     );
     if (!isReached || !location.verified)
-      throw new ApiError(403, 'The caller does not have permission');
+      throw new GoogleRefusal(403, 'The caller does not have permission');
     return location;
   }
 }

@@ -4,10 +4,10 @@ import { fromDateParts, type DateParts } from '@shopbell/shared/numbers/calendar
 import { countCharacters } from '@shopbell/shared/text';
 import type { WireListing } from '../../../server/src/integrations/google/listing-fields';
 import type { WireSpecialPeriod } from '../../../server/src/integrations/google/listing-hours';
-import { ApiError } from './api-error';
+import { GoogleRefusal } from './google-refusal';
 
 export const refusal = (reason: string) =>
-  new ApiError(400, 'Request contains an invalid argument.', [
+  new GoogleRefusal(400, 'Request contains an invalid argument.', [
     {
       '@type': 'type.googleapis.com/google.rpc.ErrorInfo',
       reason,

@@ -1,4 +1,4 @@
-import { invalidArgument } from './api-error';
+import { invalidArgument } from './google-refusal';
 
 export interface PagingQuery {
   pageSize?: string;

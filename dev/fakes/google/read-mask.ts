@@ -1,4 +1,4 @@
-import { invalidArgument } from './api-error';
+import { invalidArgument } from './google-refusal';
 
 /** Insists on a mask, and gives a function that keeps only the fields that it names. */
 export function masking(readMask?: string): (resource: object) => object {

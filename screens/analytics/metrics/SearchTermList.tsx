@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SearchTerms } from '@shopbell/shared/api/analytics';
 import { Badge } from '../../../components/Badge';
-import { Button } from '../../../components/Button';
+import { CapsuleButton } from '../../../components/CapsuleButton';
 import { Footnote } from '../../../components/charts/Footnote';
 import { Panel } from '../../../components/charts/Panel';
 import { IconButton } from '../../../components/IconButton';
@@ -55,7 +55,7 @@ export function SearchTermList({ range, terms }: SearchTerms) {
         ))}
       </View>
       {terms.length > shown && (
-        <Button
+        <CapsuleButton
           label={t('analytics.terms.more')}
           variant="accent"
           size="small"

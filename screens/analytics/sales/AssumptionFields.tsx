@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { CapsuleButton } from '../../../components/CapsuleButton';
 import { AmountField } from '../../../components/fields/AmountField';
 import { Notice } from '../../../components/Notice';
 import type { SalesForm } from '../../../hooks/analytics/useSalesForm';
@@ -45,7 +45,7 @@ export function AssumptionFields({ form }: { form: SalesForm }) {
             size="small"
             disabled={form.refused}
           />
-          <Button
+          <CapsuleButton
             label={t('simulation.undo')}
             variant="quiet"
             size="small"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Simulation } from '@shopbell/shared/api/simulation';
 import type { RangeMonths } from '@shopbell/shared/numbers/ranges';
-import { Button } from '../../../components/Button';
+import { CapsuleButton } from '../../../components/CapsuleButton';
 import { useSalesForm } from '../../../hooks/analytics/useSalesForm';
 import { EstimatePanel } from './EstimatePanel';
 
@@ -11,7 +11,7 @@ export function SalesCard({ saved, months }: { saved: Simulation; months: RangeM
   const navigation = useNavigation();
   return (
     <EstimatePanel form={useSalesForm(saved)}>
-      <Button
+      <CapsuleButton
         label={t('simulation.open')}
         variant="accent"
         size="small"

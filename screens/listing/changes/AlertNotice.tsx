@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
+import { CapsuleButton } from '../../../components/CapsuleButton';
 import { Notice } from '../../../components/Notice';
 
 export function AlertNotice({ message }: { message: string }) {
@@ -8,7 +8,7 @@ export function AlertNotice({ message }: { message: string }) {
   const navigation = useNavigation();
   return (
     <Notice mood="caution" message={message}>
-      <Button
+      <CapsuleButton
         label={t('listing.changes.review')}
         variant="secondary"
         size="small"

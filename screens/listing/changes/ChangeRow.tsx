@@ -4,8 +4,8 @@ import type { FieldChange } from '@shopbell/shared/api/listing';
 import { fromText } from '@shopbell/shared/listing/values';
 import { Badge } from '../../../components/Badge';
 import { RowGroup } from '../../../components/RowGroup';
-import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
+import { TitledSection } from '../../../components/TitledSection';
 import { useFormats } from '../../../hooks/useFormats';
 import { FieldValue } from '../fields/FieldValue';
 import { Decision } from './Decision';
@@ -18,7 +18,7 @@ export function ChangeRow({ change }: { change: FieldChange }) {
   const waits = standing === 'pending';
   return (
     <View className="py-5">
-      <Section
+      <TitledSection
         title={t(`listing.fields.${field}`)}
         detail={t(`listing.changes.by.${source}`, { when: formats.ago(createdAt) })}
         aside={
@@ -35,7 +35,7 @@ export function ChangeRow({ change }: { change: FieldChange }) {
           <Side change={change} side="newValue" />
         </RowGroup>
         {waits && <Decision key={id} changeId={id} />}
-      </Section>
+      </TitledSection>
     </View>
   );
 }

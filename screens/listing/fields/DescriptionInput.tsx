@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MAX_DESCRIPTION_LENGTH } from '@shopbell/shared/api/listing';
 import { countCharacters } from '@shopbell/shared/text';
-import { Button } from '../../../components/Button';
+import { CapsuleButton } from '../../../components/CapsuleButton';
 import { Card } from '../../../components/Card';
 import { KeywordEditor } from '../../../components/editor/KeywordEditor';
 import { MarkedText } from '../../../components/editor/MarkedText';
@@ -51,13 +51,18 @@ export function DescriptionInput({ value, onChange, ...field }: Props) {
           </Text>
           <MarkedText text={suggestion} matcher={matcher} />
           <View className="flex-row flex-wrap gap-2">
-            <Button
+            <CapsuleButton
               label={t('listing.description.use')}
               variant="accent"
               size="small"
               onPress={() => take(suggestion)}
             />
-            <Button label={t('common.close')} variant="quiet" size="small" onPress={dismiss} />
+            <CapsuleButton
+              label={t('common.close')}
+              variant="quiet"
+              size="small"
+              onPress={dismiss}
+            />
           </View>
         </Card>
       ) : (

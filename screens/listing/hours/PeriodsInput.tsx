@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
 import { MAX_PERIODS_A_DAY } from '@shopbell/shared/api/listing';
 import { isOvernight, minutesOf, timeAt, type Period } from '@shopbell/shared/listing/hours';
-import { Button } from '../../../components/Button';
+import { CapsuleButton } from '../../../components/CapsuleButton';
 import { Card } from '../../../components/Card';
 import { TimeField } from '../../../components/fields/TimeField';
 import { Segments } from '../../../components/Segments';
@@ -42,7 +42,7 @@ export function PeriodsInput({ value, onChange }: Props) {
         <Card key={place} ground="sunken" className="gap-3">
           <PeriodTimes period={period} onChange={changed => replace(place, changed)} />
           {value.length > 1 && (
-            <Button
+            <CapsuleButton
               label={t('listing.hours.remove')}
               variant="quietDanger"
               size="small"
@@ -52,7 +52,7 @@ export function PeriodsInput({ value, onChange }: Props) {
         </Card>
       ))}
       {isOpen && value.length < MAX_PERIODS_A_DAY && (
-        <Button
+        <CapsuleButton
           label={t('listing.hours.add')}
           variant="quiet"
           size="small"

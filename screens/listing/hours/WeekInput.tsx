@@ -6,7 +6,7 @@ import {
   type Period,
   type WeeklyPeriod,
 } from '@shopbell/shared/listing/hours';
-import { Button } from '../../../components/Button';
+import { CapsuleButton } from '../../../components/CapsuleButton';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/overlays/Sheet';
@@ -60,11 +60,11 @@ export function WeekInput({ value: week, error, onChange }: Props) {
         open={sheet.open}
         onClose={close}
         title={formats.weekday(sheet.weekday, 'long')}
-        footer={<Button label={t('common.done')} onPress={close} />}
+        footer={<CapsuleButton label={t('common.done')} onPress={close} />}
       >
         <PeriodsInput value={edited} onChange={periods => setDays([sheet.weekday], periods)} />
         {edited.length > 0 && (
-          <Button
+          <CapsuleButton
             label={t('listing.hours.everyDay')}
             variant="secondary"
             size="small"

@@ -5,7 +5,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import type { ReviewFilter, ReviewSummary } from '@shopbell/shared/api/reviews';
-import { Button } from '../../../components/Button';
+import { CapsuleButton } from '../../../components/CapsuleButton';
 import { Placard } from '../../../components/Placard';
 
 const looks = {
@@ -40,7 +40,7 @@ export function NoReviews(props: Props) {
       message={t(`reviews.empty.${cause}.message`)}
     >
       {filter !== 'all' && summary?.counts.all ? (
-        <Button
+        <CapsuleButton
           variant="secondary"
           label={t(searched ? 'reviews.empty.searchAll' : 'reviews.empty.showAll')}
           onPress={onShowAll}

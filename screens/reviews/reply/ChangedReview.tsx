@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
+import { CapsuleButton } from '../../../components/CapsuleButton';
 import { Notice } from '../../../components/Notice';
 import type { ReadVersion } from '../../../hooks/reviews/useReadVersion';
 
@@ -15,7 +15,7 @@ export function ChangedReview({ read }: { read: ReadVersion }) {
       title={t('reply.changed.title')}
       message={t('reply.changed.before', before)}
     >
-      <Button
+      <CapsuleButton
         variant="secondary"
         size="small"
         label={t('reply.changed.read')}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
+import { CapsuleButton } from '../../../components/CapsuleButton';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 
@@ -19,7 +19,7 @@ export function DraftCard({ title, text, actionLabel, onAction }: Props) {
         {title}
       </Text>
       <Text selectable>{text || t('reply.editor.empty')}</Text>
-      <Button
+      <CapsuleButton
         variant="accent"
         size="small"
         label={actionLabel}

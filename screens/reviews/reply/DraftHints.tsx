@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
+import { CapsuleButton } from '../../../components/CapsuleButton';
 import { Notice } from '../../../components/Notice';
 import { useLanguageNames } from '../../../hooks/useLanguageNames';
 import { OnlineButton } from '../../common/OnlineButton';
@@ -42,7 +42,7 @@ export function DraftHints({ draft, locked }: DraftControlProps) {
               draft.write({ instruction: t('reply.otherLanguage.instruction', { language }) })
             }
           />
-          <Button
+          <CapsuleButton
             {...action}
             label={t('reply.otherLanguage.keep', { language: nameOf(writtenIn) })}
             onPress={() => draft.chooseLanguage(writtenIn)}

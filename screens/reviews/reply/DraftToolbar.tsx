@@ -4,7 +4,7 @@ import Languages from 'lucide-react-native/icons/languages';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { CapsuleButton } from '../../../components/CapsuleButton';
 import { Chip } from '../../../components/Chip';
 import { useOverlay } from '../../../components/overlays/useOverlay';
 import { useLanguageNames } from '../../../hooks/useLanguageNames';
@@ -28,7 +28,7 @@ export function DraftToolbar({ draft, locked }: DraftControlProps) {
         onPress={openSheet}
       />
       {draft.writing ? (
-        <Button
+        <CapsuleButton
           variant="secondary"
           size="small"
           icon={CircleStop}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { CapsuleButton } from '../../../components/CapsuleButton';
 import { Text } from '../../../components/Text';
 
 export function EditingBanner({ onCancel }: { onCancel: () => void }) {
@@ -10,7 +10,7 @@ export function EditingBanner({ onCancel }: { onCancel: () => void }) {
       <Text variant="small" tone="brand" className="flex-1 py-2.5">
         {t('reply.published.editing')}
       </Text>
-      <Button variant="quiet" size="small" label={t('common.cancel')} onPress={onCancel} />
+      <CapsuleButton variant="quiet" size="small" label={t('common.cancel')} onPress={onCancel} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button';
+import { CapsuleButton } from '../../../components/CapsuleButton';
 import { Page } from '../../../components/layout/Page';
 import { Scroll } from '../../../components/layout/Scroll';
 import { Notice } from '../../../components/Notice';
@@ -50,7 +50,7 @@ export function PublishedReply({
           className="flex-1"
         />
       </View>
-      {onNext && <Button label={t('reply.queue.next')} onPress={onNext} />}
+      {onNext && <CapsuleButton label={t('reply.queue.next')} onPress={onNext} />}
     </>
   );
   return (

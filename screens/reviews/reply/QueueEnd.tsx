@@ -3,10 +3,10 @@ import CheckCheck from 'lucide-react-native/icons/check-check';
 import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from 'react-i18next';
 import type { QueueScope } from '@shopbell/shared/api/reviews';
-import { Button } from '../../../components/Button';
+import { CapsuleButton } from '../../../components/CapsuleButton';
 import { Placard } from '../../../components/Placard';
 import { useReviewSummary } from '../../../hooks/reviews/useReviewSummary';
-import type { ScreenProps } from '../../../navigation/types';
+import type { RoutedProps } from '../../../navigation/types';
 
 const looks = {
   skipped: { icon: Clock, mood: 'brand' },
@@ -16,7 +16,7 @@ const looks = {
 
 export function QueueEnd({ scope, skipped }: { scope: QueueScope; skipped: number }) {
   const { t } = useTranslation();
-  const navigation = useNavigation<ScreenProps<'Reply'>['navigation']>();
+  const navigation = useNavigation<RoutedProps<'Reply'>['navigation']>();
   const older = useReviewSummary()?.olderBacklog ?? 0;
   const ending = skipped > 0 ? 'skipped' : scope;
   const startOver = () => navigation.replace('Reply', { scope });
@@ -28,16 +28,20 @@ export function QueueEnd({ scope, skipped }: { scope: QueueScope; skipped: numbe
       title={t(`reply.queue.end.${ending}.title`)}
       message={t(`reply.queue.end.${ending}.message`)}
     >
-      <Button label={t('common.done')} onPress={() => navigation.goBack()} className="min-w-48" />
+      <CapsuleButton
+        label={t('common.done')}
+        onPress={() => navigation.goBack()}
+        className="min-w-48"
+      />
       {skipped > 0 && (
-        <Button
+        <CapsuleButton
           variant="secondary"
           label={t('reply.queue.revisit', { count: skipped })}
           onPress={startOver}
         />
       )}
       {scope === 'waiting' && older > 0 && (
-        <Button
+        <CapsuleButton
           variant="secondary"
           label={t('reply.queue.older', { count: older })}
           onPress={openOlder}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { QueueScope } from '@shopbell/shared/api/reviews';
-import { Button } from '../../../components/Button';
+import { CapsuleButton } from '../../../components/CapsuleButton';
 import { Scroll } from '../../../components/layout/Scroll';
 import { Text } from '../../../components/Text';
 import { useReplyQueue } from '../../../hooks/replies/useReplyQueue';
@@ -33,7 +33,7 @@ export function ReplyQueue({ scope, firstId }: { scope: QueueScope; firstId?: st
       <Text variant="caption" tone="muted">
         {t('reply.queue.place', { place: number(place), length: number(length) })}
       </Text>
-      <Button
+      <CapsuleButton
         variant="quiet"
         size="small"
         label={t('reply.queue.skip')}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button';
+import { CapsuleButton } from '../../../components/CapsuleButton';
 import { Text, type TextTone } from '../../../components/Text';
 import { useOnline } from '../../../hooks/api/useOnline';
 import type { Translated } from '../../../hooks/reviews/useTranslated';
@@ -29,7 +29,7 @@ export function TranslatedText({ translated, tone }: { translated: Translated; t
       <Text role="alert" variant="small" tone="danger">
         {failure}
       </Text>
-      <Button
+      <CapsuleButton
         variant="secondary"
         size="small"
         label={t('reply.translation.again')}

@@ -2,12 +2,12 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useTranslation } from 'react-i18next';
 import { Placard } from '../../../components/Placard';
 import { useAutopilotHistory } from '../../../hooks/autopilot/useAutopilot';
-import type { ScreenProps } from '../../../navigation/types';
+import type { RoutedProps } from '../../../navigation/types';
 import { PagedList } from '../../common/PagedList';
 import { Screen } from '../../common/Screen';
 import { SentReplyRow } from './SentReplyRow';
 
-export function AutopilotHistoryScreen({ navigation }: ScreenProps<'AutopilotHistory'>) {
+export function AutopilotHistoryScreen({ navigation }: RoutedProps<'AutopilotHistory'>) {
   const { t } = useTranslation();
   return (
     <Screen title={t('autopilot.history.title')}>

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import type { AutopilotStatus } from '@shopbell/shared/api/autopilot';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
-import { Section } from '../../../components/Section';
 import { Stars } from '../../../components/Stars';
+import { TitledSection } from '../../../components/TitledSection';
 
 export function HeldReviews({ status: { held, heldCount } }: { status: AutopilotStatus }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Section
+    <TitledSection
       title={t('autopilot.held.title')}
       detail={t('autopilot.held.detail', { count: heldCount })}
     >
@@ -31,6 +31,6 @@ export function HeldReviews({ status: { held, heldCount } }: { status: Autopilot
           />
         )}
       </RowGroup>
-    </Section>
+    </TitledSection>
   );
 }

@@ -12,7 +12,7 @@ import { FactRow } from '../../../components/charts/FactRow';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { RowGroup } from '../../../components/RowGroup';
-import { Section } from '../../../components/Section';
+import { TitledSection } from '../../../components/TitledSection';
 import { useFormats } from '../../../hooks/useFormats';
 import { ConnectButton } from '../../link/ConnectButton';
 
@@ -30,7 +30,7 @@ export function StatusSection({ status, settings: { enabled, agreedAt, backfill 
   const { state, pauseReason, backfillSentToday: sent } = status;
   const since = agreedAt && t('autopilot.status.since', { time: formats.dateTime(agreedAt) });
   return (
-    <Section
+    <TitledSection
       title={t('autopilot.status.title')}
       detail={enabled && since ? since : undefined}
       aside={
@@ -66,6 +66,6 @@ export function StatusSection({ status, settings: { enabled, agreedAt, backfill 
           onPress={() => navigation.navigate('AutopilotHistory')}
         />
       </RowGroup>
-    </Section>
+    </TitledSection>
   );
 }

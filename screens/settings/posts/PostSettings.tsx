@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { autopilotApi, type Autopilot } from '@shopbell/shared/api/autopilot';
-import { Button } from '../../../components/Button';
+import { CapsuleButton } from '../../../components/CapsuleButton';
 import { Scroll } from '../../../components/layout/Scroll';
 import { SwitchRow } from '../../../components/ListRow';
 import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
 import { RowGroup } from '../../../components/RowGroup';
-import { Section } from '../../../components/Section';
+import { TitledSection } from '../../../components/TitledSection';
 import { useShop } from '../../../contexts/ShopsContext';
 import { useEndpoint } from '../../../hooks/api/useEndpoint';
 import { useOnline } from '../../../hooks/api/useOnline';
@@ -26,7 +26,7 @@ function AutoPosts({ saved }: { saved: Autopilot }) {
   const online = useOnline();
   const auto = useAutoPosts(saved);
   return (
-    <Section title={t('posts.auto.title')} detail={t('posts.auto.detail')}>
+    <TitledSection title={t('posts.auto.title')} detail={t('posts.auto.detail')}>
       <RowGroup>
         <SwitchRow
           label={t('posts.auto.create')}
@@ -52,7 +52,7 @@ function AutoPosts({ saved }: { saved: Autopilot }) {
         onConfirm={auto.confirm}
       >
         {auto.creating ? null : (
-          <Button
+          <CapsuleButton
             variant="quiet"
             size="small"
             label={t('posts.auto.draftsOnly')}
@@ -60,6 +60,6 @@ function AutoPosts({ saved }: { saved: Autopilot }) {
           />
         )}
       </ConfirmDialog>
-    </Section>
+    </TitledSection>
   );
 }

@@ -3,7 +3,7 @@ import Tag from 'lucide-react-native/icons/tag';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
-import { Section } from '../../../components/Section';
+import { TitledSection } from '../../../components/TitledSection';
 import { useOnline } from '../../../hooks/api/useOnline';
 import { useKeywords } from '../../../hooks/keywords/useKeywords';
 import { useKeywordLevel } from '../../../hooks/voice/useReplySettings';
@@ -18,7 +18,7 @@ export function KeywordAmount({ savingVoice }: { savingVoice: boolean }) {
   const inUse = count ? t('voice.amount.inUse', { count }) : t('voice.amount.noneInUse');
 
   return (
-    <Section title={t('voice.amount.title')} detail={t('voice.amount.intro')}>
+    <TitledSection title={t('voice.amount.title')} detail={t('voice.amount.intro')}>
       <LevelChoice value={level} onChange={setLevel} disabled={!useOnline()} />
       <SampleCard level={level} paused={!useIsFocused() || savingVoice} />
       <RowGroup>
@@ -29,6 +29,6 @@ export function KeywordAmount({ savingVoice }: { savingVoice: boolean }) {
           onPress={() => navigation.navigate('Keywords')}
         />
       </RowGroup>
-    </Section>
+    </TitledSection>
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { KeywordLevel } from '@shopbell/shared/api/shops';
 import type { SampleReply } from '@shopbell/shared/api/voice';
 import { Badge } from '../../../components/Badge';
-import { Button } from '../../../components/Button';
+import { CapsuleButton } from '../../../components/CapsuleButton';
 import { Card } from '../../../components/Card';
 import { KeywordCounter } from '../../../components/editor/KeywordCounter';
 import { MarkedText } from '../../../components/editor/MarkedText';
@@ -42,7 +42,7 @@ function NoSample({ query, height }: { query: Reading; height: number }) {
   if (error && !isFetching) {
     return (
       <Notice mood="danger" message={error.reason}>
-        <Button
+        <CapsuleButton
           label={t('common.retry')}
           variant="secondary"
           size="small"

@@ -6,7 +6,7 @@ import { EntryRow } from '../../../components/EntryRow';
 import { InputField } from '../../../components/fields/InputField';
 import { ListRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
-import { Section } from '../../../components/Section';
+import { TitledSection } from '../../../components/TitledSection';
 import { useOnline } from '../../../hooks/api/useOnline';
 import type { VoiceSettings } from '../../../hooks/voice/useReplySettings';
 import { useVoiceForm } from '../../../hooks/voice/useVoiceForm';
@@ -34,7 +34,7 @@ export function VoiceList({ name, settings }: Props) {
   }
 
   return (
-    <Section title={t(`voice.${name}.title`)} detail={t(`voice.${name}.intro`)}>
+    <TitledSection title={t(`voice.${name}.title`)} detail={t(`voice.${name}.intro`)}>
       <RowGroup>
         {entries.map((text, index) => (
           <EntryRow
@@ -65,6 +65,6 @@ export function VoiceList({ name, settings }: Props) {
           autoFocus
         />
       </FormSheet>
-    </Section>
+    </TitledSection>
   );
 }

@@ -4,8 +4,8 @@ import { replyLengths, tones } from '@shopbell/shared/api/voice';
 import { FieldFrame } from '../../../components/fields/FieldFrame';
 import { SwitchRow } from '../../../components/ListRow';
 import { RowGroup } from '../../../components/RowGroup';
-import { Section } from '../../../components/Section';
 import { Segments } from '../../../components/Segments';
+import { TitledSection } from '../../../components/TitledSection';
 import { useOnline } from '../../../hooks/api/useOnline';
 import type { VoiceSettings } from '../../../hooks/voice/useReplySettings';
 import { SignatureRow } from './SignatureRow';
@@ -15,7 +15,7 @@ export function VoiceStyle({ settings }: { settings: VoiceSettings }) {
   const disabled = !useOnline();
   const { voice, change } = settings;
   return (
-    <Section title={t('voice.style.title')} detail={t('voice.style.intro')}>
+    <TitledSection title={t('voice.style.title')} detail={t('voice.style.intro')}>
       <RowGroup>
         <View className="gap-3 py-4">
           <FieldFrame label={t('voice.style.tone')}>
@@ -48,6 +48,6 @@ export function VoiceStyle({ settings }: { settings: VoiceSettings }) {
         />
         <SignatureRow settings={settings} disabled={disabled} />
       </RowGroup>
-    </Section>
+    </TitledSection>
   );
 }

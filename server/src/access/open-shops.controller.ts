@@ -2,14 +2,14 @@ import { Controller } from '@nestjs/common';
 import { PageQuery } from '@shopbell/shared/api/page';
 import { shopsApi } from '@shopbell/shared/api/shops';
 import { Access, type Caller } from '../common/http/access';
-import { CalledBy, Input, Route } from '../common/http/route';
+import { CalledBy, Input, Serves } from '../common/http/route';
 import { OpenShopsService } from './open-shops.service';
 
 @Controller()
 export class OpenShopsController {
   constructor(private readonly shops: OpenShopsService) {}
 
-  @Route(shopsApi.list, Access.signedIn)
+  @Serves(shopsApi.list, Access.signedIn)
   list(@CalledBy() caller: Caller, @Input() query: PageQuery) {
     return this.shops.list(caller, query);
   }

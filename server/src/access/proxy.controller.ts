@@ -1,19 +1,19 @@
 import { Controller } from '@nestjs/common';
 import { proxyApi } from '@shopbell/shared/api/proxy';
 import { Access, type Caller, type ShopCaller } from '../common/http/access';
-import { CalledBy, Route } from '../common/http/route';
+import { CalledBy, Serves } from '../common/http/route';
 import { ProxyService } from './proxy.service';
 
 @Controller()
 export class ProxyController {
   constructor(private readonly proxies: ProxyService) {}
 
-  @Route(proxyApi.start, Access.shop('oversee'))
+  @Serves(proxyApi.start, Access.shop('oversee'))
   start(@CalledBy() caller: ShopCaller) {
     return this.proxies.start(caller);
   }
 
-  @Route(proxyApi.end, Access.signedIn)
+  @Serves(proxyApi.end, Access.signedIn)
   end(@CalledBy() caller: Caller) {
     return this.proxies.end(caller);
   }

@@ -6,7 +6,7 @@ import {
 } from '@shopbell/shared/api/account-settings';
 import { PageQuery } from '@shopbell/shared/api/page';
 import { Access, type Caller } from '../common/http/access';
-import { CalledBy, Input, Route } from '../common/http/route';
+import { CalledBy, Input, Serves } from '../common/http/route';
 import { DeletionService } from './deletion.service';
 import { DevicesService } from './devices.service';
 import { SupportService } from './support.service';
@@ -19,22 +19,22 @@ export class AccountSettingsController {
     private readonly deletion: DeletionService,
   ) {}
 
-  @Route(accountSettingsApi.devices, Access.accountHolder)
+  @Serves(accountSettingsApi.devices, Access.accountHolder)
   listDevices(@CalledBy() caller: Caller, @Input() query: PageQuery) {
     return this.devices.list(caller, query);
   }
 
-  @Route(accountSettingsApi.logOutOthers, Access.accountHolder)
+  @Serves(accountSettingsApi.logOutOthers, Access.accountHolder)
   logOutOthers(@CalledBy() caller: Caller) {
     return this.devices.logOutOthers(caller);
   }
 
-  @Route(accountSettingsApi.contactSupport, Access.signedIn, { rate: 'mail' })
+  @Serves(accountSettingsApi.contactSupport, Access.signedIn, { rate: 'mail' })
   contactSupport(@CalledBy() caller: Caller, @Input() { message }: SupportMessageInput) {
     return this.support.forward(caller.userId, message);
   }
 
-  @Route(accountSettingsApi.deleteAccount, Access.accountHolder)
+  @Serves(accountSettingsApi.deleteAccount, Access.accountHolder)
   deleteAccount(@CalledBy() caller: Caller, @Input() input: DeletionInput) {
     return this.deletion.deleteAccount(caller.userId, input);
   }

@@ -1,9 +1,16 @@
 import { Injectable } from '@nestjs/common';
-import type { User } from '@shopbell/shared/api/accounts';
+import type { UserDetails } from '@shopbell/shared/api/accounts';
 import { Database } from '../common/database/database';
 import { UserEntity } from './entities/user.entity';
 
-export function presentUser({ id, email, role, agencyId, language, createdAt }: UserEntity): User {
+export function presentUser({
+  id,
+  email,
+  role,
+  agencyId,
+  language,
+  createdAt,
+}: UserEntity): UserDetails {
   return { id, email, role, agencyId, language, createdAt: createdAt.toISOString() };
 }
 

@@ -1,6 +1,6 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { In, LessThan, MoreThan } from 'typeorm';
-import { accountErrors, type User } from '@shopbell/shared/api/accounts';
+import { accountErrors, type UserDetails } from '@shopbell/shared/api/accounts';
 import { agencyErrors, type AddressChange } from '@shopbell/shared/api/agencies';
 import { INVITE_LIFETIME_DAYS } from '@shopbell/shared/api/invites';
 import { DAY } from '@shopbell/shared/durations';
@@ -63,7 +63,7 @@ export class AddressChangesService {
     return change && { email: change.email, agencyName: change.agency.name };
   }
 
-  async confirm(userId: string, code: string): Promise<User> {
+  async confirm(userId: string, code: string): Promise<UserDetails> {
     const user = await this.database.exclusively(MEMBERSHIP_LOCK, async () => {
       const live = { userId, ...this.live() };
       const change = await this.changes().findOneBy({

@@ -7,7 +7,7 @@ import {
   NewAgencyInput,
 } from '@shopbell/shared/api/agencies';
 import { Access, type AgencyCaller } from '../common/http/access';
-import { CalledBy, Input, Route } from '../common/http/route';
+import { CalledBy, Input, Serves } from '../common/http/route';
 import { AgenciesService } from './agencies.service';
 import { AgencyTree } from './agency-tree';
 import { SubAgencyListService } from './sub-agency-list.service';
@@ -20,22 +20,22 @@ export class AgenciesController {
     private readonly agencies: AgenciesService,
   ) {}
 
-  @Route(agenciesApi.own, Access.agencyUser)
+  @Serves(agenciesApi.own, Access.agencyUser)
   async own(@CalledBy() caller: AgencyCaller) {
     return { name: (await this.tree.get(caller.agencyId)).name };
   }
 
-  @Route(agenciesApi.list, Access.agencyUser)
+  @Serves(agenciesApi.list, Access.agencyUser)
   list(@CalledBy() caller: AgencyCaller, @Input() query: DirectoryQuery) {
     return this.subAgencies.list(caller.agencyId, query);
   }
 
-  @Route(agenciesApi.create, Access.agencyUser)
+  @Serves(agenciesApi.create, Access.agencyUser)
   create(@CalledBy() caller: AgencyCaller, @Input() input: NewAgencyInput) {
     return this.agencies.create(caller, input);
   }
 
-  @Route(agenciesApi.rename, Access.agencyUser)
+  @Serves(agenciesApi.rename, Access.agencyUser)
   rename(
     @CalledBy() caller: AgencyCaller,
     @Param('subAgencyId') id: string,
@@ -44,7 +44,7 @@ export class AgenciesController {
     return this.agencies.rename(caller.agencyId, id, name);
   }
 
-  @Route(agenciesApi.readdress, Access.agencyUser)
+  @Serves(agenciesApi.readdress, Access.agencyUser)
   readdress(
     @CalledBy() caller: AgencyCaller,
     @Param('subAgencyId') id: string,
@@ -53,7 +53,7 @@ export class AgenciesController {
     return this.agencies.readdressFirstUser(caller, id, email);
   }
 
-  @Route(agenciesApi.remove, Access.agencyUser)
+  @Serves(agenciesApi.remove, Access.agencyUser)
   remove(@CalledBy() caller: AgencyCaller, @Param('subAgencyId') id: string) {
     return this.agencies.remove(caller.agencyId, id);
   }

@@ -2,24 +2,24 @@ import { Controller, Param } from '@nestjs/common';
 import { AddressInput } from '@shopbell/shared/api/accounts';
 import { agencyUsersApi, DirectoryQuery } from '@shopbell/shared/api/agencies';
 import { Access, type AgencyCaller } from '../common/http/access';
-import { CalledBy, Input, Route } from '../common/http/route';
+import { CalledBy, Input, Serves } from '../common/http/route';
 import { AgencyUsersService } from './agency-users.service';
 
 @Controller()
 export class AgencyUsersController {
   constructor(private readonly users: AgencyUsersService) {}
 
-  @Route(agencyUsersApi.list, Access.agencyUser)
+  @Serves(agencyUsersApi.list, Access.agencyUser)
   list(@CalledBy() caller: AgencyCaller, @Input() query: DirectoryQuery) {
     return this.users.list(caller.agencyId, query);
   }
 
-  @Route(agencyUsersApi.invite, Access.agencyUser)
+  @Serves(agencyUsersApi.invite, Access.agencyUser)
   invite(@CalledBy() caller: AgencyCaller, @Input() { email }: AddressInput) {
     return this.users.invite(caller, email);
   }
 
-  @Route(agencyUsersApi.readdress, Access.agencyUser, { rate: 'mail' })
+  @Serves(agencyUsersApi.readdress, Access.agencyUser, { rate: 'mail' })
   readdress(
     @CalledBy() caller: AgencyCaller,
     @Param('agencyUserId') id: string,
@@ -28,7 +28,7 @@ export class AgencyUsersController {
     return this.users.readdress(caller, id, email);
   }
 
-  @Route(agencyUsersApi.remove, Access.agencyUser)
+  @Serves(agencyUsersApi.remove, Access.agencyUser)
   remove(@CalledBy() caller: AgencyCaller, @Param('agencyUserId') id: string) {
     return this.users.remove(caller.agencyId, id);
   }

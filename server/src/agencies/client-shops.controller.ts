@@ -3,7 +3,7 @@ import { AddressInput } from '@shopbell/shared/api/accounts';
 import { clientShopsApi, DirectoryQuery, NewClientShopInput } from '@shopbell/shared/api/agencies';
 import { ShopChangesInput } from '@shopbell/shared/api/shops';
 import { Access, type AgencyCaller } from '../common/http/access';
-import { CalledBy, Input, Route } from '../common/http/route';
+import { CalledBy, Input, Serves } from '../common/http/route';
 import { ShopsService } from '../shops/shops.service';
 import { ClientShopListService } from './client-shop-list.service';
 import { ClientShopsService } from './client-shops.service';
@@ -16,22 +16,22 @@ export class ClientShopsController {
     private readonly clientShops: ClientShopsService,
   ) {}
 
-  @Route(clientShopsApi.list, Access.agencyUser)
+  @Serves(clientShopsApi.list, Access.agencyUser)
   list(@CalledBy() caller: AgencyCaller, @Input() query: DirectoryQuery) {
     return this.shopList.list(caller.agencyId, query);
   }
 
-  @Route(clientShopsApi.create, Access.agencyUser)
+  @Serves(clientShopsApi.create, Access.agencyUser)
   create(@CalledBy() caller: AgencyCaller, @Input() input: NewClientShopInput) {
     return this.clientShops.create(caller, input);
   }
 
-  @Route(clientShopsApi.update, Access.shop('oversee'))
+  @Serves(clientShopsApi.update, Access.shop('oversee'))
   async update(@Param('shopId') shopId: string, @Input() changes: ShopChangesInput) {
     await this.shops.update(shopId, changes);
   }
 
-  @Route(clientShopsApi.readdress, Access.shop('oversee'), { rate: 'mail' })
+  @Serves(clientShopsApi.readdress, Access.shop('oversee'), { rate: 'mail' })
   readdress(
     @CalledBy() caller: AgencyCaller,
     @Param('shopId') shopId: string,
@@ -40,7 +40,7 @@ export class ClientShopsController {
     return this.clientShops.readdressOwner(caller, shopId, email);
   }
 
-  @Route(clientShopsApi.remove, Access.shop('oversee'))
+  @Serves(clientShopsApi.remove, Access.shop('oversee'))
   remove(@Param('shopId') shopId: string) {
     return this.clientShops.remove(shopId);
   }

@@ -1,7 +1,7 @@
 import { Controller } from '@nestjs/common';
 import { analyticsApi, RangeQuery } from '@shopbell/shared/api/analytics';
 import { Access, type ShopCaller } from '../common/http/access';
-import { CalledBy, Input, Route } from '../common/http/route';
+import { CalledBy, Input, Serves } from '../common/http/route';
 import { MetricsService } from './metrics/metrics.service';
 import { SearchTermsService } from './metrics/search-terms.service';
 import { ReviewAnalyticsService } from './reviews/review-analytics.service';
@@ -18,22 +18,22 @@ export class AnalyticsController {
     private readonly syncs: SyncJobs,
   ) {}
 
-  @Route(analyticsApi.metrics, Access.shop('analytics'))
+  @Serves(analyticsApi.metrics, Access.shop('analytics'))
   readMetrics(@CalledBy() { shopId }: ShopCaller, @Input() { months = 1 }: RangeQuery) {
     return this.metrics.read(shopId, months);
   }
 
-  @Route(analyticsApi.searchTerms, Access.shop('analytics'))
+  @Serves(analyticsApi.searchTerms, Access.shop('analytics'))
   readSearchTerms(@CalledBy() { shopId }: ShopCaller, @Input() { months = 1 }: RangeQuery) {
     return this.searchTerms.read(shopId, months);
   }
 
-  @Route(analyticsApi.reviews, Access.shop('analytics'))
+  @Serves(analyticsApi.reviews, Access.shop('analytics'))
   readReviews(@CalledBy() { shopId }: ShopCaller, @Input() { months = 1 }: RangeQuery) {
     return this.reviews.read(shopId, months);
   }
 
-  @Route(analyticsApi.refresh, Access.shop('analytics'))
+  @Serves(analyticsApi.refresh, Access.shop('analytics'))
   async refresh(@CalledBy() { shopId }: ShopCaller) {
     const ended = await this.syncs.refresh(shopId);
     const { freshness } = await this.basis.of(shopId);

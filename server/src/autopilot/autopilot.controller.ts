@@ -6,7 +6,7 @@ import {
 } from '@shopbell/shared/api/autopilot';
 import { PageQuery } from '@shopbell/shared/api/page';
 import { Access, type ShopCaller } from '../common/http/access';
-import { CalledBy, Input, Route } from '../common/http/route';
+import { CalledBy, Input, Serves } from '../common/http/route';
 import { AutopilotReports } from './autopilot-reports';
 import { AutopilotSettingsService } from './autopilot-settings.service';
 import type { AutopilotEntity } from './entities/autopilot.entity';
@@ -24,22 +24,22 @@ export class AutopilotController {
     private readonly reports: AutopilotReports,
   ) {}
 
-  @Route(autopilotApi.read, Access.shop('manage'))
+  @Serves(autopilotApi.read, Access.shop('manage'))
   async read(@CalledBy() caller: ShopCaller) {
     return present(await this.settings.get(caller.shopId));
   }
 
-  @Route(autopilotApi.update, Access.shop('manage'))
+  @Serves(autopilotApi.update, Access.shop('manage'))
   async update(@CalledBy() caller: ShopCaller, @Input() changes: AutopilotChangesInput) {
     return present(await this.settings.update(caller, changes));
   }
 
-  @Route(autopilotApi.status, Access.shop('manage'))
+  @Serves(autopilotApi.status, Access.shop('manage'))
   status(@CalledBy() caller: ShopCaller) {
     return this.reports.status(caller.shopId);
   }
 
-  @Route(autopilotApi.history, Access.shop('manage'))
+  @Serves(autopilotApi.history, Access.shop('manage'))
   history(@CalledBy() caller: ShopCaller, @Input() page: PageQuery) {
     return this.reports.history(caller.shopId, page);
   }

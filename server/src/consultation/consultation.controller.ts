@@ -7,7 +7,7 @@ import {
 import { PageQuery } from '@shopbell/shared/api/page';
 import { Access, type ShopCaller } from '../common/http/access';
 import { Streams, WatchedBy, type Watcher } from '../common/http/event-stream';
-import { CalledBy, Input, Route } from '../common/http/route';
+import { CalledBy, Input, Serves } from '../common/http/route';
 import { ChatHistory } from './chat-history';
 import { ConsultationService } from './consultation.service';
 
@@ -18,7 +18,7 @@ export class ConsultationController {
     private readonly history: ChatHistory,
   ) {}
 
-  @Route(consultationApi.ask, Access.shop('member'), { rate: 'ai' })
+  @Serves(consultationApi.ask, Access.shop('member'), { rate: 'ai' })
   @Streams()
   ask(
     @CalledBy() caller: ShopCaller,
@@ -28,12 +28,12 @@ export class ConsultationController {
     return this.consultation.answer(caller, message, watcher);
   }
 
-  @Route(consultationApi.history, Access.shop('member'))
+  @Serves(consultationApi.history, Access.shop('member'))
   readHistory(@CalledBy() caller: ShopCaller, @Input() page: PageQuery) {
     return this.history.page(caller, page);
   }
 
-  @Route(consultationApi.clear, Access.shop('member'))
+  @Serves(consultationApi.clear, Access.shop('member'))
   clear(@CalledBy() caller: ShopCaller) {
     return this.history.clear(caller);
   }

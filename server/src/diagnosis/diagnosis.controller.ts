@@ -2,7 +2,7 @@ import { Controller, Param } from '@nestjs/common';
 import { diagnosisApi } from '@shopbell/shared/api/diagnosis';
 import { PageQuery } from '@shopbell/shared/api/page';
 import { Access, type ShopCaller } from '../common/http/access';
-import { CalledBy, Input, Route } from '../common/http/route';
+import { CalledBy, Input, Serves } from '../common/http/route';
 import { KeywordEntity } from '../keywords/entities/keyword.entity';
 import { FindingsService } from './findings/findings.service';
 import { MentionsService } from './mentions/mentions.service';
@@ -19,32 +19,32 @@ export class DiagnosisController {
     private readonly findings: FindingsService,
   ) {}
 
-  @Route(diagnosisApi.ranks, Access.shop('analytics'))
+  @Serves(diagnosisApi.ranks, Access.shop('analytics'))
   rankReport(@CalledBy() { shopId }: ShopCaller) {
     return this.ranks.report(shopId);
   }
 
-  @Route(diagnosisApi.rankHistory, Access.shopOf(KeywordEntity, 'analytics'))
+  @Serves(diagnosisApi.rankHistory, Access.shopOf(KeywordEntity, 'analytics'))
   rankHistory(@Param('keywordId') keywordId: string, @Input() query: PageQuery) {
     return this.ranks.history(keywordId, query);
   }
 
-  @Route(diagnosisApi.mentions, Access.shop('analytics'))
+  @Serves(diagnosisApi.mentions, Access.shop('analytics'))
   mentionReport(@CalledBy() { shopId }: ShopCaller) {
     return this.mentions.report(shopId);
   }
 
-  @Route(diagnosisApi.runHistory, Access.shopOf(KeywordEntity, 'analytics'))
+  @Serves(diagnosisApi.runHistory, Access.shopOf(KeywordEntity, 'analytics'))
   runHistory(@Param('keywordId') keywordId: string, @Input() query: PageQuery) {
     return this.mentions.history(keywordId, query);
   }
 
-  @Route(diagnosisApi.startRun, Access.shopOf(KeywordEntity, 'manage'), { rate: 'ai' })
+  @Serves(diagnosisApi.startRun, Access.shopOf(KeywordEntity, 'manage'), { rate: 'ai' })
   async startRun(@CalledBy() { shopId }: ShopCaller, @Param('keywordId') keywordId: string) {
     return presentRun(keywordId, await this.runs.startNow(shopId, keywordId));
   }
 
-  @Route(diagnosisApi.improvable, Access.shop('analytics'))
+  @Serves(diagnosisApi.improvable, Access.shop('analytics'))
   async improvable(@CalledBy() { shopId }: ShopCaller) {
     return { findings: await this.findings.improvable(shopId) };
   }

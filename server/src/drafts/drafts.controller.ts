@@ -8,7 +8,7 @@ import {
 } from '@shopbell/shared/api/drafts';
 import { Access } from '../common/http/access';
 import { Streams, WatchedBy, type Watcher } from '../common/http/event-stream';
-import { Input, Route } from '../common/http/route';
+import { Input, Serves } from '../common/http/route';
 import { Jobs } from '../common/jobs/jobs';
 import { ReviewEntity } from '../reviews/entities/review.entity';
 import { DraftStore } from './draft-store';
@@ -28,7 +28,7 @@ export class DraftsController {
     private readonly translations: TranslationService,
   ) {}
 
-  @Route(draftsApi.write, mayAnswer, { rate: 'ai' })
+  @Serves(draftsApi.write, mayAnswer, { rate: 'ai' })
   @Streams()
   async write(
     @Param('reviewId') reviewId: string,
@@ -38,17 +38,17 @@ export class DraftsController {
     return presentDraft(await this.drafting.draft(reviewId, input, watcher));
   }
 
-  @Route(draftsApi.save, mayAnswer)
+  @Serves(draftsApi.save, mayAnswer)
   async save(@Param('reviewId') reviewId: string, @Input() edit: DraftEditInput) {
     return presentDraft(await this.store.saveEdit(reviewId, edit));
   }
 
-  @Route(draftsApi.prepare, mayAnswer, { rate: 'ai' })
+  @Serves(draftsApi.prepare, mayAnswer, { rate: 'ai' })
   prepare(@Param('reviewId') reviewId: string) {
     return this.jobs.enqueue(prepareReviewJob, { reviewId });
   }
 
-  @Route(draftsApi.translate, Access.shop('reviews'), { rate: 'ai' })
+  @Serves(draftsApi.translate, Access.shop('reviews'), { rate: 'ai' })
   async translate(@Input() input: TranslationInput) {
     return { text: await this.translations.translate(input) };
   }

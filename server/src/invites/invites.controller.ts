@@ -2,7 +2,7 @@ import { Controller, Param } from '@nestjs/common';
 import { invitesApi, JoinInput } from '@shopbell/shared/api/invites';
 import { PageQuery } from '@shopbell/shared/api/page';
 import { Access, type Caller } from '../common/http/access';
-import { CalledBy, Input, Route } from '../common/http/route';
+import { CalledBy, Input, Serves } from '../common/http/route';
 import { JoiningService } from './joining.service';
 import { PendingInvitesService } from './pending-invites.service';
 
@@ -13,22 +13,22 @@ export class InvitesController {
     private readonly pending: PendingInvitesService,
   ) {}
 
-  @Route(invitesApi.join, Access.anyone, { rate: 'credentials' })
+  @Serves(invitesApi.join, Access.anyone, { rate: 'credentials' })
   join(@Input() input: JoinInput) {
     return this.joining.join(input);
   }
 
-  @Route(invitesApi.pending, Access.accountHolder)
+  @Serves(invitesApi.pending, Access.accountHolder)
   list(@CalledBy() caller: Caller, @Input() query: PageQuery) {
     return this.pending.list(caller.userId, query);
   }
 
-  @Route(invitesApi.accept, Access.accountHolder)
+  @Serves(invitesApi.accept, Access.accountHolder)
   accept(@CalledBy() caller: Caller, @Param('inviteId') inviteId: string) {
     return this.pending.accept(caller.userId, inviteId);
   }
 
-  @Route(invitesApi.decline, Access.accountHolder)
+  @Serves(invitesApi.decline, Access.accountHolder)
   decline(@CalledBy() caller: Caller, @Param('inviteId') inviteId: string) {
     return this.pending.decline(caller.userId, inviteId);
   }

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { isUUID } from 'class-validator';
 import { MoreThan } from 'typeorm';
-import type { User } from '@shopbell/shared/api/accounts';
+import type { UserDetails } from '@shopbell/shared/api/accounts';
 import { inviteErrors, type Invite } from '@shopbell/shared/api/invites';
 import type { Page, PageQuery } from '@shopbell/shared/api/page';
 import { presentUser, UserDirectory } from '../accounts/user-directory';
@@ -29,7 +29,7 @@ export class PendingInvitesService {
     return { items: items.map(presentInvite), nextCursor };
   }
 
-  accept(userId: string, inviteId: string): Promise<User> {
+  accept(userId: string, inviteId: string): Promise<UserDetails> {
     return this.database.exclusively(MEMBERSHIP_LOCK, async () => {
       await this.places.take(userId, await this.find(userId, inviteId));
       return presentUser(await this.users.get(userId));

@@ -8,7 +8,7 @@ import {
 import { PageQuery } from '@shopbell/shared/api/page';
 import { Clock } from '../common/clock';
 import { Access, type ShopCaller } from '../common/http/access';
-import { CalledBy, Input, Route } from '../common/http/route';
+import { CalledBy, Input, Serves } from '../common/http/route';
 import { KeywordEntity } from './entities/keyword.entity';
 import { KeywordsService } from './keywords.service';
 import { SuggestionsService } from './suggestions.service';
@@ -21,18 +21,18 @@ export class KeywordsController {
     private readonly suggestions: SuggestionsService,
   ) {}
 
-  @Route(keywordsApi.list, Access.shop('member'))
+  @Serves(keywordsApi.list, Access.shop('member'))
   async list(@CalledBy() { shopId }: ShopCaller, @Input() query: PageQuery) {
     const { items, nextCursor } = await this.keywords.page(shopId, query);
     return { items: items.map(keyword => this.present(keyword)), nextCursor };
   }
 
-  @Route(keywordsApi.add, Access.shop('manage'))
+  @Serves(keywordsApi.add, Access.shop('manage'))
   async add(@CalledBy() { shopId }: ShopCaller, @Input() input: NewKeywordInput) {
     return this.present(await this.keywords.add(shopId, input));
   }
 
-  @Route(keywordsApi.update, Access.shopOf(KeywordEntity, 'manage'))
+  @Serves(keywordsApi.update, Access.shopOf(KeywordEntity, 'manage'))
   async update(
     @CalledBy() { shopId }: ShopCaller,
     @Param('keywordId') keywordId: string,
@@ -41,12 +41,12 @@ export class KeywordsController {
     return this.present(await this.keywords.update(shopId, keywordId, changes));
   }
 
-  @Route(keywordsApi.remove, Access.shopOf(KeywordEntity, 'manage'))
+  @Serves(keywordsApi.remove, Access.shopOf(KeywordEntity, 'manage'))
   remove(@CalledBy() { shopId }: ShopCaller, @Param('keywordId') keywordId: string) {
     return this.keywords.remove(shopId, keywordId);
   }
 
-  @Route(keywordsApi.suggest, Access.shop('manage'), { rate: 'ai' })
+  @Serves(keywordsApi.suggest, Access.shop('manage'), { rate: 'ai' })
   async suggest(@CalledBy() { shopId }: ShopCaller) {
     return { suggestions: await this.suggestions.suggest(shopId) };
   }

@@ -7,7 +7,7 @@ import {
 } from '@shopbell/shared/api/link';
 import { Settings } from '../common/config/settings';
 import { Access, type ShopCaller } from '../common/http/access';
-import { CalledBy, Input, Route } from '../common/http/route';
+import { CalledBy, Input, Serves } from '../common/http/route';
 import { presentShop } from '../shops/present-shop';
 import { ShopsService } from '../shops/shops.service';
 import { ConsentService } from './consent.service';
@@ -24,12 +24,12 @@ export class LinkController {
     private readonly unlinking: UnlinkingService,
   ) {}
 
-  @Route(linkApi.start, Access.shop('manage'))
+  @Serves(linkApi.start, Access.shop('manage'))
   async start(@CalledBy() caller: ShopCaller) {
     return { url: await this.consent.begin(caller) };
   }
 
-  @Route(linkApi.callback, Access.anyone)
+  @Serves(linkApi.callback, Access.anyone)
   @Redirect(undefined, HttpStatus.FOUND)
   async callback(@Input() answer: ConsentAnswerQuery) {
     const outcome = await this.consent.finish(answer);
@@ -38,18 +38,18 @@ export class LinkController {
     return { url: url.href };
   }
 
-  @Route(linkApi.locations, Access.shop('manage'))
+  @Serves(linkApi.locations, Access.shop('manage'))
   async locations(@CalledBy() caller: ShopCaller, @Input() input: LocationSearchInput) {
     return { items: await this.linking.choices(caller, input), nextCursor: null };
   }
 
-  @Route(linkApi.complete, Access.shop('manage'))
+  @Serves(linkApi.complete, Access.shop('manage'))
   async complete(@CalledBy() caller: ShopCaller, @Input() choice: LocationChoiceInput) {
     await this.linking.complete(caller, choice);
     return presentShop(await this.shops.get(caller.shopId), caller);
   }
 
-  @Route(linkApi.unlink, Access.shop('manage'))
+  @Serves(linkApi.unlink, Access.shop('manage'))
   async unlink(@CalledBy() caller: ShopCaller) {
     await this.unlinking.unlink(caller.shopId);
     return presentShop(await this.shops.get(caller.shopId), caller);

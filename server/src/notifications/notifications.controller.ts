@@ -8,7 +8,7 @@ import {
 import type { PageQuery } from '@shopbell/shared/api/page';
 import { Access, type Caller } from '../common/http/access';
 import { Streams, WatchedBy, type Watcher } from '../common/http/event-stream';
-import { CalledBy, Input, Route } from '../common/http/route';
+import { CalledBy, Input, Serves } from '../common/http/route';
 import { InboxService } from './inbox.service';
 import { LiveService } from './live.service';
 
@@ -19,28 +19,28 @@ export class NotificationsController {
     private readonly live: LiveService,
   ) {}
 
-  @Route(notificationsApi.list, Access.signedIn)
+  @Serves(notificationsApi.list, Access.signedIn)
   list(@CalledBy() caller: Caller, @Input() query: PageQuery) {
     return this.inbox.list(caller, query);
   }
 
-  @Route(notificationsApi.unseen, Access.signedIn)
+  @Serves(notificationsApi.unseen, Access.signedIn)
   async unseen(@CalledBy() caller: Caller) {
     return { count: await this.inbox.countUnseen(caller) };
   }
 
-  @Route(notificationsApi.markSeen, Access.signedIn)
+  @Serves(notificationsApi.markSeen, Access.signedIn)
   markSeen(@CalledBy() caller: Caller, @Input() { id }: SeenInput) {
     return this.inbox.markSeen(caller, id);
   }
 
-  @Route(notificationsApi.collect, Access.listener)
+  @Serves(notificationsApi.collect, Access.listener)
   async collect(@CalledBy() caller: Caller, @Input() { deviceId }: CollectInput) {
     return { items: await this.inbox.collect(caller, deviceId) };
   }
 
   @Streams()
-  @Route(notificationsApi.listen, Access.listener)
+  @Serves(notificationsApi.listen, Access.listener)
   async listen(@CalledBy() caller: Caller, @WatchedBy() watcher: Watcher<LiveSignal>) {
     await this.live.follow(caller, watcher);
     return {};

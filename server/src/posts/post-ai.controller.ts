@@ -3,7 +3,7 @@ import type { DraftProgress } from '@shopbell/shared/api/drafts';
 import { IllustrationInput, PostDraftInput, postsApi } from '@shopbell/shared/api/posts';
 import { Access, type Caller } from '../common/http/access';
 import { Streams, WatchedBy, type Watcher } from '../common/http/event-stream';
-import { CalledBy, Input, Route } from '../common/http/route';
+import { CalledBy, Input, Serves } from '../common/http/route';
 import { IllustrationEntity } from './entities/illustration.entity';
 import { IllustrationsService } from './illustrations/illustrations.service';
 import { PostWriter } from './writing/post-writer';
@@ -15,7 +15,7 @@ export class PostAiController {
     private readonly illustrations: IllustrationsService,
   ) {}
 
-  @Route(postsApi.draft, Access.shop('posts'), { rate: 'ai' })
+  @Serves(postsApi.draft, Access.shop('posts'), { rate: 'ai' })
   @Streams()
   async draft(
     @CalledBy() { language }: Caller,
@@ -25,12 +25,12 @@ export class PostAiController {
     return { text: await this.writer.draft({ lang: language, ...input }, watcher) };
   }
 
-  @Route(postsApi.illustrate, Access.shop('posts'), { rate: 'ai' })
+  @Serves(postsApi.illustrate, Access.shop('posts'), { rate: 'ai' })
   illustrate(@Input() input: IllustrationInput) {
     return this.illustrations.order(input);
   }
 
-  @Route(postsApi.readIllustration, Access.shopOf(IllustrationEntity, 'posts'))
+  @Serves(postsApi.readIllustration, Access.shopOf(IllustrationEntity, 'posts'))
   readIllustration(@CalledBy() { language }: Caller, @Param('illustrationId') id: string) {
     return this.illustrations.read(id, language);
   }

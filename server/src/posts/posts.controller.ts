@@ -6,7 +6,7 @@ import {
   PublishInput,
 } from '@shopbell/shared/api/posts';
 import { Access, type ShopCaller } from '../common/http/access';
-import { CalledBy, Input, Route } from '../common/http/route';
+import { CalledBy, Input, Serves } from '../common/http/route';
 import { PostEntity } from './entities/post.entity';
 import { PostStore } from './post-store';
 import { PostsService } from './posts.service';
@@ -23,28 +23,28 @@ export class PostsController {
     private readonly mirror: PostMirror,
   ) {}
 
-  @Route(postsApi.list, mayPost)
+  @Serves(postsApi.list, mayPost)
   async list(@CalledBy() { shopId }: ShopCaller, @Input() query: PostListQuery) {
     const { items, nextCursor } = await this.posts.list(shopId, query);
     return { items: items.map(post => this.store.present(post)), nextCursor };
   }
 
-  @Route(postsApi.refresh, mayPost)
+  @Serves(postsApi.refresh, mayPost)
   refresh(@CalledBy() { shopId }: ShopCaller) {
     return this.mirror.refresh(shopId);
   }
 
-  @Route(postsApi.create, mayPost)
+  @Serves(postsApi.create, mayPost)
   async create(@CalledBy() { shopId }: ShopCaller, @Input() content: PostContentInput) {
     return this.store.present(await this.posts.create(shopId, content));
   }
 
-  @Route(postsApi.read, mayHandle)
+  @Serves(postsApi.read, mayHandle)
   async read(@Param('postId') id: string) {
     return this.store.present(await this.store.rows.findOneByOrFail({ id }));
   }
 
-  @Route(postsApi.edit, mayHandle)
+  @Serves(postsApi.edit, mayHandle)
   async edit(
     @CalledBy() { shopId }: ShopCaller,
     @Param('postId') id: string,
@@ -53,12 +53,12 @@ export class PostsController {
     return this.store.present(await this.posts.edit({ id, shopId }, content));
   }
 
-  @Route(postsApi.remove, mayHandle)
+  @Serves(postsApi.remove, mayHandle)
   remove(@CalledBy() { shopId }: ShopCaller, @Param('postId') id: string) {
     return this.posts.remove({ id, shopId });
   }
 
-  @Route(postsApi.publish, mayHandle)
+  @Serves(postsApi.publish, mayHandle)
   async publish(
     @CalledBy() { shopId }: ShopCaller,
     @Param('postId') id: string,
@@ -67,7 +67,7 @@ export class PostsController {
     return this.store.present(await this.posts.publish({ id, shopId }, input));
   }
 
-  @Route(postsApi.unschedule, mayHandle)
+  @Serves(postsApi.unschedule, mayHandle)
   async unschedule(@CalledBy() { shopId }: ShopCaller, @Param('postId') id: string) {
     return this.store.present(await this.posts.unschedule({ id, shopId }));
   }

@@ -6,7 +6,7 @@ import {
   ReplyRemovalInput,
 } from '@shopbell/shared/api/replies';
 import { Access, type Caller } from '../common/http/access';
-import { CalledBy, Input, Route } from '../common/http/route';
+import { CalledBy, Input, Serves } from '../common/http/route';
 import { ReviewEntity } from '../reviews/entities/review.entity';
 import { RepliesService } from './replies.service';
 import { ReviewDetailService } from './review-detail.service';
@@ -20,12 +20,12 @@ export class RepliesController {
     private readonly replies: RepliesService,
   ) {}
 
-  @Route(repliesApi.detail, mayAnswer)
+  @Serves(repliesApi.detail, mayAnswer)
   detail(@Param('reviewId') reviewId: string) {
     return this.details.get(reviewId);
   }
 
-  @Route(repliesApi.send, mayAnswer)
+  @Serves(repliesApi.send, mayAnswer)
   send(
     @CalledBy() caller: Caller,
     @Param('reviewId') reviewId: string,
@@ -34,7 +34,7 @@ export class RepliesController {
     return this.replies.carryOutFor(caller, { ...input, reviewId, action: 'send' });
   }
 
-  @Route(repliesApi.edit, mayAnswer)
+  @Serves(repliesApi.edit, mayAnswer)
   edit(
     @CalledBy() caller: Caller,
     @Param('reviewId') reviewId: string,
@@ -43,7 +43,7 @@ export class RepliesController {
     return this.replies.carryOutFor(caller, { ...input, reviewId, action: 'edit' });
   }
 
-  @Route(repliesApi.remove, mayAnswer)
+  @Serves(repliesApi.remove, mayAnswer)
   remove(
     @CalledBy() caller: Caller,
     @Param('reviewId') reviewId: string,

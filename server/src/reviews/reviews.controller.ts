@@ -1,7 +1,7 @@
 import { Controller } from '@nestjs/common';
 import { ReviewListQuery, ReviewQueueQuery, reviewsApi } from '@shopbell/shared/api/reviews';
 import { Access, type ShopCaller } from '../common/http/access';
-import { CalledBy, Input, Route } from '../common/http/route';
+import { CalledBy, Input, Serves } from '../common/http/route';
 import { LinkAccessService } from '../link/link-access.service';
 import { PollService } from './import/poll.service';
 import { RefreshAllowance } from './import/refresh-allowance';
@@ -18,22 +18,22 @@ export class ReviewsController {
     private readonly refreshes: RefreshAllowance,
   ) {}
 
-  @Route(reviewsApi.list, Access.shop('reviews'))
+  @Serves(reviewsApi.list, Access.shop('reviews'))
   list(@CalledBy() { shopId }: ShopCaller, @Input() query: ReviewListQuery) {
     return this.reviews.list(shopId, query);
   }
 
-  @Route(reviewsApi.summary, Access.shop('reviews'))
+  @Serves(reviewsApi.summary, Access.shop('reviews'))
   summary(@CalledBy() { shopId }: ShopCaller) {
     return this.summaries.summary(shopId);
   }
 
-  @Route(reviewsApi.queue, Access.shop('reviews'))
+  @Serves(reviewsApi.queue, Access.shop('reviews'))
   queue(@CalledBy() { shopId }: ShopCaller, @Input() { scope }: ReviewQueueQuery) {
     return this.summaries.queue(shopId, scope);
   }
 
-  @Route(reviewsApi.refresh, Access.shop('reviews'))
+  @Serves(reviewsApi.refresh, Access.shop('reviews'))
   async refresh(@CalledBy() { shopId }: ShopCaller) {
     if (await this.refreshes.take(shopId))
       await this.polls.poll(await this.links.forPerson(shopId), shopId);

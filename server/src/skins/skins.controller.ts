@@ -1,7 +1,7 @@
 import { Controller } from '@nestjs/common';
 import { SkinInput, skinsApi, SkinWishInput } from '@shopbell/shared/api/skins';
 import { Access, type AgencyCaller, type ShopCaller } from '../common/http/access';
-import { CalledBy, Input, Route } from '../common/http/route';
+import { CalledBy, Input, Serves } from '../common/http/route';
 import { ShopsService } from '../shops/shops.service';
 import { SkinDesigner } from './skin-designer';
 import { SkinsService } from './skins.service';
@@ -14,28 +14,28 @@ export class SkinsController {
     private readonly designer: SkinDesigner,
   ) {}
 
-  @Route(skinsApi.ofShop, Access.shop('member'))
+  @Serves(skinsApi.ofShop, Access.shop('member'))
   async ofShop(@CalledBy() { shopId }: ShopCaller) {
     const { agencyId } = await this.shops.get(shopId);
     return { skin: await this.skins.inEffectFor(agencyId) };
   }
 
-  @Route(skinsApi.settings, Access.agencyUser)
+  @Serves(skinsApi.settings, Access.agencyUser)
   settings(@CalledBy() { agencyId }: AgencyCaller) {
     return this.skins.settingsOf(agencyId);
   }
 
-  @Route(skinsApi.save, Access.agencyUser)
+  @Serves(skinsApi.save, Access.agencyUser)
   save(@CalledBy() { agencyId }: AgencyCaller, @Input() skin: SkinInput) {
     return this.skins.save(agencyId, skin);
   }
 
-  @Route(skinsApi.revert, Access.agencyUser)
+  @Serves(skinsApi.revert, Access.agencyUser)
   revert(@CalledBy() { agencyId }: AgencyCaller) {
     return this.skins.revert(agencyId);
   }
 
-  @Route(skinsApi.propose, Access.agencyUser, { rate: 'ai' })
+  @Serves(skinsApi.propose, Access.agencyUser, { rate: 'ai' })
   async propose(
     @CalledBy() { agencyId, language }: AgencyCaller,
     @Input() { wish = '' }: SkinWishInput,

@@ -7,7 +7,7 @@ import {
   surveysApi,
 } from '@shopbell/shared/api/surveys';
 import { Access, type ShopCaller } from '../common/http/access';
-import { CalledBy, Input, Route } from '../common/http/route';
+import { CalledBy, Input, Serves } from '../common/http/route';
 import { AnswerExport } from './answer-export';
 import { SurveyEntity } from './entities/survey.entity';
 import { GuestSurveysService } from './public/guest-surveys.service';
@@ -28,42 +28,42 @@ export class SurveysController {
     private readonly guests: GuestSurveysService,
   ) {}
 
-  @Route(surveysApi.list, Access.shop('manage'))
+  @Serves(surveysApi.list, Access.shop('manage'))
   list(@CalledBy() { shopId }: ShopCaller, @Input() query: PageQuery) {
     return this.surveys.list(shopId, query);
   }
 
-  @Route(surveysApi.create, Access.shop('manage'))
+  @Serves(surveysApi.create, Access.shop('manage'))
   async create(@CalledBy() { shopId }: ShopCaller, @Input() input: SurveyInput) {
     return this.surveys.present(await this.surveys.create(shopId, input));
   }
 
-  @Route(surveysApi.draft, Access.shop('manage'), { rate: 'ai' })
+  @Serves(surveysApi.draft, Access.shop('manage'), { rate: 'ai' })
   draft(@CalledBy() caller: ShopCaller, @Input() { focus }: SurveyBriefInput) {
     return this.writer.draft(caller, focus);
   }
 
-  @Route(surveysApi.read, managesSurvey)
+  @Serves(surveysApi.read, managesSurvey)
   async read(@Param('surveyId') surveyId: string) {
     return this.surveys.present(await this.surveys.get(surveyId));
   }
 
-  @Route(surveysApi.update, managesSurvey)
+  @Serves(surveysApi.update, managesSurvey)
   async update(@Param('surveyId') surveyId: string, @Input() input: SurveyInput) {
     return this.surveys.present(await this.surveys.update(surveyId, input));
   }
 
-  @Route(surveysApi.remove, managesSurvey)
+  @Serves(surveysApi.remove, managesSurvey)
   remove(@Param('surveyId') surveyId: string) {
     return this.surveys.remove(surveyId);
   }
 
-  @Route(surveysApi.totals, managesSurvey)
+  @Serves(surveysApi.totals, managesSurvey)
   async readTotals(@Param('surveyId') surveyId: string) {
     return { questions: await this.totals.perQuestion(surveyId) };
   }
 
-  @Route(surveysApi.export, managesSurvey)
+  @Serves(surveysApi.export, managesSurvey)
   async export(@CalledBy() { language }: ShopCaller, @Param('surveyId') surveyId: string) {
     return new StreamableFile(await this.answerExport.csv(surveyId, language), {
       type: 'text/csv; charset=utf-8',
@@ -71,7 +71,7 @@ export class SurveysController {
     });
   }
 
-  @Route(surveysApi.sign, managesSurvey)
+  @Serves(surveysApi.sign, managesSurvey)
   async sign(@Param('surveyId') surveyId: string) {
     const survey = await this.guests.describe(await this.surveys.get(surveyId));
     return new StreamableFile(await drawSign(survey), {
@@ -80,7 +80,7 @@ export class SurveysController {
     });
   }
 
-  @Route(surveysApi.answer, Access.anyone, { rate: 'survey' })
+  @Serves(surveysApi.answer, Access.anyone, { rate: 'survey' })
   async answer(@Param('qrToken') qrToken: string, @Input() { answers }: AnswersInput) {
     const survey = await this.guests.find(qrToken);
     await this.guests.record(survey, answers);

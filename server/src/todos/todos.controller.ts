@@ -6,7 +6,7 @@ import {
   todosApi,
 } from '@shopbell/shared/api/todos';
 import { Access, type ShopCaller } from '../common/http/access';
-import { CalledBy, Input, Route } from '../common/http/route';
+import { CalledBy, Input, Serves } from '../common/http/route';
 import { TodoEntity } from './entities/todo.entity';
 import { TodoBuilder } from './todo-builder';
 import { TodosService } from './todos.service';
@@ -18,32 +18,32 @@ export class TodosController {
     private readonly builder: TodoBuilder,
   ) {}
 
-  @Route(todosApi.plan, Access.shop('manage'))
+  @Serves(todosApi.plan, Access.shop('manage'))
   plan(@CalledBy() { shopId }: ShopCaller) {
     return this.todos.plan(shopId);
   }
 
-  @Route(todosApi.list, Access.shop('manage'))
+  @Serves(todosApi.list, Access.shop('manage'))
   list(@CalledBy() { shopId }: ShopCaller, @Input() query: TodoListQuery) {
     return this.todos.list(shopId, query);
   }
 
-  @Route(todosApi.build, Access.shop('manage'), { rate: 'ai' })
+  @Serves(todosApi.build, Access.shop('manage'), { rate: 'ai' })
   async build(@CalledBy() { shopId, language }: ShopCaller) {
     return { added: await this.builder.build(shopId, language) };
   }
 
-  @Route(todosApi.add, Access.shop('manage'))
+  @Serves(todosApi.add, Access.shop('manage'))
   add(@CalledBy() { shopId }: ShopCaller, @Input() input: NewTodoInput) {
     return this.todos.add(shopId, input);
   }
 
-  @Route(todosApi.update, Access.shopOf(TodoEntity, 'manage'))
+  @Serves(todosApi.update, Access.shopOf(TodoEntity, 'manage'))
   update(@Param('todoId') todoId: string, @Input() { state }: TodoChangesInput) {
     return this.todos.move(todoId, state);
   }
 
-  @Route(todosApi.remove, Access.shopOf(TodoEntity, 'manage'))
+  @Serves(todosApi.remove, Access.shopOf(TodoEntity, 'manage'))
   remove(@Param('todoId') todoId: string) {
     return this.todos.remove(todoId);
   }

@@ -1,6 +1,6 @@
-import { notFound } from '../api-error';
 import type { FakeAccount } from '../directory';
 import type { FakeGoogle } from '../fake-google';
+import { notFound } from '../google-refusal';
 import { pageOf, type PagingQuery } from '../paging';
 import { masking } from '../read-mask';
 import { wireLocation } from '../wire-location';

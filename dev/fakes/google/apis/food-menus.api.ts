@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import type { WireFoodMenu } from '../../../../server/src/integrations/google/menu-entries';
-import { invalidArgument } from '../api-error';
 import type { FakeGoogle } from '../fake-google';
+import { invalidArgument } from '../google-refusal';
 import { listingOf } from '../listing';
 import { refusal } from '../listing-rules';
 

@@ -1,7 +1,7 @@
 import type { WireListing } from '../../../../server/src/integrations/google/listing-fields';
-import { invalidArgument } from '../api-error';
 import type { FakeLocation } from '../directory';
 import type { FakeGoogle } from '../fake-google';
+import { invalidArgument } from '../google-refusal';
 import { listingOf, merchantView, publicView } from '../listing';
 import { faultIn, refusal } from '../listing-rules';
 import { masking } from '../read-mask';

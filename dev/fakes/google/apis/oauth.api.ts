@@ -1,8 +1,8 @@
 import type { FastifyReply } from 'fastify';
 import { matchDisplayLanguage } from '@shopbell/shared/languages';
-import { ApiError } from '../api-error';
 import { consentPage } from '../consent-page';
 import type { FakeGoogle } from '../fake-google';
+import { GoogleRefusal } from '../google-refusal';
 import { CLIENT, type OAuthParameters } from '../grants';
 
 interface OAuthRoute {
@@ -22,7 +22,8 @@ export function addRoutes(google: FakeGoogle): void {
   );
 
   server.get<OAuthRoute>(CONSENT_PAGE, ({ query, headers }, reply) => {
-    if (query.client_id !== CLIENT.id) throw new ApiError(401, 'The OAuth client was not found.');
+    if (query.client_id !== CLIENT.id)
+      throw new GoogleRefusal(401, 'The OAuth client was not found.');
     const language = matchDisplayLanguage(headers['accept-language'] ?? '') ?? 'en';
     return reply.type('text/html').send(consentPage(language));
   });

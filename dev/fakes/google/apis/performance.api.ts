@@ -9,8 +9,8 @@ import {
 } from '@shopbell/shared/numbers/calendar';
 import { dayIn } from '../../../../server/src/common/shop-time';
 import type { DailyMetrics } from '../../../../server/src/integrations/google/google-performance';
-import { invalidArgument } from '../api-error';
 import type { FakeGoogle } from '../fake-google';
+import { invalidArgument } from '../google-refusal';
 import { pageOf, type PagingQuery } from '../paging';
 import { performanceOf, type MonthlyTerm } from '../performance';
 

@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { FastifyRequest } from 'fastify';
 import { DEEPEST_RANK } from '@shopbell/shared/api/diagnosis';
-import { ApiError, notFound } from '../api-error';
 import type { FakeLocation } from '../directory';
 import type { FakeGoogle } from '../fake-google';
+import { GoogleRefusal, notFound } from '../google-refusal';
 import { pinOf, presenceOf, rankFor } from '../map-search';
 import { pageOf, type PagingQuery } from '../paging';
 import { masking } from '../read-mask';
@@ -21,7 +21,7 @@ const shownPin = (location: FakeLocation) =>
 
 function admit({ headers }: FastifyRequest) {
   if (!headers['x-goog-api-key'])
-    throw new ApiError(403, 'The request is missing a valid API key.');
+    throw new GoogleRefusal(403, 'The request is missing a valid API key.');
   return masking(headers['x-goog-fieldmask']?.toString());
 }
 

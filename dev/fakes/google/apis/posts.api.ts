@@ -1,8 +1,8 @@
 import type { FastifyRequest } from 'fastify';
 import { countCharacters } from '@shopbell/shared/text';
 import type { WirePost } from '../../../../server/src/integrations/google/google-posts';
-import { ApiError, invalidArgument, notFound } from '../api-error';
 import type { FakeGoogle } from '../fake-google';
+import { GoogleRefusal, invalidArgument, notFound } from '../google-refusal';
 import { pageOf, type PagingQuery } from '../paging';
 import { postsOf, type FakePost } from '../post-board';
 
@@ -87,7 +87,7 @@ async function fetchPhoto({ media: [photo] = [] }: PostBody): Promise<string | u
     () => 0,
   );
   if (size >= 10_240) return photo.sourceUrl;
-  throw new ApiError(400, 'Request contains an invalid argument.', [
+  throw new GoogleRefusal(400, 'Request contains an invalid argument.', [
     {
       '@type': 'type.googleapis.com/google.mybusiness.v4.ValidationError',
       errorDetails: [{ code: 1000, message: 'Fetching image failed.', value: photo.sourceUrl }],

@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import { countBytes } from '@shopbell/shared/text';
-import { invalidArgument, notFound } from '../api-error';
 import type { FakeGoogle } from '../fake-google';
+import { invalidArgument, notFound } from '../google-refusal';
 import { pageOf, type PagingQuery } from '../paging';
 import { reviewsOf, type FakeReview } from '../review-book';
 import { wireReply, wireReview } from '../wire-review';

@@ -1,7 +1,7 @@
 import { Controller } from '@nestjs/common';
 import { homeApi } from '@shopbell/shared/api/home';
 import { Access, type ShopCaller } from '../../common/http/access';
-import { CalledBy, Route } from '../../common/http/route';
+import { CalledBy, Serves } from '../../common/http/route';
 import { HomeService } from './home.service';
 import { RatingGoalService } from './rating-goal.service';
 
@@ -12,12 +12,12 @@ export class HomeController {
     private readonly goals: RatingGoalService,
   ) {}
 
-  @Route(homeApi.read, Access.shop('member'))
+  @Serves(homeApi.read, Access.shop('member'))
   read(@CalledBy() caller: ShopCaller) {
     return this.home.read(caller);
   }
 
-  @Route(homeApi.markCelebrated, Access.shop('member'))
+  @Serves(homeApi.markCelebrated, Access.shop('member'))
   markCelebrated(@CalledBy() { shopId, userId }: ShopCaller) {
     return this.goals.markCelebrated(shopId, userId);
   }

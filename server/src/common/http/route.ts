@@ -32,8 +32,8 @@ type HandlerDecorator<Output> = <Handler extends (...args: never[]) => Output | 
   descriptor: TypedPropertyDescriptor<Handler>,
 ) => void;
 
-/** Serves an endpoint of the shared contract. A handler without this is refused to everyone. */
-export function Route<Output>(
+/** Binds a handler to an endpoint of the contract. A handler without this is refused to everyone. */
+export function Serves<Output>(
   endpoint: Endpoint<string, unknown, Output>,
   access: AccessRule,
   { rate }: { rate?: RateTier } = {},

@@ -1,7 +1,7 @@
 import { Controller } from '@nestjs/common';
 import { SampleRequestInput, Voice, voiceApi } from '@shopbell/shared/api/voice';
 import { Access, type ShopCaller } from '../../common/http/access';
-import { CalledBy, Input, Route } from '../../common/http/route';
+import { CalledBy, Input, Serves } from '../../common/http/route';
 import { SampleReplies } from './sample-replies';
 import { VoiceService } from './voice.service';
 
@@ -13,17 +13,17 @@ export class VoiceController {
   ) {}
 
   // Staff read it too: their keyword counter must leave out the signature.
-  @Route(voiceApi.read, Access.shop('reviews'))
+  @Serves(voiceApi.read, Access.shop('reviews'))
   read(@CalledBy() caller: ShopCaller) {
     return this.voices.get(caller.shopId);
   }
 
-  @Route(voiceApi.save, Access.shop('manage'))
+  @Serves(voiceApi.save, Access.shop('manage'))
   save(@CalledBy() caller: ShopCaller, @Input() voice: Voice) {
     return this.voices.save(caller.shopId, voice);
   }
 
-  @Route(voiceApi.sample, Access.shop('manage'), { rate: 'ai' })
+  @Serves(voiceApi.sample, Access.shop('manage'), { rate: 'ai' })
   sample(@CalledBy() caller: ShopCaller, @Input() { keywordLevel }: SampleRequestInput) {
     return this.samples.write(caller.shopId, keywordLevel, caller.language);
   }

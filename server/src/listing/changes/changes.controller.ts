@@ -2,7 +2,7 @@ import { Controller, Param } from '@nestjs/common';
 import { changesApi } from '@shopbell/shared/api/listing';
 import { PageQuery } from '@shopbell/shared/api/page';
 import { Access, type ShopCaller } from '../../common/http/access';
-import { CalledBy, Input, Route } from '../../common/http/route';
+import { CalledBy, Input, Serves } from '../../common/http/route';
 import { FieldChangeEntity } from '../entities/field-change.entity';
 import { ChangesService } from './changes.service';
 
@@ -10,17 +10,17 @@ import { ChangesService } from './changes.service';
 export class ChangesController {
   constructor(private readonly changes: ChangesService) {}
 
-  @Route(changesApi.list, Access.shop('manage'))
+  @Serves(changesApi.list, Access.shop('manage'))
   list(@CalledBy() { shopId }: ShopCaller, @Input() query: PageQuery) {
     return this.changes.page(shopId, query);
   }
 
-  @Route(changesApi.revert, Access.shopOf(FieldChangeEntity, 'manage'))
+  @Serves(changesApi.revert, Access.shopOf(FieldChangeEntity, 'manage'))
   revert(@CalledBy() caller: ShopCaller, @Param('changeId') changeId: string) {
     return this.changes.decide(caller, changeId, 'reverted');
   }
 
-  @Route(changesApi.accept, Access.shopOf(FieldChangeEntity, 'manage'))
+  @Serves(changesApi.accept, Access.shopOf(FieldChangeEntity, 'manage'))
   accept(@CalledBy() caller: ShopCaller, @Param('changeId') changeId: string) {
     return this.changes.decide(caller, changeId, 'accepted');
   }

@@ -1,7 +1,7 @@
 import { Controller } from '@nestjs/common';
 import { ApprovalInput, DayInput, listingApi, SpecialDayInput } from '@shopbell/shared/api/listing';
 import { Access, type ShopCaller } from '../../common/http/access';
-import { CalledBy, Input, Route } from '../../common/http/route';
+import { CalledBy, Input, Serves } from '../../common/http/route';
 import { ListingSyncJobs } from '../sync/listing-sync.jobs';
 import { ApprovalsService } from './approvals.service';
 import { DescriptionWriter } from './description-writer';
@@ -16,34 +16,34 @@ export class ListingController {
     private readonly descriptions: DescriptionWriter,
   ) {}
 
-  @Route(listingApi.read, Access.shop('manage'))
+  @Serves(listingApi.read, Access.shop('manage'))
   read(@CalledBy() { shopId }: ShopCaller) {
     return this.listing.read(shopId);
   }
 
-  @Route(listingApi.refresh, Access.shop('shopInfo.menu'))
+  @Serves(listingApi.refresh, Access.shop('shopInfo.menu'))
   refresh(@CalledBy() { shopId }: ShopCaller) {
     return this.sync.refresh(shopId);
   }
 
-  @Route(listingApi.approve, Access.shop('manage'))
+  @Serves(listingApi.approve, Access.shop('manage'))
   async approve(@CalledBy() caller: ShopCaller, @Input() input: ApprovalInput) {
     await this.approvals.approve(caller, input);
     return this.read(caller);
   }
 
-  @Route(listingApi.suggestDescription, Access.shop('manage'), { rate: 'ai' })
+  @Serves(listingApi.suggestDescription, Access.shop('manage'), { rate: 'ai' })
   async suggestDescription(@CalledBy() { shopId, language }: ShopCaller) {
     return { text: await this.descriptions.suggest(shopId, language) };
   }
 
-  @Route(listingApi.setSpecialDay, Access.shop('manage'))
+  @Serves(listingApi.setSpecialDay, Access.shop('manage'))
   async setSpecialDay(@CalledBy() caller: ShopCaller, @Input() input: SpecialDayInput) {
     await this.approvals.setSpecialDay(caller, input);
     return this.read(caller);
   }
 
-  @Route(listingApi.clearSpecialDay, Access.shop('manage'))
+  @Serves(listingApi.clearSpecialDay, Access.shop('manage'))
   async clearSpecialDay(@CalledBy() caller: ShopCaller, @Input() { date }: DayInput) {
     await this.approvals.clearSpecialDay(caller, date);
     return this.read(caller);

@@ -2,7 +2,7 @@ import { Controller, Param } from '@nestjs/common';
 import { menuApi, MenuItemInput, MenuItemsInput } from '@shopbell/shared/api/menu';
 import { PageQuery } from '@shopbell/shared/api/page';
 import { Access, type ShopCaller } from '../../common/http/access';
-import { CalledBy, Input, Route } from '../../common/http/route';
+import { CalledBy, Input, Serves } from '../../common/http/route';
 import { MenuItemEntity } from '../entities/menu-item.entity';
 import { MenuPublisher } from './menu-publisher';
 import { MenuService } from './menu.service';
@@ -17,27 +17,27 @@ export class MenuController {
     private readonly publisher: MenuPublisher,
   ) {}
 
-  @Route(menuApi.list, ofShop)
+  @Serves(menuApi.list, ofShop)
   list(@CalledBy() { shopId }: ShopCaller, @Input() query: PageQuery) {
     return this.menu.page(shopId, query);
   }
 
-  @Route(menuApi.status, ofShop)
+  @Serves(menuApi.status, ofShop)
   status(@CalledBy() { shopId }: ShopCaller) {
     return this.menu.status(shopId);
   }
 
-  @Route(menuApi.add, ofShop)
+  @Serves(menuApi.add, ofShop)
   add(@CalledBy() caller: ShopCaller, @Input() input: MenuItemInput) {
     return this.menu.add(caller, input);
   }
 
-  @Route(menuApi.addMany, ofShop)
+  @Serves(menuApi.addMany, ofShop)
   async addMany(@CalledBy() caller: ShopCaller, @Input() { items }: MenuItemsInput) {
     return { items: await this.menu.addMany(caller, items) };
   }
 
-  @Route(menuApi.update, ofItem)
+  @Serves(menuApi.update, ofItem)
   update(
     @CalledBy() caller: ShopCaller,
     @Param('menuItemId') menuItemId: string,
@@ -46,12 +46,12 @@ export class MenuController {
     return this.menu.update(caller, menuItemId, input);
   }
 
-  @Route(menuApi.remove, ofItem)
+  @Serves(menuApi.remove, ofItem)
   remove(@CalledBy() { shopId }: ShopCaller, @Param('menuItemId') menuItemId: string) {
     return this.menu.remove(shopId, menuItemId);
   }
 
-  @Route(menuApi.approve, ofShop)
+  @Serves(menuApi.approve, ofShop)
   async approve(@CalledBy() caller: ShopCaller) {
     await this.publisher.publish(caller.shopId);
     return this.status(caller);

@@ -12,7 +12,7 @@ import type { FastifyReply } from 'fastify';
 import { AnswersInput, surveyPages } from '@shopbell/shared/api/surveys';
 import { Access } from '../../common/http/access';
 import { reportFailure } from '../../common/http/error.filter';
-import { Input, Route } from '../../common/http/route';
+import { Input, Serves } from '../../common/http/route';
 import { fingerprint } from '../../common/security/tokens';
 import { GuestSurveysService } from './guest-surveys.service';
 import { failurePage, pathOf, questionsPage, thanksPage } from './pages';
@@ -33,12 +33,12 @@ class FailurePageFilter implements ExceptionFilter {
 export class PagesController {
   constructor(private readonly guests: GuestSurveysService) {}
 
-  @Route(surveyPages.questions, Access.anyone)
+  @Serves(surveyPages.questions, Access.anyone)
   async questions(@Param('qrToken') qrToken: string, @Reply() reply: FastifyReply) {
     return questionsPage(reply, await this.open(qrToken));
   }
 
-  @Route(surveyPages.submit, Access.anyone, { rate: 'survey' })
+  @Serves(surveyPages.submit, Access.anyone, { rate: 'survey' })
   async submit(
     @Param('qrToken') qrToken: string,
     @Input() { answers }: AnswersInput,
@@ -55,7 +55,7 @@ export class PagesController {
     return '';
   }
 
-  @Route(surveyPages.thanks, Access.anyone)
+  @Serves(surveyPages.thanks, Access.anyone)
   async thanks(@Param('qrToken') qrToken: string, @Reply() reply: FastifyReply) {
     const survey = await this.open(qrToken);
     return thanksPage(reply, survey, await this.guests.reviewUrl(survey));

@@ -12,7 +12,7 @@ interface Props {
 }
 
 /** The list is upside down, so that it rests on the newest turn and grows away from the keyboard. */
-export function Conversation({ history, arriving }: Props) {
+export function ChatThread({ history, arriving }: Props) {
   const list = useRef<FlatList<ChatTurn>>(null);
   const asked = arriving?.question;
   useEffect(() => {

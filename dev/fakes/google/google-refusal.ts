@@ -12,7 +12,7 @@ export const errorBody = (code: number, message: string, details?: object[]) => 
 });
 
 /** Thrown by a route, it becomes an answer in Google's error shape. */
-export class ApiError extends Error {
+export class GoogleRefusal extends Error {
   constructor(
     readonly statusCode: number,
     message: string,
@@ -22,10 +22,10 @@ export class ApiError extends Error {
   }
 }
 
-export const notFound = () => new ApiError(404, 'Requested entity was not found.');
+export const notFound = () => new GoogleRefusal(404, 'Requested entity was not found.');
 
 export const invalidArgument = (field: string, description: string) =>
-  new ApiError(400, 'Request contains an invalid argument.', [
+  new GoogleRefusal(400, 'Request contains an invalid argument.', [
     {
       '@type': 'type.googleapis.com/google.rpc.BadRequest',
       fieldViolations: [{ field, description }],

@@ -18,7 +18,7 @@ const sizes = {
   small: { box: 'min-h-11 px-4', text: 'small', icon: 16 },
 } as const;
 
-export interface ButtonProps {
+export interface CapsuleButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof variants;
@@ -30,7 +30,7 @@ export interface ButtonProps {
   className?: string;
 }
 
-export function Button({
+export function CapsuleButton({
   label,
   onPress,
   variant = 'primary',
@@ -39,7 +39,7 @@ export function Button({
   busy,
   disabled,
   className,
-}: ButtonProps) {
+}: CapsuleButtonProps) {
   const { ground, tone } = variants[variant];
   const scale = sizes[size];
   return (

@@ -11,7 +11,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function Section({ title, detail, aside, children }: Props) {
+export function TitledSection({ title, detail, aside, children }: Props) {
   return (
     <View className="gap-3">
       <View className="gap-0.5">

@@ -2,7 +2,7 @@ import type { ErrorBody, ErrorKind } from '@shopbell/shared/api/errors';
 import { i18n } from '../i18n';
 
 /** Every failed call. Its message is ready to show. Status 0 means that no answer came. */
-export class ApiError extends Error {
+export class CallFailure extends Error {
   readonly code: string;
   readonly fields?: Record<string, string>;
   readonly details?: unknown;
@@ -17,8 +17,8 @@ export class ApiError extends Error {
     this.details = body.details;
   }
 
-  static unanswered(code: 'timeout' | 'unreachable' | 'cancelled'): ApiError {
-    return new ApiError(0, { code, message: i18n.t(`common.failure.${code}`) });
+  static unanswered(code: 'timeout' | 'unreachable' | 'cancelled'): CallFailure {
+    return new CallFailure(0, { code, message: i18n.t(`common.failure.${code}`) });
   }
 
   is(kind: ErrorKind): boolean {
@@ -33,6 +33,6 @@ export class ApiError extends Error {
 
 declare module '@tanstack/react-query' {
   interface Register {
-    defaultError: ApiError;
+    defaultError: CallFailure;
   }
 }
