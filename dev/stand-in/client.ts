@@ -67,12 +67,20 @@ export interface TestShop {
 
 /** An anonymous caller that also works the stand-in's controls. */
 export class StandInClient extends ApiClient {
+  private readonly shopsByTest: string[][] = [];
+
+  /** From here on, `settle` spends no time on the shops that earlier tests added. */
+  beginTest(): void {
+    this.shopsByTest.unshift([]);
+  }
+
   async control<Result>(method: Method, path: string, body?: object): Promise<Result> {
     return bodyOf(await this.send(method, `/__dev${path}`, body), path) as Result;
   }
 
   async addShop(options: object = {}): Promise<TestShop & { owner: ApiClient }> {
     const shop = await this.control<TestShop>('POST', '/shops', options);
+    this.shopsByTest[0]?.push(shop.shopId);
     return { ...shop, owner: this.as(shop.token) };
   }
 
@@ -85,7 +93,7 @@ export class StandInClient extends ApiClient {
   }
 
   settle(now?: string | Date): Promise<void> {
-    return this.control('POST', '/settle', { now });
+    return this.control('POST', '/settle', { now, exceptShops: this.shopsByTest.slice(1).flat() });
   }
 
   addFault(fault: Fault): Promise<void> {

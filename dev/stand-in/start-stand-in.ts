@@ -20,7 +20,7 @@ const controls = import.meta.glob<(standIn: StandIn) => void>('./controls/*.cont
 
 const UNLIMITED = '100000000';
 
-const standInSettings = {
+export const standInSettings = {
   PORT: '0',
   LOG_LEVEL: 'warn',
   SUPPORT_EMAIL: 'support@shopbell.test',

@@ -66,6 +66,7 @@ export function ownDemo({ seeded = false } = {}) {
     server = await spawnServer(args, /Open Shopbell at (\S+)/);
     demo.api = new StandInClient(server.url);
   });
+  test.beforeEach(() => demo.api.beginTest());
   test.afterEach(() => demo.api.clearFaults());
   test.afterAll(() => server?.stop());
   return demo;

@@ -1,4 +1,4 @@
-import { afterAll, afterEach } from 'vitest';
+import { afterAll, afterEach, beforeEach } from 'vitest';
 import { StandInClient } from '../../dev/stand-in/client';
 import { startStandIn } from '../../dev/stand-in/start-stand-in';
 import { createScratchDatabase } from '../../dev/stand-in/scratch-database';
@@ -11,10 +11,12 @@ export async function ownStandIn(settings: Record<string, string> = {}) {
     DATABASE_URL: scratch?.url,
     ...settings,
   });
+  const api = new StandInClient(standIn.url);
+  beforeEach(() => api.beginTest());
   afterEach(() => standIn.faults.clear());
   afterAll(async () => {
     await standIn.stop();
     await scratch?.drop();
   });
-  return { standIn, api: new StandInClient(standIn.url) };
+  return { standIn, api };
 }

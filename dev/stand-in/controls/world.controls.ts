@@ -7,11 +7,14 @@ import type { StandIn } from '../stand-in';
 export function addControls(standIn: StandIn): void {
   const { app, http, clock, faults, smtp } = standIn;
 
-  http.post<{ Body?: { now?: string } }>('/__dev/settle', async ({ body }) => {
-    if (body?.now) clock.hold(new Date(body.now));
-    await settle(standIn);
-    return { now: clock.now() };
-  });
+  http.post<{ Body?: { now?: string; exceptShops?: string[] } }>(
+    '/__dev/settle',
+    async ({ body }) => {
+      if (body?.now) clock.hold(new Date(body.now));
+      await settle(standIn, body?.exceptShops);
+      return { now: clock.now() };
+    },
+  );
 
   http.post<{ Body: Fault }>('/__dev/faults', ({ body }) => {
     faults.add(body);
