@@ -12,6 +12,7 @@ export function pushSubjectOf({ kind, subjectId }: Notification) {
     case 'review_flagged':
     case 'review_below_threshold':
     case 'morning_bundle':
+    case 'review_worsened':
     case 'reply_reminder':
     case 'reply_rejected':
     case 'backlog_imported':

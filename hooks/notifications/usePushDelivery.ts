@@ -26,6 +26,7 @@ const outdatedBy: Record<NotificationKind, Endpoint[]> = {
   new_review: overviews,
   review_flagged: overviews,
   review_below_threshold: overviews,
+  review_worsened: [...overviews, repliesApi.detail],
   morning_bundle: overviews,
   reply_reminder: overviews,
   reply_rejected: [...overviews, repliesApi.detail],

@@ -21,6 +21,7 @@ const looks: Record<NotificationKind, [Glyph, Mood]> = {
   new_review: [MessageSquareText, 'brand'],
   review_flagged: [Flag, 'danger'],
   review_below_threshold: [Flag, 'caution'],
+  review_worsened: [Flag, 'danger'],
   morning_bundle: [Sunrise, 'brand'],
   reply_reminder: [Clock, 'caution'],
   reply_rejected: [MessageSquareX, 'danger'],

@@ -6,6 +6,7 @@ export type NotificationKind =
   | 'new_review'
   | 'review_flagged'
   | 'review_below_threshold'
+  | 'review_worsened'
   | 'morning_bundle'
   | 'reply_reminder'
   | 'reply_rejected'

@@ -46,6 +46,14 @@ test('it goes newest first, spread over the day, ten a day, and new reviews cost
   expect(await shop.status()).toMatchObject({ sentToday: 2, backfillRemaining: 0 });
 });
 
+test('a review that came in the instant before consent is not lost', async () => {
+  const shop = await shopWith({ enabled: false });
+  await shop.receive(praise('just before'));
+  await shop.set({ enabled: true, backfill: true });
+  await passTime(HOUR);
+  expect(await shop.answered()).toEqual(['just before']);
+});
+
 test('an old review is judged first, and one that is held costs no turn', async () => {
   const [hair, low, fine] = backlog(3);
   const shop = await shopWith({}, [

@@ -14,6 +14,9 @@ import type { AutopilotEntity } from './entities/autopilot.entity';
 /** A held review costs no turn, so a model that only repeats itself would read the whole backlog. */
 const CASES_PER_DAY = 4 * BACKFILL_PER_DAY;
 
+/** Every review that autopilot did not take up on its arrival. */
+const NOT_NEW = '(review.isBacklog OR review.createdAt < :since OR review.arrivedAt <= :since)';
+
 /** Feeds autopilot the reviews that were written before it was turned on. */
 @Injectable()
 export class Backfill {
@@ -58,6 +61,7 @@ export class Backfill {
   }
 
   private candidates({ shopId, enabled, agreedAt, minStars }: AutopilotEntity) {
+    const now = this.clock.now();
     return this.database
       .repository(ReviewEntity)
       .createQueryBuilder('review')
@@ -66,6 +70,7 @@ export class Backfill {
       .andWhere('review.deletedAt IS NULL AND review.blankedDigest IS NULL')
       .andWhere('review.flagReason IS NULL AND taken.reviewId IS NULL')
       .andWhere('review.stars >= :minStars', { minStars })
-      .andWhere('review.createdAt < :before', { before: enabled ? agreedAt : this.clock.now() });
+      .andWhere('review.createdAt < :now', { now })
+      .andWhere(NOT_NEW, { since: enabled ? agreedAt : now });
   }
 }

@@ -15,7 +15,8 @@ export interface Situation {
 }
 
 const arrivals: NotificationKind[] = ['new_review', 'review_flagged', 'review_below_threshold'];
-const failures: NotificationKind[] = [
+const setbacks: NotificationKind[] = [
+  'review_worsened',
   'reply_rejected',
   'link_broken',
   'link_taken_over',
@@ -31,7 +32,7 @@ function stillHolds(kind: NotificationKind, subjectId: string | null, now: Situa
   const review = now.reviews.get(subjectId);
   // An open flag has a notice of its own.
   if (kind === 'new_review' && review?.flagReason) return review.answered;
-  if (arrivals.includes(kind)) return review !== undefined;
+  if (arrivals.includes(kind) || kind === 'review_worsened') return review !== undefined;
   if (kind === 'reply_reminder') return review?.answered === false;
   if (kind === 'reply_rejected') return review?.replyModeration === 'rejected';
   if (kind === 'link_broken') return now.shop.linkState === 'broken';
@@ -44,7 +45,7 @@ function stillHolds(kind: NotificationKind, subjectId: string | null, now: Situa
 export function isUrgent({ kind, subjectIds }: Message, now: Situation): boolean {
   if (kind === 'review_flagged' || kind === 'morning_bundle')
     return subjectIds.some(id => isOpenComplaint(now.reviews.get(id)));
-  return failures.includes(kind) && stillHolds(kind, subjectIds[0] ?? null, now);
+  return setbacks.includes(kind) && stillHolds(kind, subjectIds[0] ?? null, now);
 }
 
 function bundle(kind: NotificationKind, notices: NoticeEntity[], now: Situation): Message[] {

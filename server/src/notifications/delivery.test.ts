@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { autopilotApi } from '@shopbell/shared/api/autopilot';
 import { changesApi } from '@shopbell/shared/api/listing';
 import { notificationsApi } from '@shopbell/shared/api/notifications';
 import { repliesApi } from '@shopbell/shared/api/replies';
@@ -101,6 +102,26 @@ describe('reviews', () => {
     await shop.receive(tokyo(10, '13:00'), rating);
     await shop.receive(tokyo(10, '14:00'), { ...rating, stars: 1 });
     expect(await shop.kinds()).toEqual(['review_flagged']);
+  });
+
+  test('an answered review that is edited into a complaint is urgent news', async () => {
+    const shop = await addShop();
+    await shop.receive(tokyo(10, '13:00'), { ...rating, reply: 'Thank you!' });
+    await shop.receive(tokyo(10, '14:00'), { ...rating, stars: 4 });
+    expect(await shop.kinds()).toEqual(['new_review']);
+
+    await shop.receive(tokyo(10, '15:00'), { ...rating, stars: 1 });
+    await passTime(30 * MINUTE);
+    expect(await shop.kinds()).toEqual(['new_review', 'review_worsened']);
+    expect(await shop.mail()).toHaveLength(1);
+  });
+
+  test('one that autopilot left to a person is told again when it drops to 1 star', async () => {
+    const { shopId, owner, receive, kinds } = await addShop();
+    await owner.call(autopilotApi.update, { shopId, enabled: true, confirmed: true });
+    await receive(tokyo(10, '13:00'), { ...rating, stars: 3 });
+    await receive(tokyo(10, '14:00'), { ...rating, stars: 1 });
+    expect(await kinds()).toEqual(['review_below_threshold', 'review_flagged']);
   });
 
   test('a model that is down holds no news back', async () => {

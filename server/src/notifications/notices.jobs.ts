@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { IsNull } from 'typeorm';
+import type { NotificationKind } from '@shopbell/shared/api/notifications';
 import { HOUR } from '@shopbell/shared/durations';
 import { Database } from '../common/database/database';
 import { OnEvent } from '../common/jobs/declarations';
@@ -18,6 +19,11 @@ import { NoticeEntity } from './entities/notice.entity';
 import { NoticesService } from './notices.service';
 
 const REMIND_AFTER = 48 * HOUR;
+
+function kindOfFlag({ flagReason, version, answered, isBacklog }: ReviewEntity): NotificationKind {
+  if (flagReason === 'below_threshold') return 'review_below_threshold';
+  return version > 1 && (answered || isBacklog) ? 'review_worsened' : 'review_flagged';
+}
 
 /** Raises the notices of the features that come before this one. */
 @Injectable()
@@ -44,9 +50,9 @@ export class NoticesJobs {
 
   @OnEvent(reviewFlagged, { name: 'announce-flag' })
   async announceFlag({ shopId, reviewId }: AboutReview): Promise<void> {
-    const { stars, flagReason } = await this.review(reviewId);
-    const kind = flagReason === 'below_threshold' ? 'review_below_threshold' : 'review_flagged';
-    await this.notices.raise({ shopId, kind, subjectId: reviewId, figures: { stars } });
+    const review = await this.review(reviewId);
+    const figures = { stars: review.stars };
+    await this.notices.raise({ shopId, kind: kindOfFlag(review), subjectId: reviewId, figures });
   }
 
   @OnEvent(replyRejected, { name: 'announce-rejected-reply' })

@@ -17,6 +17,7 @@ const neededGrants: Record<NotificationKind, Permission | null> = {
   new_review: 'reviews',
   review_flagged: 'reviews',
   review_below_threshold: 'reviews',
+  review_worsened: 'reviews',
   morning_bundle: 'reviews',
   reply_reminder: 'reviews',
   reply_rejected: 'reviews',

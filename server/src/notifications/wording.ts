@@ -35,6 +35,11 @@ const bodies: Record<NotificationKind, (figures: Required<Figures>) => Localized
     en: `Autopilot left a ${stars}-star review for you to answer.`,
     es: `El piloto automático te ha dejado una reseña de ${counted(stars, 'estrella', 'estrellas')} por responder.`,
   }),
+  review_worsened: ({ stars }) => ({
+    ja: `口コミが編集され、苦情の可能性がある内容（星${stars}つ）になりました。口コミと返信を確認してください。`,
+    en: `A review was edited and now looks like a ${stars}-star complaint. Check it and any reply.`,
+    es: `Han editado una reseña y ahora parece una queja de ${counted(stars, 'estrella', 'estrellas')}. Revísala, y también tu respuesta si la hay.`,
+  }),
   morning_bundle: overnight,
   reply_reminder: ({ reviews }) => ({
     ja: `48時間たっても未返信の口コミが${reviews}件あります。`,

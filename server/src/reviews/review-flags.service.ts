@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { IsNull } from 'typeorm';
+import { Equal, IsNull, Or } from 'typeorm';
 import type { FlagReason } from '@shopbell/shared/api/reviews';
 import { Database } from '../common/database/database';
 import { Jobs } from '../common/jobs/jobs';
@@ -13,17 +13,27 @@ export class ReviewFlagsService {
     private readonly jobs: Jobs,
   ) {}
 
-  /** A review keeps its first flag, and only one that waits for an answer is announced. */
+  /**
+   * Only autopilot's mild flag gives way to another. A flag is announced if its review is new and
+   * waits for an answer, or has been edited.
+   */
   flag(reviewId: string, flagReason: FlagReason): Promise<void> {
     return this.database.transaction(async () => {
       const reviews = this.database.repository(ReviewEntity);
+      const milder =
+        flagReason === 'below_threshold'
+          ? IsNull()
+          : Or(IsNull(), Equal<FlagReason>('below_threshold'));
       const { affected } = await reviews.update(
-        { id: reviewId, flagReason: IsNull(), deletedAt: IsNull() },
+        { id: reviewId, flagReason: milder, deletedAt: IsNull() },
         { flagReason },
       );
       if (!affected) return;
-      const { shopId, isBacklog, answered } = await reviews.findOneByOrFail({ id: reviewId });
-      if (!isBacklog && !answered) await this.jobs.publish(reviewFlagged, { shopId, reviewId });
+      const { shopId, isBacklog, answered, version } = await reviews.findOneByOrFail({
+        id: reviewId,
+      });
+      if ((!isBacklog && !answered) || version > 1)
+        await this.jobs.publish(reviewFlagged, { shopId, reviewId });
     });
   }
 }

@@ -9,7 +9,7 @@ export interface AboutReview extends AboutShop {
 export const reviewArrived: EventKind<AboutReview> = { event: 'review-arrived' };
 /** The reviewer changed the stars or the text. Its verdict and translation have been cleared. */
 export const reviewEdited: EventKind<AboutReview> = { event: 'review-edited' };
-/** A review that is not backlog got a flag where it had none. */
+/** A new or edited review got a flag where it had none. */
 export const reviewFlagged: EventKind<AboutReview> = { event: 'review-flagged' };
 export const replyRejected: EventKind<AboutReview> = { event: 'reply-rejected' };
 export const firstImportEnded: EventKind<AboutShop> = { event: 'first-import-ended' };
