@@ -1,7 +1,7 @@
 const preset = require('@react-native/jest-preset/jest-preset');
 
 const app = [
-  'App.test.tsx',
+  'test/native/*.test.tsx',
   '{navigation,screens,components,hooks,contexts,services,theme,i18n,utils}/**/*.test.{ts,tsx}',
 ];
 
@@ -11,13 +11,16 @@ const asPlatform = (platform, testMatch) => ({
   haste: { ...preset.haste, defaultPlatform: platform },
   testMatch: testMatch.map(pattern => `<rootDir>/${pattern}`),
   resolver: 'react-native-reanimated/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/native/mocks.js'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+    '<rootDir>/test/native/mocks.js',
+  ],
+  transform: { '\\.mjs$': 'babel-jest', '\\.css$': '<rootDir>/test/native/compile-styles.js' },
   transformIgnorePatterns: [
     'node_modules/(?!(@react-native|react-native|@react-navigation|@shopify|@notifee|d3-|internmap))',
   ],
   moduleNameMapper: {
-    '\\.css$': '<rootDir>/test/native/no-styles.js',
     '^lucide-react-native/icons/(.*)':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },

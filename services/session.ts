@@ -11,6 +11,18 @@ export interface Session extends SignedIn {
 /** Null when nobody is logged in. The user is kept with the tokens, so that the app opens offline. */
 export const session = createStore<Session | null>(null);
 
+/** In whose name the app acts. It changes when a session or a proxy starts or ends. */
+export const actorId = (): string | undefined => session.get()?.proxy?.id ?? session.get()?.user.id;
+
+/** For removing what one actor leaves on the phone before the next can see it. */
+export function onActorGone(cleanUp: () => Promise<void>): void {
+  let last = actorId();
+  session.subscribe(() => {
+    if (last && last !== actorId()) void cleanUp();
+    last = actorId();
+  });
+}
+
 export async function restoreSession(): Promise<void> {
   const kept = await vault.read();
   session.set(kept ? (JSON.parse(kept) as Session) : null);

@@ -39,7 +39,11 @@ export function ConfirmDialog({
 
   return (
     <Overlay open={open} onClose={onClose} title={title} placement="center">
-      <ScrollView className="rounded-[28px] bg-surface" contentContainerClassName="gap-3 p-gutter">
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        className="rounded-[28px] bg-surface"
+        contentContainerClassName="gap-3 p-gutter"
+      >
         <Text role="heading" variant="section">
           {title}
         </Text>

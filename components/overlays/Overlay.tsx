@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PaletteScope } from '../../theme/PaletteScope';
@@ -9,12 +10,8 @@ export interface OverlayProps {
 }
 
 const placements = {
-  bottom: {
-    in: 'slideInUp',
-    out: 'slideOutDown',
-    style: { margin: 0, justifyContent: 'flex-end' },
-  },
-  center: { in: 'fadeIn', out: 'fadeOut', style: { margin: 24, justifyContent: 'center' } },
+  bottom: { in: 'slideInUp', out: 'slideOutDown', justify: 'flex-end', box: 'shrink' },
+  center: { in: 'fadeIn', out: 'fadeOut', justify: 'center', box: 'mx-gutter mb-gutter shrink' },
 } as const;
 
 export function Overlay({
@@ -32,16 +29,22 @@ export function Overlay({
       isVisible={open}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      avoidKeyboard
       backdropOpacity={0.45}
       animationIn={place.in}
       animationOut={place.out}
       animationInTiming={220}
       animationOutTiming={160}
       backdropTransitionOutTiming={1}
-      style={[place.style, { marginTop: top + 24 }]}
+      style={{ margin: 0 }}
     >
-      <PaletteScope className="shrink">{children}</PaletteScope>
+      {/* The modal's own `avoidKeyboard` does nothing on edge-to-edge Android. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={{ flex: 1, justifyContent: place.justify, paddingTop: top + 24 }}
+      >
+        <PaletteScope className={place.box}>{children}</PaletteScope>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }

@@ -11,6 +11,7 @@ import { Text } from '../../components/Text';
 import { useAccount } from '../../contexts/AccountContext';
 import { useShops } from '../../contexts/ShopsContext';
 import { dismissLinkReturn } from '../../hooks/setup/useGoogleLink';
+import { useBackButton } from '../../hooks/useBackButton';
 import { AddressChangeNotice } from '../agency/AddressChangeNotice';
 import { LogOutButton } from '../common/LogOutButton';
 import { PendingInvites } from '../invites/PendingInvites';
@@ -68,14 +69,19 @@ export function StepPage({ step, footer, children }: Props) {
 }
 
 function WayOut() {
-  const { t } = useTranslation();
-  const { shops, current, switchTo } = useShops();
+  const { shops, current } = useShops();
   const readyShop = [current, ...shops].find(shop => shop?.setupComplete);
   if (!readyShop) return <LogOutButton variant="quiet" size="small" className="-mr-4" />;
+  return <CloseButton returnTo={readyShop.id} />;
+}
 
+function CloseButton({ returnTo }: { returnTo: string }) {
+  const { t } = useTranslation();
+  const { switchTo } = useShops();
   const leave = () => {
     dismissLinkReturn();
-    switchTo(readyShop.id);
+    switchTo(returnTo);
   };
+  useBackButton(leave);
   return <IconButton raised icon={X} label={t('common.close')} onPress={leave} />;
 }

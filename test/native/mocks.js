@@ -1,3 +1,8 @@
+// No test reaches a server unless it starts one and puts its address here.
+jest.mock('../../config', () => ({ serverUrl: '' }));
+// Node has no XMLHttpRequest, so streams stay silent.
+jest.mock('react-native-sse');
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
@@ -41,8 +46,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 jest.mock('react-native-blob-util', () => ({
-  config: jest.fn().mockReturnThis(),
-  fetch: jest.fn(),
-  wrap: jest.fn(),
-  fs: { dirs: { CacheDir: '/cache' }, writeFile: jest.fn(), unlink: jest.fn() },
+  config: jest.fn(),
+  fs: { dirs: { CacheDir: '/cache' }, exists: async () => true, unlink: jest.fn() },
+  ios: { presentPreview: jest.fn() },
+  android: { actionViewIntent: jest.fn() },
+  MediaCollection: { copyToMediaStore: jest.fn() },
 }));

@@ -13,4 +13,5 @@ export const files: typeof phone.files = {
       },
     };
   },
+  clear: () => Promise.resolve(),
 };

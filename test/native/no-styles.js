@@ -1,1 +1,0 @@
-// Stands for the style sheet, which only Metro and Vite can compile.
