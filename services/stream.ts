@@ -1,3 +1,4 @@
+import { readJson } from '@shopbell/shared/json';
 import EventSource from 'react-native-sse';
 import {
   fillPath,
@@ -71,10 +72,3 @@ function listen<Output, Progress>(
 }
 
 /** A gateway's error page is not JSON. */
-function readJson(text: string | null): unknown {
-  try {
-    return JSON.parse(text ?? '');
-  } catch {
-    return undefined;
-  }
-}

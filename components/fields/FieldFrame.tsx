@@ -15,7 +15,6 @@ export const fieldBox = ({ error, focused }: { error?: string; focused?: boolean
     error ? 'border-danger' : focused ? 'border-brand' : 'border-rule',
   );
 
-/** A field's label above it, and its error or hint below. */
 export function FieldFrame({ label, hint, error, children }: FieldProps & { children: ReactNode }) {
   return (
     <View className="gap-1.5">

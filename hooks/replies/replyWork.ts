@@ -3,7 +3,6 @@ import type { ReadVersion } from '../reviews/useReadVersion';
 import type { Draft } from './useDraft';
 import type { ReplyWrites } from './useReplyWrites';
 
-/** A review with the work on its reply. */
 export interface ReplyWork {
   review: ReviewDetail;
   read: ReadVersion;

@@ -11,4 +11,9 @@ export class Clock {
   before(milliseconds: number): Date {
     return this.after(-milliseconds);
   }
+
+  /** Before or after now, since servers' clocks differ. */
+  isWithin(milliseconds: number, time: Date): boolean {
+    return Math.abs(this.now().getTime() - time.getTime()) < milliseconds;
+  }
 }

@@ -10,14 +10,12 @@ import { Access } from '../common/http/access';
 import { Streams, WatchedBy, type Watcher } from '../common/http/event-stream';
 import { Input, Serves } from '../common/http/route';
 import { Jobs } from '../common/jobs/jobs';
-import { ReviewEntity } from '../reviews/entities/review.entity';
+import { mayAnswer } from '../reviews/review-access';
 import { DraftStore } from './draft-store';
 import { DraftingService } from './drafting.service';
 import { prepareReviewJob } from './drafts.jobs';
 import { presentDraft } from './present-draft';
 import { TranslationService } from './translation.service';
-
-const mayAnswer = Access.shopOf(ReviewEntity, 'reviews');
 
 @Controller()
 export class DraftsController {

@@ -5,13 +5,11 @@ import {
   ReplyInput,
   ReplyRemovalInput,
 } from '@shopbell/shared/api/replies';
-import { Access, type Caller } from '../common/http/access';
+import type { Caller } from '../common/http/access';
 import { CalledBy, Input, Serves } from '../common/http/route';
-import { ReviewEntity } from '../reviews/entities/review.entity';
+import { mayAnswer } from '../reviews/review-access';
 import { RepliesService } from './replies.service';
 import { ReviewDetailService } from './review-detail.service';
-
-const mayAnswer = Access.shopOf(ReviewEntity, 'reviews');
 
 @Controller()
 export class RepliesController {

@@ -83,7 +83,7 @@ export class SyncJobs {
 
   private isFresh(last: MetricSyncEntity | null): boolean {
     if (!last?.syncedAt || last.failed) return false;
-    return Math.abs(this.clock.now().getTime() - last.syncedAt.getTime()) < FRESH_FOR;
+    return this.clock.isWithin(FRESH_FOR, last.syncedAt);
   }
 
   private lastAttempt(shopId: string): Promise<MetricSyncEntity | null> {

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { readJson } from '@shopbell/shared/json';
 import OpenAI from 'openai';
 import type { ResponseFormatJSONSchema } from 'openai/resources';
 import pRetry from 'p-retry';
@@ -19,13 +20,7 @@ export interface TextOptions {
 }
 
 /** A server that ignores the schema may let the model wrap its JSON in a code fence. */
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text.replace(/^```(json)?|```$/g, ''));
-  } catch {
-    return undefined;
-  }
-}
+const parseJson = (text: string) => readJson(text.replace(/^```(json)?|```$/g, ''));
 
 /** The one way to the model. Call it outside any transaction. It fails with one of `aiErrors`. */
 @Injectable()

@@ -30,8 +30,8 @@ export class PostSyncLog {
   }
 
   async isFresh(shopId: string): Promise<boolean> {
-    const syncedAt = (await this.of(shopId))?.syncedAt?.getTime() ?? 0;
-    return Math.abs(this.clock.now().getTime() - syncedAt) < FRESH_FOR;
+    const syncedAt = (await this.of(shopId))?.syncedAt ?? new Date(0);
+    return this.clock.isWithin(FRESH_FOR, syncedAt);
   }
 
   async lastWriteId(shopId: string): Promise<string | null> {
