@@ -4,7 +4,7 @@ import { addTestStaff } from '../../stand-in/test-users';
 import type { SeedStep } from '../seed';
 
 export const step: SeedStep = async (standIn, { kyoto: { shopId } }) => {
-  const { userId } = await addTestStaff(
+  await addTestStaff(
     standIn,
     { shopId, permissions: ['reviews', 'shopInfo.menu'] },
     { email: testLogins.staff.email },
