@@ -33,7 +33,7 @@ async function firstOpened(list: string, idName: string) {
   return [text ?? title, { [idName]: id }];
 }
 
-// Each `Serves` or `Route/tab` gives a text that it must show, then any parameters.
+// Each `Route` or `Route/tab` gives a text that it must show, then any parameters.
 const entryScreens = {
   Welcome: () => [t('auth.tagline')],
   CreateAccount: () => [t('auth.signUpIntro')],
