@@ -1,4 +1,5 @@
-import { useLayoutEffect, useState, useSyncExternalStore } from 'react';
+import { useLayoutEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { repliesApi, type ReviewDetail } from '@shopbell/shared/api/replies';
 import type { TextLanguage } from '@shopbell/shared/languages';
 import { isBlank } from '@shopbell/shared/text';
@@ -27,8 +28,10 @@ export function useDraft(review: ReviewDetail) {
   const untouched = !edit && !stored?.edited;
 
   // The model takes seconds, and fails if the review or its draft has changed in that time.
-  const write = (wish?: DraftWish) =>
-    void redrafter.start({ lang, ...wish }, text).then(() => refresh(repliesApi.detail));
+  const write = useLatestCallback(
+    (wish?: DraftWish) =>
+      void redrafter.start({ lang, ...wish }, text).then(() => refresh(repliesApi.detail)),
+  );
 
   function type(typed: string) {
     redrafter.stop();
@@ -36,33 +39,43 @@ export function useDraft(review: ReviewDetail) {
   }
 
   /** The AI's text is drafted again in the new language. A person's words stay as they are. */
-  function chooseLanguage(chosen: TextLanguage) {
+  const chooseLanguage = useLatestCallback((chosen: TextLanguage) => {
     if (chosen === lang) return;
     setPicked(chosen);
     if (blank) return;
     if (untouched && online) write({ lang: chosen });
     else keeper.type({ text, lang: chosen });
-  }
+  });
+
+  const canUndo = kept.earlier.length > 0;
+  const tools = useMemo(
+    () => ({
+      lang,
+      blank,
+      writing,
+      canUndo,
+      write,
+      chooseLanguage,
+      stop: () => redrafter.stop(),
+      undo: () => keeper.undo(),
+    }),
+    [lang, blank, writing, canUndo, write, chooseLanguage, redrafter, keeper],
+  );
 
   return {
+    ...tools,
+    /** The part that a keystroke leaves as it is, for controls that need not render on each. */
+    tools,
     text,
-    lang,
-    blank,
     ai,
-    writing,
     rival,
     restored: kept.restored,
     arrivals: kept.arrivals,
     unsaved: edit !== null,
     saveFailed: kept.saveFailed,
-    canUndo: kept.earlier.length > 0,
     repetitive: untouched && stored?.repetitive === true,
     writtenIn: !blank && stored?.lang === lang ? stored.writtenIn : null,
     type,
-    write,
-    chooseLanguage,
-    stop: () => redrafter.stop(),
-    undo: () => keeper.undo(),
     replace: (other: string) => keeper.replace({ text: other, lang }),
     keepMine: () => void (rival && keeper.overrule(rival)),
     takeTheirs: () => void (rival && keeper.adopt(rival)),

@@ -9,7 +9,7 @@ import type { Draft } from '../../../hooks/replies/useDraft';
 import { useLanguageNames } from '../../../hooks/useLanguageNames';
 import { SubmitButton } from '../../common/SubmitButton';
 
-export function InstructionSheet({ draft, ...overlay }: OverlayProps & { draft: Draft }) {
+export function InstructionSheet({ draft, ...overlay }: OverlayProps & { draft: Draft['tools'] }) {
   const { t } = useTranslation();
   const { nameOf } = useLanguageNames();
   const form = useForm({

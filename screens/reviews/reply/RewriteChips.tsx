@@ -1,15 +1,16 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { rewrites } from '@shopbell/shared/api/drafts';
 import { Chip } from '../../../components/Chip';
 import { useOverlay } from '../../../components/overlays/useOverlay';
 import { useOnline } from '../../../hooks/api/useOnline';
-import type { DraftControlProps } from './draftControl';
+import type { DraftToolProps } from './draftControl';
 import { InstructionSheet } from './InstructionSheet';
 
-export function RewriteChips({ draft, locked }: DraftControlProps) {
+export const RewriteChips = memo(function RewriteChips({ draft, locked }: DraftToolProps) {
   const { t } = useTranslation();
   const [sheet, openSheet] = useOverlay();
   const busy = locked || draft.writing;
@@ -36,4 +37,4 @@ export function RewriteChips({ draft, locked }: DraftControlProps) {
       <InstructionSheet {...sheet} draft={draft} />
     </View>
   );
-}
+});
