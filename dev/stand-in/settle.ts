@@ -2,7 +2,6 @@ import { PgBoss } from 'pg-boss';
 import { In, Not } from 'typeorm';
 import { VACUUM_SWEEP } from '../../server/src/common/database/embedded-upkeep.jobs';
 import { JobHandlers } from '../../server/src/common/jobs/job-handlers';
-import { Jobs } from '../../server/src/common/jobs/jobs';
 import { ShopEntity } from '../../server/src/shops/entities/shop.entity';
 import type { AboutShop } from '../../server/src/shops/shops.events';
 import type { StandIn } from './stand-in';

@@ -11,7 +11,12 @@ test.each([
   ['en', 'Thank you, {{name}}! See you.', '', 'Thank you! See you.'],
   ['en', 'Dear {{name}},\nthank you.', '', 'Thank you.'],
   ['fr', 'Bonjour {{name}}, merci !', '', 'Bonjour, merci !'],
-  ['ja', '{{name}}様、ありがとうございます。{{name}}様のお声が励みです。', '', 'ありがとうございます。お客様のお声が励みです。'],
+  [
+    'ja',
+    '{{name}}様、ありがとうございます。{{name}}様のお声が励みです。',
+    '',
+    'ありがとうございます。お客様のお声が励みです。',
+  ],
 ])('%s: "%s" with the name "%s"', (lang, text, name, expected) => {
   expect(putInName(text, name, lang)).toBe(expected);
 });
@@ -21,7 +26,11 @@ test.each([
   ['So glad you came Marie and thank you.', 'marie dubois', 'So glad you came and thank you.'],
   ['Hi Bob, thanks for coming.', 'Robert Smith', 'Hi, thanks for coming.'],
   ['Dear Mr. Smith, we are sorry.', 'rs1984', 'We are sorry.'],
-  ['田中様、ありがとうございます。皆様でどうぞ。', 'Taro Tanaka', 'ありがとうございます。皆様でどうぞ。'],
+  [
+    '田中様、ありがとうございます。皆様でどうぞ。',
+    'Taro Tanaka',
+    'ありがとうございます。皆様でどうぞ。',
+  ],
   ['お客様の声が励みです。', '佐藤', 'お客様の声が励みです。'],
 ])('"%s" to %s loses the name', (reply, author, expected) => {
   expect(anonymise(reply, author)).toBe(expected);

@@ -32,7 +32,13 @@ test('streams the answer without the reasoning, and reports usage', async () => 
 
 test('sends one token limit, under the name in the settings, and no temperature', async () => {
   await answering('Hi', { AI_TOKEN_LIMIT_FIELD: 'max_tokens' }).text(prompt);
-  expect(Object.keys(model.requests[0].body).sort()).toEqual(['max_tokens', 'messages', 'model', 'stream', 'stream_options']);
+  expect(Object.keys(model.requests[0].body).sort()).toEqual([
+    'max_tokens',
+    'messages',
+    'model',
+    'stream',
+    'stream_options',
+  ]);
 });
 
 test.each([
@@ -53,9 +59,12 @@ test('asks for a strict, named schema', async () => {
   });
 });
 
-test.each(['Glad!', 'null', '{}', '{"moods":["cross"]}'])('refuses the structure %s', async answer => {
-  await expect(answering(answer).structured(prompt, moods)).rejects.toThrow('ai_unusable');
-});
+test.each(['Glad!', 'null', '{}', '{"moods":["cross"]}'])(
+  'refuses the structure %s',
+  async answer => {
+    await expect(answering(answer).structured(prompt, moods)).rejects.toThrow('ai_unusable');
+  },
+);
 
 test('tries once more after a passing fault, but not after a refusal', async () => {
   faults.add({ target: 'ai', status: 429, times: 1 });
