@@ -59,6 +59,7 @@ export function ShopsProvider({ fallback, children }: Props) {
   const returningTo = useSyncExternalStore(linkReturn.subscribe, linkReturn.get)?.shopId;
   const [chosenId, setChosenId] = useState<string | null>();
   const [adding, setAdding] = useState(false);
+  const [mountedAt] = useState(Date.now);
   const shops = query.data;
 
   useEffect(() => {
@@ -90,7 +91,7 @@ export function ShopsProvider({ fallback, children }: Props) {
   // A list kept on the phone may be behind, and must not send anyone back into a finished step of setup.
   const settled =
     inConsole ||
-    query.isFetchedAfterMount ||
+    query.dataUpdatedAt >= mountedAt ||
     adding ||
     (value?.current?.setupComplete && !returningTo);
   return value && settled ? <ShopsContext value={value}>{children}</ShopsContext> : fallback(query);
