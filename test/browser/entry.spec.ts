@@ -1,4 +1,5 @@
 import { button, expect, field, openFromMore, ownDemo, shown, tab, test } from '../helpers/browser';
+import { storedOnDevice } from '../helpers/device-storage';
 
 const demo = ownDemo();
 
@@ -108,4 +109,21 @@ test('the shop profile asks before a change is thrown away', async ({ page }) =>
   await expect(page.getByRole('alert')).toHaveText('Saved');
   await button(page, 'Back').click();
   await expect(button(page, /Kissa Hinata/)).toBeVisible();
+});
+
+test('an outdated list of shops on the device does not reopen setup', async ({ page }) => {
+  const shopList = url => url.pathname === '/shops';
+  await page.route(shopList, route => route.fulfill({ json: { items: [], nextCursor: null } }));
+  await demo.openAs(page, await demo.api.addShop());
+  await expect(shown(page, 'Step 1 of 5')).toBeVisible();
+  await expect.poll(() => storedOnDevice(page)).toContain('/shops');
+
+  await page.unroute(shopList);
+  const held = [];
+  await page.route(shopList, route => held.push(route));
+  await page.reload();
+  await expect.poll(() => held.length).toBeGreaterThan(0);
+  await expect(shown(page, 'Step 1 of 5')).toBeHidden();
+  await held[0].continue();
+  await expect(tab(page, 'Home')).toBeVisible();
 });
