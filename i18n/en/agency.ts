@@ -36,9 +36,9 @@ export const agency = {
     emptyTitle: 'No shops yet',
     emptyMessage: 'Add a client’s shop and invite its owner.',
     linkStates: {
-      linked: 'Linked',
-      unlinked: 'Not linked',
-      broken: 'Link broken',
+      linked: 'Connected',
+      unlinked: 'Not connected',
+      broken: 'Connection broken',
       stalled: 'Import stalled',
     },
     unanswered: '{{number}} unanswered',

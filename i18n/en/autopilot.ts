@@ -14,7 +14,7 @@ export const autopilot = {
     detail: 'Newest first, up to {{limit}} a day.',
   },
   neverAnswers:
-    '1-star reviews and likely complaints are never answered automatically. They are flagged for you instead.',
+    'One-star reviews and likely complaints are never answered automatically. They are flagged for you instead.',
   consent: {
     title: 'Publish replies without reading them first?',
     message:
@@ -30,7 +30,7 @@ export const autopilot = {
       paused: 'Paused',
     },
     paused: {
-      broken: 'The link to Google is broken. Replies resume once you reconnect.',
+      broken: 'The Google connection is broken. Replies resume once you reconnect.',
       stalled: 'Reviews have stopped coming in from Google. Replies resume when they do.',
       unlinked: 'This shop isn’t connected to Google. Replies resume once it is.',
       ai_unavailable:
@@ -46,12 +46,12 @@ export const autopilot = {
     detail_other: 'Autopilot has not answered {{count}} reviews.',
     seeAll: 'See all unanswered reviews',
     reasons: {
-      one_star: 'A 1-star review',
-      complaint: 'Likely a complaint',
+      one_star: 'One-star review',
+      complaint: 'Likely complaint',
       below_threshold: 'Fewer stars than you chose',
       unsure: 'The AI couldn’t rule out a complaint',
       edited: 'Someone has changed the draft',
-      repetitive: 'The draft is too like a recent reply',
+      repetitive: 'The draft is too similar to a recent reply',
       failed_checks: 'No draft passed the checks',
       answered_before: 'It has had a reply before',
       ai_unavailable: 'Waiting for the AI',

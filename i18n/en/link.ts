@@ -5,7 +5,7 @@ export const link = {
       message: 'Reviews and figures come in by themselves, and your replies and posts can go out.',
     },
     broken: {
-      title: 'The link to Google is broken',
+      title: 'The Google connection is broken',
       message: 'New reviews can’t come in, and autopilot is paused until you reconnect.',
     },
     stalled: {

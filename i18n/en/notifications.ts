@@ -11,6 +11,6 @@ export const notifications = {
   },
   blocked: {
     message: 'Notifications are off on this phone, so you’ll see them only here.',
-    openSettings: 'Open settings',
+    openSettings: 'Open Settings',
   },
 };

@@ -38,7 +38,7 @@ export const posts = {
       'Posting to Google is not set up on this server. Please contact its operator.',
     google_unavailable:
       'Google did not confirm this post. You can try again: Shopbell first checks that it isn’t there already.',
-    link_broken: 'The link to Google was broken. Once it is reconnected, try again.',
+    link_broken: 'The Google connection was broken. Once it is back, try again.',
     overdue:
       'This was held back because it was more than 24 hours late. Check that it is still true, then try again.',
     rejected:

@@ -36,17 +36,17 @@ export const setup = {
     title: 'Which one is your shop?',
     intro: 'Choose it from your Google account’s locations.',
     search: 'Search by name or address',
-    action: 'Link this location',
+    action: 'Connect this location',
     startOver: 'Sign in to Google again',
     linked: 'Connected to Google',
     unverified: 'Verify this location with Google first.',
     none: 'No location found',
     noneHint: 'Your shop may belong to another Google account.',
     takeOver: {
-      title: 'Move the link here?',
+      title: 'Move the connection here?',
       message:
-        'Another shop in Shopbell is linked to this location. It will be unlinked and told so. None of its data moves.',
-      confirm: 'Move the link',
+        'Another shop in Shopbell is connected to this location. It will be disconnected and notified. None of its data moves.',
+      confirm: 'Move the connection',
     },
   },
   keywords: {

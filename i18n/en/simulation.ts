@@ -35,7 +35,7 @@ export const simulation = {
     previous_other: 'On the {{count}} days before',
     lastYear: 'On last year',
     then: 'Estimated then: {{amount}}',
-    sinceLinked: 'Since linking',
+    sinceLinked: 'Since connecting',
     linkedOn: 'All estimated sales since {{date}}',
     tooEarly: 'Comparisons appear once there is data for an earlier period.',
   },

@@ -7,7 +7,8 @@ export const surveys = {
   answers_other: '{{count, number}} answers',
   empty: {
     title: 'No surveys yet',
-    message: 'Guests scan a sign, answer a few questions and are then invited to write a review.',
+    message:
+      'Customers scan a sign, answer a few questions and are then invited to write a review.',
   },
   types: {
     stars: 'Stars',
@@ -24,7 +25,7 @@ export const surveys = {
   },
   form: {
     title: 'Title',
-    titleHint: 'Guests see it at the top of the page.',
+    titleHint: 'Customers see it at the top of the page.',
     questions: 'Questions',
     save: 'Save survey',
     answersKept:
@@ -44,13 +45,14 @@ export const surveys = {
     title: 'Sign with a QR code',
     detail:
       'Print it for your tables or counter. Everyone who answers is invited to write a Google review.',
-    unlinked: 'Until the shop is linked to Google, guests are thanked but get no review link.',
+    unlinked:
+      'Until the shop is connected to Google, customers are thanked but get no review link.',
     save: 'Save or share the sign',
-    open: 'See what guests see',
+    open: 'See what customers see',
   },
   results: {
     title: 'Results',
-    none: 'No answers yet. They appear here as guests send them.',
+    none: 'No answers yet. They appear here as customers send them.',
     export: 'Export CSV',
     exportLimit: 'The CSV holds the newest {{most, number}} answers.',
     retired: 'No longer asked',

@@ -38,7 +38,7 @@ export const agency = {
     linkStates: {
       linked: 'Conectado',
       unlinked: 'Sin conectar',
-      broken: 'Conexión rota',
+      broken: 'Conexión perdida',
       stalled: 'Importación detenida',
     },
     unanswered: '{{number}} sin responder',

@@ -30,7 +30,8 @@ export const autopilot = {
       paused: 'En pausa',
     },
     paused: {
-      broken: 'La conexión con Google se ha roto. Las respuestas se reanudarán cuando reconectes.',
+      broken:
+        'Se ha perdido la conexión con Google. Las respuestas se reanudarán cuando reconectes.',
       stalled:
         'Han dejado de llegar reseñas de Google. Las respuestas se reanudarán cuando vuelvan.',
       unlinked:
@@ -43,7 +44,7 @@ export const autopilot = {
     backfillToday: 'Hoy: {{sent}} de {{limit}}',
   },
   held: {
-    title: 'Pendientes de ti',
+    title: 'Te toca responder',
     detail_one: 'El piloto automático no ha respondido a esta reseña.',
     detail_other: 'El piloto automático no ha respondido a {{count}} reseñas.',
     seeAll: 'Ver todas las reseñas sin responder',

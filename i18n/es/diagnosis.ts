@@ -28,7 +28,7 @@ export const diagnosis = {
       'Según la búsqueda de lugares de Google alrededor del negocio. Lo que ve cada cliente depende también de dónde esté.',
     history: 'Historial de posición',
     rank: '{{rank}}.º',
-    beyond: 'Más de {{rank}}',
+    beyond: 'Tras el {{rank}}.º',
     up: 'Sube {{places}}',
     down: 'Baja {{places}}',
     entered: 'Ya aparece',

@@ -41,7 +41,7 @@ export const keywords = {
     off: 'La IA nunca la menciona.',
   },
   spellings: {
-    title: 'En cada idioma',
+    title: 'Traducciones',
     intro: 'Cada respuesta usa la forma de su idioma. Todas cuentan como esta palabra clave.',
     languages_one: '{{count}} idioma',
     languages_other: '{{count}} idiomas',

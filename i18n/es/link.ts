@@ -5,7 +5,7 @@ export const link = {
       message: 'Las reseñas y las cifras llegan solas, y puedes responder y publicar desde aquí.',
     },
     broken: {
-      title: 'La conexión con Google se ha roto',
+      title: 'Se ha perdido la conexión con Google',
       message:
         'No llegan reseñas nuevas y el piloto automático está en pausa hasta que reconectes.',
     },

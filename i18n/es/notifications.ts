@@ -11,6 +11,6 @@ export const notifications = {
   },
   blocked: {
     message: 'Las notificaciones están desactivadas en este teléfono, así que solo las verás aquí.',
-    openSettings: 'Abrir ajustes',
+    openSettings: 'Abrir Ajustes',
   },
 };

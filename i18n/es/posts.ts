@@ -39,7 +39,8 @@ export const posts = {
       'Este servidor no está configurado para publicar en Google. Contacta con quien lo administra.',
     google_unavailable:
       'Google no ha confirmado esta publicación. Puedes reintentarlo: Shopbell comprueba antes que no esté ya publicada.',
-    link_broken: 'La conexión con Google estaba rota. Cuando se restablezca, vuelve a intentarlo.',
+    link_broken:
+      'Se había perdido la conexión con Google. Cuando se restablezca, vuelve a intentarlo.',
     overdue:
       'No se ha publicado porque llevaba más de 24 horas de retraso. Comprueba que sigue vigente y vuelve a intentarlo.',
     rejected:

@@ -34,7 +34,7 @@ export const simulation = {
     previous_one: 'Frente al día anterior',
     previous_other: 'Frente a {{count}} días previos',
     lastYear: 'Frente al año pasado',
-    then: 'Estimación de entonces: {{amount}}',
+    then: 'Estimación anterior: {{amount}}',
     sinceLinked: 'Desde la conexión',
     linkedOn: 'Ventas estimadas desde el {{date}}',
     tooEarly: 'Verás comparaciones cuando haya datos de un periodo anterior.',

@@ -2,7 +2,7 @@ export const skins = {
   save: 'Guardar diseño',
   saved: 'Guardado. Tus negocios ya ven este diseño.',
   checkFields: 'No se ha guardado. Revisa los campos marcados en rojo.',
-  inheriting: 'Tus negocios y tú usáis el diseño de {{agency}}.',
+  inheriting: 'Tu agencia y sus negocios usan el diseño de {{agency}}.',
   startOwn: 'Crear un diseño propio',
   preview: {
     label: 'Vista previa de los colores, en claro y en oscuro',

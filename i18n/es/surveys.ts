@@ -34,7 +34,7 @@ export const surveys = {
   question: {
     title: 'Pregunta',
     add: 'Añadir pregunta',
-    label: 'Qué preguntas',
+    label: 'Texto de la pregunta',
     type: 'Tipo de respuesta',
     options: 'Opciones',
     optionsHint: 'Una en cada línea.',
@@ -46,7 +46,7 @@ export const surveys = {
     detail:
       'Imprímelo para las mesas o el mostrador. A todo el que responda se le invita a escribir una reseña en Google.',
     unlinked:
-      'Hasta que vincules el negocio con Google, tus clientes no verán el enlace para la reseña.',
+      'Hasta que conectes el negocio con Google, tus clientes no verán el enlace para la reseña.',
     save: 'Guardar o compartir',
     open: 'Ver la encuesta',
   },
@@ -63,7 +63,7 @@ export const surveys = {
     csv: 'El CSV está listo',
     pdf: 'El cartel está listo',
   },
-  notSaved: 'No se ha podido guardar el archivo. Comprueba el espacio libre del móvil.',
+  notSaved: 'No se ha podido guardar el archivo. Comprueba el espacio libre del teléfono.',
   remove: {
     action: 'Eliminar encuesta',
     title: '¿Eliminar esta encuesta?',

@@ -23,7 +23,7 @@ export const account = {
     retype: 'メールアドレスを再入力',
     submit: 'アカウントを削除する',
     shops: {
-      title_other: '{{count}}件のお店も削除します',
+      title_other: '{{count}}件のお店も削除しますか？',
       message: 'データはすべて消え、スタッフや代理店も使えなくなります。',
       confirm: 'すべて削除する',
     },

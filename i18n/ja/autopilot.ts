@@ -37,7 +37,7 @@ export const autopilot = {
         'AIに接続できません。自動で再試行し、チェックの済んでいない返信は送りません。',
     },
     sentToday: '今日の返信数',
-    remaining: '残りの過去の口コミ',
+    remaining: '過去の口コミの残り',
     backfillToday: '今日は{{limit}}件中{{sent}}件に返信済み',
   },
   held: {

@@ -18,7 +18,7 @@ export const diagnosis = {
   },
   attempts: {
     running: '計測中…',
-    failed: '計測に失敗しました。後で再計測します。',
+    failed: '計測に失敗しました。あとで再計測します。',
   },
   meo: {
     title: 'Googleマップでの順位',

@@ -30,9 +30,9 @@ export const home = {
   goal: {
     title: '評価の目標',
     of: '/ {{goal}}',
-    needed_other: '星5つの口コミがあと{{count, number}}件で達成です',
+    needed_other: '星5の口コミがあと{{count, number}}件で達成です',
     notSet: '最初の口コミがそろうと、目標が決まります。',
-    highest: '最高の目標です。星5つの口コミが増えるほど近づきます。',
+    highest: '最高の目標です。星5の口コミが増えるほど近づきます。',
     held: '目標に届いています。この調子で続けましょう。',
     reached: '評価{{goal}}を達成しました！',
     next: '日々の積み重ねの成果です。次の目標は{{goal}}。',

@@ -20,7 +20,7 @@ export const listing = {
     phone: '電話番号',
     website: 'ウェブサイト',
     hours: '営業時間',
-    specialDays: '特別営業日',
+    specialDays: '特別営業時間',
   },
   advice: {
     description:
@@ -29,7 +29,7 @@ export const listing = {
     phone: 'お店に直接つながる番号を入力してください。',
     website: 'お店のページのURLを入力してください。空欄にすると表示されません。',
     name: '宣伝文句やキーワードは入れず、看板どおりの店名にしてください。変更すると、オーナー確認が再度必要になる場合があります。',
-    openStatus: '数日だけの休業は、特別営業日で設定してください。',
+    openStatus: '数日だけの休業は、特別営業時間で設定してください。',
   },
   checks: {
     missing: '未設定',
@@ -65,7 +65,7 @@ export const listing = {
   },
   special: {
     intro: '臨時休業や、その日だけの営業時間です。保存するとGoogleに反映されます。',
-    empty: '特別営業日の予定はありません',
+    empty: '特別営業時間の予定はありません',
     add: '日付を追加',
     date: '日付',
     replaces: 'この日の設定は上書きされます。',

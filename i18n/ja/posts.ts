@@ -53,7 +53,7 @@ export const posts = {
   },
   text: {
     label: '投稿の本文',
-    placeholder: 'お知らせを入力してください。短いメモから、AIに下書きを作らせることもできます。',
+    placeholder: 'お知らせを入力してください。短いメモから、AIで下書きを作ることもできます。',
     writing: '作成しています…',
     tooLong: 'Googleに投稿できるのは{{limit}}文字までです。',
     draft: 'AIで下書き',

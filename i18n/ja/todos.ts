@@ -3,7 +3,7 @@ export const todos = {
     plan: 'やること',
     results: '成果',
   },
-  build: 'AIでやることを作る',
+  build: 'AIでリストを作成',
   added_other: 'やることを{{count}}件追加しました',
   nothingNew: '新しく追加するものはありません',
   empty: {
@@ -55,7 +55,7 @@ export const todos = {
     ranks: 'MEO診断を見る',
     mentions: 'AIO診断を見る',
     basicInfo: '基本情報を編集する',
-    specialDays: '特別営業日を設定する',
+    specialDays: '特別営業時間を設定する',
     keywords: 'キーワードを編集する',
     surveys: 'アンケートを開く',
     autopilot: '自動返信を設定する',

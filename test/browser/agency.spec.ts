@@ -107,10 +107,10 @@ test('a new shop outlives a failed invitation, and is linked to Google by proxy'
   await button(added, 'Proxy login').click();
   await button(page, 'Continue with Google').click();
   await button(page, 'Allow').click();
-  await button(page, 'Link this location').click();
+  await button(page, 'Connect this location').click();
   await expect(button(page, 'Finish setup')).toBeVisible();
   await button(page, 'End proxy').click();
-  await expect(added).toContainText('Linked');
+  await expect(added).toContainText('Connected');
 
   await page.getByRole('searchbox').fill('hinata');
   await expect(entry(page, 'Suzuya')).toHaveCount(0);

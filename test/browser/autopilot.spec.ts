@@ -16,7 +16,7 @@ const answered = async ({ shopId }) =>
 async function connect(page, label) {
   await button(page, label).click();
   await button(page, 'Allow').click();
-  await button(page, 'Link this location').click();
+  await button(page, 'Connect this location').click();
   await expect(tab(page, 'Home')).toBeVisible();
 }
 
@@ -48,7 +48,7 @@ test('at 3 stars and up, a 1-star review is flagged and notified, and praise is 
   await button(page, 'Reply history').click();
   await expect(shown(page, praise.comment)).toBeVisible();
   await button(page, 'Back').click();
-  await button(page, /^Bob A 1-star review/).click();
+  await button(page, /^Bob One-star review/).click();
   await expect(shown(page, complaint.comment)).toBeVisible();
 
   await page.reload();
@@ -74,7 +74,7 @@ test('a revoked token shows the banner and pauses autopilot, and relinking resum
   await tab(page, 'More').click();
   await receive(shop, { revoked: true, reviews: [praise] });
 
-  const banner = shown(page, /^The link to Google is broken$/);
+  const banner = shown(page, /^The Google connection is broken$/);
   for (const name of ['Home', 'Reviews']) {
     await tab(page, name).click();
     await expect(banner).toBeVisible();

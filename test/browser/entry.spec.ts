@@ -65,7 +65,7 @@ test('a new owner signs up, links a shop at the second try and reaches Home', as
   await expect(shown(page, 'The shop wasn’t connected')).toBeVisible();
   await button(page, 'Try again').click();
   await button(page, 'Allow').click();
-  await button(page, 'Link this location').click();
+  await button(page, 'Connect this location').click();
 
   const keyword = await page.getByRole('checkbox').first().innerText();
   await page.getByRole('checkbox').first().click();

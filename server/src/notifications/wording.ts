@@ -58,8 +58,8 @@ const bodies: Record<NotificationKind, (figures: Required<Figures>) => Localized
   }),
   link_broken: () => ({
     ja: 'Googleとの連携が切れました。再連携するまで、口コミの取り込みと返信は止まります。',
-    en: 'The link to Google is broken. Reviews and replies are paused until you reconnect.',
-    es: 'La conexión con Google se ha roto. Las reseñas y respuestas quedan en pausa hasta que reconectes.',
+    en: 'The Google connection is broken. Reviews and replies are paused until you reconnect.',
+    es: 'Se ha perdido la conexión con Google. Las reseñas y respuestas quedan en pausa hasta que reconectes.',
   }),
   link_stalled: () => ({
     ja: 'Googleから口コミを6時間取り込めていません。自動で再試行を続けます。',
@@ -67,8 +67,8 @@ const bodies: Record<NotificationKind, (figures: Required<Figures>) => Localized
     es: 'Llevamos seis horas sin poder leer las reseñas de Google. Seguimos intentándolo.',
   }),
   link_taken_over: () => ({
-    ja: 'ビジネス プロフィールのオーナーが別のお店に連携したため、このお店の連携は解除されました。',
-    en: 'The owner of your Google listing linked it to another shop, so this one is now unlinked.',
+    ja: 'ビジネスプロフィールのオーナーが別のお店に連携したため、このお店の連携は解除されました。',
+    en: 'The owner of your Google listing connected it to another shop, so this one is disconnected.',
     es: 'El propietario de tu ficha de Google la ha conectado a otro negocio, así que este ha quedado desconectado.',
   }),
   post_failed: () => ({
