@@ -1,3 +1,5 @@
+import { ShopChangesInput } from '@shopbell/shared/api/shops';
+import { checkInput } from '@shopbell/shared/input/check-input';
 import { i18n } from '../i18n';
 import { createFormats, signed } from './format';
 
@@ -28,4 +30,36 @@ test.each([
 
 test('only a change that is not zero has a sign', () => {
   expect([12, 0, -3].map(change => signed(change, String))).toEqual(['+12', '0', '−3']);
+});
+
+describe('on a phone that knows no time zone by name', () => {
+  beforeEach(() => {
+    const { DateTimeFormat } = Intl;
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((language, options) => {
+      if (options?.timeZone !== 'UTC') throw new RangeError('Invalid timezone name');
+      return new DateTimeFormat(language, options);
+    });
+  });
+  afterEach(() => jest.mocked(Intl.DateTimeFormat).mockRestore());
+
+  test.each([
+    ['Europe/Kyiv', '2026-01-31T22:30:00Z', 'Feb 1, 2026, 12:30 AM'],
+    ['Europe/Kyiv', '2026-03-29T01:00:00Z', 'Mar 29, 2026, 4:00 AM'],
+    ['Asia/Kathmandu', '2026-01-31T18:14:59Z', 'Jan 31, 2026, 11:59 PM'],
+    ['America/Ciudad_Juarez', '2026-07-01T05:59:00Z', 'Jun 30, 2026, 11:59 PM'],
+  ])('in %s, %s is %s', (zone, instant, text) => {
+    const formats = createFormats('en', zone, i18n.getFixedT('en'));
+    expect(plainSpaces(formats.dateTime(instant))).toBe(text);
+    expect(text).toContain(formats.date(instant));
+    expect(text).toContain(formats.day(formats.dayOf(instant)));
+  });
+
+  test('a shop’s form takes a real zone, and no other', () => {
+    const isTaken = timeZone => checkInput(ShopChangesInput, { timeZone }).ok;
+    expect(['Europe/Kyiv', 'Europe/Kiev', 'UTC', 'EST', 'Mars/Olympus'].filter(isTaken)).toEqual([
+      'Europe/Kyiv',
+      'Europe/Kiev',
+      'UTC',
+    ]);
+  });
 });

@@ -3,6 +3,7 @@ import moment from 'moment';
 import type { DisplayLanguage } from '@shopbell/shared/languages';
 import { addDays, type Span } from '@shopbell/shared/numbers/calendar';
 import { minorDigits, toMajorUnits } from '@shopbell/shared/numbers/currency';
+import { wallClock } from './wallClock';
 
 const RECENT_DAYS = 30;
 const A_SUNDAY = '2023-12-31';
@@ -34,18 +35,19 @@ export function createFormats(
 ) {
   const whole = new Intl.NumberFormat(language);
   const fullDate = { year: 'numeric', month: 'short', day: 'numeric' } as const;
-  const date = new Intl.DateTimeFormat(language, { ...fullDate, timeZone });
+  const date = new Intl.DateTimeFormat(language, { ...fullDate, timeZone: 'UTC' });
   const dateTime = new Intl.DateTimeFormat(language, {
     ...fullDate,
     hour: 'numeric',
     minute: '2-digit',
-    timeZone,
+    timeZone: 'UTC',
   });
-  const wallClock = new Intl.DateTimeFormat(language, {
+  const time = new Intl.DateTimeFormat(language, {
     hour: 'numeric',
     minute: '2-digit',
     timeZone: 'UTC',
   });
+  const inZone = (instant: string) => new Date(`${wallClock(instant, timeZone)}:00Z`);
 
   /** A calendar day such as `2026-05-20`, which no zone may shift. */
   const day = (value: string, parts: Intl.DateTimeFormatOptions = fullDate) =>
@@ -97,21 +99,24 @@ export function createFormats(
       day(addDays(A_SUNDAY, number), { weekday }),
 
     /** A time on the wall clock, such as `18:30`. */
-    time: (value: string) => wallClock.format(new Date(`${A_SUNDAY}T${value}:00Z`)),
+    time: (value: string) => time.format(new Date(`${A_SUNDAY}T${value}:00Z`)),
 
     span({ from, to }: Span, parts?: Intl.DateTimeFormatOptions): string {
       const ends = { from: day(from, parts), to: day(to, parts) };
       return ends.from === ends.to ? ends.from : t('analytics.span', ends);
     },
 
-    date: (instant: string) => date.format(new Date(instant)),
+    /** The calendar day on which an instant falls. */
+    dayOf: (instant: Date | string) => wallClock(instant, timeZone).slice(0, 10),
 
-    dateTime: (instant: string) => dateTime.format(new Date(instant)),
+    date: (instant: string) => date.format(inZone(instant)),
+
+    dateTime: (instant: string) => dateTime.format(inZone(instant)),
 
     /** "2 h ago", or the date once that is a month back. */
     ago(instant: string): string {
       const age = moment.duration(moment().diff(instant));
-      if (age.asDays() >= RECENT_DAYS) return date.format(new Date(instant));
+      if (age.asDays() >= RECENT_DAYS) return date.format(inZone(instant));
       const unit = (['days', 'hours', 'minutes'] as const).find(
         candidate => age.as(candidate) >= 1,
       );

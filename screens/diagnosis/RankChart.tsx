@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { RankCheck } from '@shopbell/shared/api/diagnosis';
 import { Card } from '../../components/Card';
 import { LineChart } from '../../components/charts/LineChart';
-import { useShop } from '../../contexts/ShopsContext';
-import { useDisplayLanguage } from '../../hooks/useDisplayLanguage';
+import { useFormats } from '../../hooks/useFormats';
 import { monthAndDay } from '../../utils/format';
 import { rankText } from './rankWording';
 
@@ -14,13 +13,12 @@ const SHORTEST_AXIS = 10;
 /** `checks` come newest first. The axis runs downwards, since first place is the top. */
 export function RankChart({ checks }: { checks: RankCheck[] }) {
   const { t } = useTranslation();
-  const language = useDisplayLanguage();
-  const { timeZone } = useShop();
+  const formats = useFormats();
   const points = checks
     .slice(0, CHECKS_DRAWN)
     .reverse()
     .map(({ id, rank, checkedAt }) => {
-      const day = new Date(checkedAt).toLocaleDateString(language, { ...monthAndDay, timeZone });
+      const day = formats.day(formats.dayOf(checkedAt), monthAndDay);
       return { key: id, value: rank, axisLabel: day, readout: `${day} · ${rankText(t, rank)}` };
     });
   const ranks = points.flatMap(({ value }) => value ?? []);

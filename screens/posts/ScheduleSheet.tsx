@@ -26,7 +26,7 @@ export function ScheduleSheet({ current, schedule, ...overlay }: Props) {
     shape: PublishInput,
     initialValues: {
       scheduledAt: current
-        ? wallClock(new Date(current), timeZone)
+        ? wallClock(current, timeZone)
         : `${addDays(today, 1)}T${SUGGESTED_TIME}`,
     },
     submit: when => schedule(when).then(overlay.onClose),

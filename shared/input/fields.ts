@@ -10,7 +10,6 @@ import {
   IsISO4217CurrencyCode,
   IsObject,
   IsString,
-  IsTimeZone,
   IsUUID,
   Matches,
   Max,
@@ -20,6 +19,7 @@ import {
   ValidateIf,
   ValidateNested,
 } from 'class-validator';
+import moment from 'moment-timezone';
 import { matchTextLanguage, textLanguages, type Localized } from '../languages';
 import { countCharacters, isBlank } from '../text';
 import { problems } from './problems';
@@ -106,12 +106,9 @@ export function WholeNumberField({ min, max }: { min: number; max: number }): Pr
 
 export const VersionField = () => WholeNumberField({ min: 0, max: 2 ** 31 - 1 });
 
-// Runtimes also accept `JST` or a bare offset, which know nothing of clock changes.
+// Not the runtime's own list, which differs from phone to phone. `EST` knows nothing of clock changes.
 export const TimeZoneField = () =>
-  field(
-    Matches(/^(UTC|GMT|[A-Z]+\/.+)$/i, { context: problems.notAChoice }),
-    IsTimeZone({ context: problems.notAChoice }),
-  );
+  ChoiceField(moment.tz.names().filter(name => /^(UTC|GMT)$|\//.test(name)));
 
 export const CurrencyField = () =>
   field(
