@@ -1,16 +1,14 @@
-import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { homeApi } from '@shopbell/shared/api/home';
 import { simulationApi, type Simulation } from '@shopbell/shared/api/simulation';
 import { parseAssumptions, type Assumptions } from '@shopbell/shared/numbers/assumptions';
 import { simulate } from '@shopbell/shared/numbers/simulation';
-import { useAccount } from '../../contexts/AccountContext';
 import { useShop } from '../../contexts/ShopsContext';
-import { createStore } from '../../services/store';
 import { useAction } from '../api/useAction';
 import { useRefresh } from '../api/useRefresh';
 import { useDisplayLanguage } from '../useDisplayLanguage';
 import { useFormats } from '../useFormats';
+import { useKeptEdits } from '../useKeptEdits';
 import { useSettledProblem } from './useSettledProblem';
 
 type Typed = Record<keyof Assumptions, string>;
@@ -21,17 +19,6 @@ interface Edit {
 }
 
 export type SalesForm = ReturnType<typeof useSalesForm>;
-
-// Outside any screen, so that unsaved inputs follow from the Analytics card to the simulation and back.
-const edits = createStore<Record<string, Edit | undefined>>({});
-
-function useEdit(currency: string) {
-  const { user, proxy } = useAccount();
-  const key = `${proxy?.id ?? user.id} ${useShop().id} ${currency}`;
-  const edit = useSyncExternalStore(edits.subscribe, edits.get)[key];
-  const setEdit = (next?: Edit) => edits.set({ ...edits.get(), [key]: next });
-  return { edit, setEdit, isUnchanged: () => edits.get()[key] === edit };
-}
 
 function useSaveAssumptions() {
   const refresh = useRefresh();
@@ -50,7 +37,7 @@ export function useSalesForm(saved: Simulation) {
   const language = useDisplayLanguage();
   const formats = useFormats();
   const save = useSaveAssumptions();
-  const { edit, setEdit, isUnchanged } = useEdit(currency);
+  const { edits: edit, add, drop, isLatest } = useKeptEdits<Edit>(`sales:${shopId}:${currency}`);
 
   const typed = edit?.typed ?? {
     averageSpend: formats.typedMoney(saved.averageSpend, currency),
@@ -76,18 +63,18 @@ export function useSalesForm(saved: Simulation) {
       value: typed[name],
       error: errors[name],
       onChange: (text: string) =>
-        setEdit({ typed: { ...typed, [name]: text }, lastValid: assumptions }),
+        add({ typed: { ...typed, [name]: text }, lastValid: assumptions }),
     }),
     changed: edit !== undefined,
     undo: () => {
       save.reset();
-      setEdit();
+      drop();
     },
     submit: () => {
       if (!parsed.ok) return;
       // What is typed during the save stays. A rejection is shown as `failure`.
       save.perform({ shopId, currency, ...parsed.value }).then(
-        () => isUnchanged() && setEdit(),
+        () => isLatest() && drop(),
         () => undefined,
       );
     },

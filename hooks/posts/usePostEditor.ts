@@ -13,7 +13,7 @@ import { keyOf } from '../../services/cacheKeys';
 import { callApi } from '../../services/http';
 import { toast } from '../../services/toast';
 import { useRefresh } from '../api/useRefresh';
-import { useKeptEdits } from './useKeptEdits';
+import { useKeptEdits } from '../useKeptEdits';
 
 export type Picture = StoredImage & { kind: PictureKind };
 

@@ -1,5 +1,7 @@
 import { button, choice, expect, field, ownDemo, shown, tab, test } from '../helpers/browser';
+import { storedOnDevice } from '../helpers/device-storage';
 import { addFigureShop } from '../helpers/figure-shops';
+import { addInbox, camille, editor, hannah, mori, rows } from '../helpers/inbox';
 
 const demo = ownDemo();
 
@@ -63,6 +65,30 @@ test('a count of reviews opens those of the range alone', async ({ page }) => {
   await expect(shown(page, '50%Reply rate3 hMedian time to reply')).toBeVisible();
   await button(page, '5 stars: 1').click();
   await expect(shown(page, / Guest/)).toHaveText(['Recent Guest']);
+});
+
+test('a topic and a language each open the reviews that they count', async ({ page }) => {
+  const arrived = [camille, mori, { ...hannah, comment: 'The staff were wonderfully friendly.' }];
+  await demo.openAs(page, await addInbox(demo, { arrived }));
+  await button(page, /^Reviews/).click();
+  await button(page, 'French: 1').click();
+  await expect(rows(page)).toHaveText([/Camille/]);
+  await button(page, 'Back').click();
+  await button(page, /^Wait.*: 1$/).click();
+  await expect(rows(page)).toHaveText([/Mori/]);
+  await rows(page).click();
+  await expect(editor(page)).toBeVisible();
+});
+
+test('inputs that were not saved outlive a restart, until they are undone', async ({ page }) => {
+  await openAnalytics(page);
+  await field(page, 'Average spend').fill('８５０円');
+  await expect.poll(() => storedOnDevice(page)).toContain('８５０円');
+  await page.reload();
+  await tab(page, 'Analytics').click();
+  await expect(field(page, 'Average spend')).toHaveValue('８５０円');
+  await button(page, 'Undo changes').click();
+  await expect.poll(() => storedOnDevice(page)).not.toContain('８５０円');
 });
 
 test('the estimate follows the typing into the simulation, and is saved on request', async ({
