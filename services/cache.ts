@@ -6,13 +6,16 @@ import { version } from '../package.json';
 import type { KeyedStorage } from './storage';
 
 const KEPT_FOR = 7 * DAY;
-const PAGES_KEPT = 5;
+export const PAGES_KEPT = 5;
+
+export const firstPages = ({ pages, pageParams }: InfiniteData<unknown>, count: number) => ({
+  pages: pages.slice(0, count),
+  pageParams: pageParams.slice(0, count),
+});
 
 function trimPages(data: unknown): unknown {
   const { pages, pageParams } = (data ?? {}) as Partial<InfiniteData<unknown>>;
-  return pages && pageParams
-    ? { pages: pages.slice(0, PAGES_KEPT), pageParams: pageParams.slice(0, PAGES_KEPT) }
-    : data;
+  return pages && pageParams ? firstPages({ pages, pageParams }, PAGES_KEPT) : data;
 }
 
 /** One user's server data, in memory and on the device. It stops writing once `inUse` turns false. */

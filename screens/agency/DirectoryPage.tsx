@@ -1,4 +1,3 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement, ReactNode } from 'react';
@@ -9,6 +8,7 @@ import type { Glyph } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Placard } from '../../components/Placard';
 import { useOnline } from '../../hooks/api/useOnline';
+import type { Pages } from '../../hooks/api/usePages';
 import { OnlineButton } from '../common/OnlineButton';
 import { PagedList } from '../common/PagedList';
 import { AddressChangeNotice } from './AddressChangeNotice';
@@ -17,7 +17,7 @@ import { ConsolePage } from './ConsolePage';
 interface Props<Item> {
   title: string;
   directory: {
-    query: UseInfiniteQueryResult<Item[]>;
+    query: Pages<Item>;
     words: string;
     setWords: (words: string) => void;
     searching: boolean;

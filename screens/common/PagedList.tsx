@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,11 +7,13 @@ import { Scroll } from '../../components/layout/Scroll';
 import { usePullToRefresh, type Refresh } from '../../components/layout/usePullToRefresh';
 import { Spinner } from '../../components/Spinner';
 import { useOnline } from '../../hooks/api/useOnline';
+import type { Pages } from '../../hooks/api/usePages';
+import { PAGES_KEPT } from '../../services/cache';
 import { Loaded } from './Loaded';
 import { OnlineButton } from './OnlineButton';
 
 interface Props<Item> {
-  query: UseInfiniteQueryResult<Item[]>;
+  query: Pages<Item>;
   row: (item: Item) => ReactElement;
   empty: ReactElement;
   /** Scrolls away with the rows. */
@@ -32,11 +33,20 @@ export function PagedList<Item extends { id: string }>({
   onRefresh = () => query.refetch(),
 }: Props<Item>) {
   const { t } = useTranslation();
-  const refresh = useOnline() ? onRefresh : undefined;
+  const online = useOnline();
+  const refreshFromTop = () => {
+    query.keepFirstPages(1);
+    return onRefresh();
+  };
+  const refresh = online ? refreshFromTop : undefined;
   const refreshControl = usePullToRefresh(refresh);
   const paddingBottom = useClearance();
-  const loadMore = () =>
-    void (query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage());
+
+  async function loadMore() {
+    // Asking for a page would cancel a reload that is under way.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    if (query.hasNextPage) await query.fetchNextPage({ cancelRefetch: false });
+  }
 
   if (!query.data?.length || query.error?.status === 403) {
     return (
@@ -61,12 +71,13 @@ export function PagedList<Item extends { id: string }>({
               label={t('common.retry')}
               variant="quiet"
               size="small"
-              onPress={loadMore}
+              onPress={() => void loadMore()}
             />
           )}
         </View>
       }
-      onEndReached={loadMore}
+      onStartReached={() => online && query.keepFirstPages(PAGES_KEPT)}
+      onEndReached={() => void loadMore()}
       onEndReachedThreshold={1.5}
       // New rows arrive at the top, where they must come into view.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,4 +1,4 @@
-import { button, choice, expect, ownDemo, shown, test } from '../helpers/browser';
+import { button, choice, expect, ownDemo, shown, tab, test } from '../helpers/browser';
 import {
   camille,
   daysAgo,
@@ -12,6 +12,20 @@ import {
 } from '../helpers/inbox';
 
 const demo = ownDemo();
+
+/** Oldest first. */
+const guests = (length: number) =>
+  Array.from({ length }, (_, n) => ({ externalId: `r${n}`, author: `Guest #${n}#` }));
+
+async function scrollTo(page, review, step: number) {
+  await page.mouse.move(200, 400);
+  await expect
+    .poll(() => page.mouse.wheel(0, step).then(() => row(page, review).count()), {
+      intervals: [100],
+      timeout: 60_000,
+    })
+    .toBe(1);
+}
 
 test('a shop without reviews says so, and shows the first one by itself', async ({ page }) => {
   const shop = await openInbox(demo, page, {});
@@ -54,18 +68,43 @@ test('search and stars narrow the list until the search is closed', async ({ pag
 });
 
 test('scrolling reaches the oldest review without keeping every row', async ({ page }) => {
-  const backlog = Array.from({ length: 120 }, (_, n) => ({
-    externalId: `r${n}`,
-    author: `Guest #${n}#`,
-  }));
+  const backlog = guests(120);
   await openInbox(demo, page, { backlog });
-  await rows(page).first().hover();
-  await expect
-    .poll(() => page.mouse.wheel(0, 4000).then(() => row(page, backlog[0]).count()), {
-      intervals: [100],
-    })
-    .toBe(1);
+  await scrollTo(page, backlog[0], 4000);
   expect(await rows(page).count()).toBeLessThan(60);
+});
+
+test('back at the top, a reload leaves out the pages far below', async ({ page }) => {
+  const backlog = guests(360);
+  const shop = await openInbox(demo, page, { backlog });
+  await scrollTo(page, backlog[0], 8000);
+  await scrollTo(page, backlog.at(-1), -100_000);
+
+  const pagesRead = [];
+  page.on(
+    'requestfinished',
+    request => /\/reviews\?/.test(request.url()) && pagesRead.push(request),
+  );
+  await shop.changeAtGoogle({ ...backlog.at(-1), reply: 'Thank you!' });
+  await demo.api.settle();
+  await expect(row(page, backlog.at(-1))).toHaveCount(0, { timeout: 40_000 });
+  expect(pagesRead).toHaveLength(5);
+});
+
+test('an import that is stuck on a page shows what it has, and how far it is', async ({ page }) => {
+  await demo.api.addFault({ target: 'google', path: 'pageToken=from-100', status: 504 });
+  await openInbox(demo, page, { backlog: guests(120) });
+  await expect(shown(page, 'Importing from Google: 100 of 120')).toBeVisible();
+  await expect(rows(page).first()).toContainText('Guest');
+  await tab(page, 'Home').click();
+  await expect(shown(page, '100 of 120 so far')).toBeVisible();
+
+  await demo.api.clearFaults();
+  await demo.api.settle(daysAgo(-0.01));
+  await expect(shown(page, 'Bringing in your reviews')).toHaveCount(0);
+  await tab(page, 'Reviews').click();
+  await expect(choice(page, 'All 120')).toBeVisible();
+  await expect(shown(page, 'Importing from Google')).toHaveCount(0);
 });
 
 test('the icon opens the shop’s reviews on Google', async ({ page }) => {
