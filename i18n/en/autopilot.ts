@@ -37,7 +37,8 @@ export const autopilot = {
         'The AI can’t be reached. Shopbell keeps trying, and sends nothing unchecked.',
     },
     sentToday: 'Sent today',
-    remaining: 'Older reviews left',
+    remaining: 'Past reviews it can answer',
+    remainingDetail: 'Of any age, if they have enough stars and no flag',
     backfillToday: '{{sent}} of {{limit}} answered today',
   },
   held: {

@@ -21,8 +21,8 @@ export const home = {
     answer: 'Answer',
     allAnswered: 'Every review has a reply.',
     noneWaiting: 'No recent review is waiting',
-    older_one: '1 older review has no reply yet.',
-    older_other: '{{count, number}} older reviews have no reply yet.',
+    older_one: '1 review from over 30 days ago has no reply yet.',
+    older_other: '{{count, number}} reviews from over 30 days ago have no reply yet.',
     answerOlder: 'Answer older reviews',
   },
   importing: {

@@ -40,7 +40,8 @@ export const autopilot = {
         'No se puede conectar con la IA. Shopbell sigue intentándolo y no envía nada sin comprobar.',
     },
     sentToday: 'Enviadas hoy',
-    remaining: 'Antiguas pendientes',
+    remaining: 'Anteriores que puede responder',
+    remainingDetail: 'De cualquier fecha, con estrellas suficientes y sin marcar',
     backfillToday: 'Hoy: {{sent}} de {{limit}}',
   },
   held: {

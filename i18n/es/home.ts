@@ -21,8 +21,8 @@ export const home = {
     answer: 'Responder',
     allAnswered: 'Todas las reseñas tienen respuesta.',
     noneWaiting: 'No hay reseñas recientes pendientes',
-    older_one: 'Queda 1 reseña antigua sin responder.',
-    older_other: 'Quedan {{count, number}} reseñas antiguas sin responder.',
+    older_one: 'Queda 1 reseña de hace más de 30 días sin responder.',
+    older_other: 'Quedan {{count, number}} reseñas de hace más de 30 días sin responder.',
     answerOlder: 'Responder a las antiguas',
   },
   importing: {

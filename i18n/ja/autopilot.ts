@@ -37,7 +37,8 @@ export const autopilot = {
         'AIに接続できません。自動で再試行し、チェックの済んでいない返信は送りません。',
     },
     sentToday: '今日の返信数',
-    remaining: '過去の口コミの残り',
+    remaining: '自動返信できる既存の口コミ',
+    remainingDetail: '投稿日を問わず、星の条件を満たし「要確認」でないもの',
     backfillToday: '今日は{{limit}}件中{{sent}}件に返信済み',
   },
   held: {

@@ -19,7 +19,7 @@ export const home = {
     answer: '返信する',
     allAnswered: 'すべての口コミに返信済みです。',
     noneWaiting: '返信待ちの新しい口コミはありません',
-    older_other: '未返信の過去の口コミが{{count, number}}件あります。',
+    older_other: '30日より前の未返信の口コミが{{count, number}}件あります。',
     answerOlder: '過去の口コミに返信',
   },
   importing: {

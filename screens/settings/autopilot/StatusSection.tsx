@@ -56,7 +56,7 @@ export function StatusSection({ status, settings: { enabled, agreedAt, backfill 
             detail={
               backfill
                 ? t('autopilot.status.backfillToday', { sent, limit: BACKFILL_PER_DAY })
-                : undefined
+                : t('autopilot.status.remainingDetail')
             }
           />
         </View>
