@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { matchesSearch } from '@shopbell/shared/search';
 import type { ChoiceProps } from '../choices';
@@ -14,7 +14,13 @@ const MOST_SHOWN = 80;
 const isLong = (options: readonly unknown[]) => options.length > 12;
 
 /** Picks one option. A long list gets a search box, and starts with the current choice. */
-export function OptionSheet<Value>({
+export const OptionSheet = memo(
+  SearchableSheet,
+  // While it stays closed it is not rendered again, which would slow every keystroke beside it.
+  (before, after) => !before.open && !after.open,
+) as typeof SearchableSheet;
+
+function SearchableSheet<Value>({
   open,
   onClose,
   label,

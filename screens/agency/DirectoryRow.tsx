@@ -9,8 +9,7 @@ import { Detail } from '../../components/Detail';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useOnline } from '../../hooks/api/useOnline';
-import { OnlineButton } from '../common/OnlineButton';
-import { InviteBadge } from '../invites/InviteBadge';
+import { InviteStatus } from '../invites/InviteStatus';
 
 interface Props {
   name: string;
@@ -80,17 +79,8 @@ function ContactState({
     return <Badge mood="brand" label={t('agency.contact.awaiting', { email: requestedEmail })} />;
   if (!invite) return null;
   return (
-    <View className="-my-3 flex-row items-center">
-      <View>
-        <InviteBadge state={invite} />
-      </View>
-      <OnlineButton
-        variant="quiet"
-        size="small"
-        label={t('invites.resend')}
-        disabled={resend.busy}
-        onPress={() => resend.to(email)}
-      />
+    <View className="-my-3 max-w-full">
+      <InviteStatus state={invite} resending={resend.busy} onResend={() => resend.to(email)} />
     </View>
   );
 }

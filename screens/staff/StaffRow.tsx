@@ -7,8 +7,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useOnline } from '../../hooks/api/useOnline';
 import { useStaffActions } from '../../hooks/staff/useStaffActions';
-import { OnlineButton } from '../common/OnlineButton';
-import { InviteBadge } from '../invites/InviteBadge';
+import { InviteStatus } from '../invites/InviteStatus';
 import { PermissionSummary } from './PermissionSummary';
 
 const breakable = (email: string) => email.replace('@', '\u200b@');
@@ -54,19 +53,11 @@ export function StaffRow({
         />
       </View>
       {places.some(place => place.invite) && (
-        <View className="-mb-2 flex-row flex-wrap items-center pl-14">
-          {invite && (
-            <View className="mr-4">
-              <InviteBadge state={invite} />
-            </View>
-          )}
-          <OnlineButton
-            variant="quiet"
-            size="small"
-            label={t('invites.resend')}
-            busy={resend.busy}
-            onPress={() => resend.run({ shopId, email })}
-            className="-ml-4"
+        <View className="-mb-2 pl-14">
+          <InviteStatus
+            state={invite}
+            resending={resend.busy}
+            onResend={() => resend.run({ shopId, email })}
           />
         </View>
       )}
