@@ -19,7 +19,9 @@ export const useAccount = () => required(useContext(AccountContext), 'AccountPro
 
 /** Key it by the proxy or else the user, so that each starts with a cache and storage of its own. */
 export function AccountProvider({ user, proxy, children }: PropsWithChildren<Identity>) {
-  const [storage] = useState(() => (proxy ? openProxyStorage() : openUserStorage(user.id)));
+  const [storage] = useState(() =>
+    proxy ? openProxyStorage(user.id, proxy.shopId) : openUserStorage(user.id),
+  );
   const [cache] = useState(() =>
     createCache(storage.cache, () => !proxy && session.get()?.user.id === user.id),
   );

@@ -58,6 +58,8 @@ export function ShopsProvider({ fallback, children }: Props) {
   });
   const returningTo = useSyncExternalStore(linkReturn.subscribe, linkReturn.get)?.shopId;
   const [chosenId, setChosenId] = useState<string | null>();
+  // Until a shop is chosen, one that joins the list must not take the place of the one on screen.
+  const [shownId, setShownId] = useState<string>();
   const [adding, setAdding] = useState(false);
   const [mountedAt] = useState(Date.now);
   const shops = query.data;
@@ -71,7 +73,9 @@ export function ShopsProvider({ fallback, children }: Props) {
     const withId = (id?: string | null) => shops.find(shop => shop.id === id);
     return {
       shops,
-      current: adding ? undefined : (withId(returningTo) ?? withId(chosenId) ?? shops[0]),
+      current: adding
+        ? undefined
+        : (withId(returningTo) ?? withId(chosenId) ?? withId(shownId) ?? shops[0]),
       setAdding,
       switchTo(shopId) {
         setChosenId(shopId);
@@ -86,7 +90,7 @@ export function ShopsProvider({ fallback, children }: Props) {
         );
       },
     };
-  }, [shops, chosenId, returningTo, adding, preferences, cache]);
+  }, [shops, chosenId, shownId, returningTo, adding, preferences, cache]);
 
   // A list kept on the phone may be behind, and must not send anyone back into a finished step of setup.
   const settled =
@@ -94,5 +98,6 @@ export function ShopsProvider({ fallback, children }: Props) {
     query.dataUpdatedAt >= mountedAt ||
     adding ||
     (value?.current?.setupComplete && !returningTo);
+  if (settled && value?.current && value.current.id !== shownId) setShownId(value.current.id);
   return value && settled ? <ShopsContext value={value}>{children}</ShopsContext> : fallback(query);
 }

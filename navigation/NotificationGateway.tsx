@@ -6,6 +6,7 @@ import { usePushDelivery } from '../hooks/notifications/usePushDelivery';
 import { useMarkSeen } from '../hooks/notifications/useSeen';
 import { pushChannel } from '../services/push/channel';
 import { toast } from '../services/toast';
+import { leaveForms } from '../services/unsavedForms';
 import { pushSubjectOf } from './notificationSubjects';
 import { rootNavigation } from './rootNavigation';
 
@@ -20,9 +21,13 @@ export function NotificationGateway() {
   const open = useEffectEvent((notification: Notification) => {
     if (!shops.some(({ id }) => id === notification.shopId))
       return toast.failed(t('notifications.shopClosed'));
-    if (!notification.seen) markSeen(notification.id);
-    switchTo(notification.shopId);
-    setOpening(notification);
+    const goThere = () => {
+      if (!notification.seen) markSeen(notification.id);
+      switchTo(notification.shopId);
+      setOpening(notification);
+    };
+    if (notification.shopId === current?.id) goThere();
+    else leaveForms(goThere);
   });
   useEffect(() => pushChannel.onOpen(notification => open(notification)), []);
 

@@ -23,12 +23,24 @@ export const openUserStorage = (userId: string): UserStorage => ({
   unsynced: createAsyncStorage(`${userId}-unsynced`),
 });
 
-/** A proxy's storage lies in memory, so nothing of a client's shop is ever on the phone. */
-export const openProxyStorage = (): UserStorage => ({
+/** Of a client's shop, only the agency user's own unsynced edits are ever on the phone. */
+export const openProxyStorage = (userId: string, shopId: string): UserStorage => ({
   cache: inMemory(),
   preferences: inMemory(),
-  unsynced: inMemory(),
+  unsynced: compartment(openUserStorage(userId).unsynced, `proxy:${shopId}:`),
 });
+
+function compartment(whole: KeyedStorage, prefix: string): KeyedStorage {
+  const ownKeys = async () => (await whole.getAllKeys()).filter(key => key.startsWith(prefix));
+  return {
+    getItem: key => whole.getItem(prefix + key),
+    setItem: (key, value) => whole.setItem(prefix + key, value),
+    removeItem: key => whole.removeItem(prefix + key),
+    getAllKeys: async () => (await ownKeys()).map(key => key.slice(prefix.length)),
+    clear: async () =>
+      void (await Promise.all((await ownKeys()).map(key => whole.removeItem(key)))),
+  };
+}
 
 function inMemory(): KeyedStorage {
   const entries = new Map<string, string>();

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
+import { LeaveQuestion } from './LeaveQuestion';
 import { Overlay, type OverlayProps } from './Overlay';
 
 interface Props extends OverlayProps {
@@ -41,6 +42,7 @@ export function Sheet({ open, onClose, title, header, footer, children }: Props)
         </ScrollView>
         {footer ? <View className="gap-2 px-gutter pt-3">{footer}</View> : null}
       </View>
+      <LeaveQuestion />
     </Overlay>
   );
 }

@@ -10,6 +10,8 @@ import { elevation } from '../../theme/elevation';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
+const MS_PER_CHARACTER = 70;
+
 const kinds = {
   done: { ground: 'bg-strong', icon: Check, lasts: 2500 },
   failed: { ground: 'bg-danger', icon: CircleAlert, lasts: 6000 },
@@ -22,7 +24,8 @@ export function ToastHost() {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => shownToast.set(null), kinds[toast.kind].lasts);
+    const lasts = Math.max(kinds[toast.kind].lasts, toast.message.length * MS_PER_CHARACTER);
+    const timer = setTimeout(() => shownToast.set(null), lasts);
     return () => clearTimeout(timer);
   }, [toast]);
 

@@ -5,6 +5,7 @@ import { useAccount } from '../../contexts/AccountContext';
 import { callApi } from '../../services/http';
 import { amendSession } from '../../services/session';
 import { toast } from '../../services/toast';
+import { leaveForms } from '../../services/unsavedForms';
 import { useAction } from '../api/useAction';
 import { useEndpoint } from '../api/useEndpoint';
 import { useDraftShelf } from '../replies/useDraftShelf';
@@ -19,34 +20,27 @@ export function useStartProxy() {
       return amendSession({ proxy });
     },
   });
-  return { run, busy: busy || leftover.isFetching };
+  return {
+    start: (shopId: string) => leaveForms(() => run({ shopId })),
+    busy: busy || leftover.isFetching,
+  };
 }
 
-/** Ends the proxy, asking first if that would lose a draft that the server still lacks. */
+/** Drafts that the server cannot take by then stay on the phone, for this user's next proxy of the shop. */
 export function useEndProxy() {
   const { t } = useTranslation();
   const { unsynced } = useAccount().storage;
   const drafts = useDraftShelf();
-  const [stage, setStage] = useState<'idle' | 'asking' | 'leaving'>('idle');
+  const [busy, setBusy] = useState(false);
 
-  async function leave() {
-    setStage('leaving');
+  async function saveAndLeave() {
+    setBusy(true);
+    await drafts.saveAll();
     await Promise.allSettled([callApi(proxyApi.end, {})]);
-    toast.done(t('agency.proxy.ended'));
+    const draftsRemain = (await unsynced.getAllKeys()).length > 0;
+    toast.done(t(draftsRemain ? 'agency.proxy.endedWithDrafts' : 'agency.proxy.ended'));
     await amendSession({ proxy: undefined });
   }
 
-  async function saveAndLeave() {
-    setStage('leaving');
-    await drafts.saveAll();
-    if ((await unsynced.getAllKeys()).length > 0) setStage('asking');
-    else await leave();
-  }
-
-  return {
-    stage,
-    end: () => void saveAndLeave(),
-    endAnyway: () => void leave(),
-    stay: () => setStage('idle'),
-  };
+  return { busy, end: () => leaveForms(() => void saveAndLeave()) };
 }

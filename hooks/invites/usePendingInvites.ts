@@ -6,6 +6,7 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useShops } from '../../contexts/ShopsContext';
 import type { CallFailure } from '../../services/callFailure';
 import { toast } from '../../services/toast';
+import { leaveForms } from '../../services/unsavedForms';
 import { useAction } from '../api/useAction';
 import { useEndpoint } from '../api/useEndpoint';
 import { useRefresh } from '../api/useRefresh';
@@ -45,7 +46,7 @@ export function useInviteAnswer({ id: inviteId, name, shopId }: Invite) {
   });
 
   return {
-    accept: () => accept.run({ inviteId }),
+    accept: () => leaveForms(() => accept.run({ inviteId })),
     decline: () => decline.run({ inviteId }),
     accepting: accept.busy,
     declining: decline.busy,

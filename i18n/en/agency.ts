@@ -13,12 +13,8 @@ export const agency = {
     end: 'End proxy',
     ended: 'The proxy login has ended',
     notSaved: 'Not saved yet',
-    unsynced: {
-      title: 'Lose unsaved drafts?',
-      message:
-        'Some edits haven’t reached the server. Nothing of this shop stays on the phone once the proxy ends.',
-      confirm: 'Discard and end',
-    },
+    endedWithDrafts:
+      'The proxy login has ended. Your unsaved edits stay on this phone until you return to the shop.',
   },
   contact: {
     awaiting: 'Awaiting confirmation: {{email}}',

@@ -28,6 +28,7 @@ export const common = {
   unsaved: {
     title: 'Discard your changes?',
     message: 'They haven’t been saved.',
+    elsewhere: 'A form that is still open has unsaved changes, which will be lost.',
     discard: 'Discard',
   },
   tabs: {

@@ -13,12 +13,8 @@ export const agency = {
     end: 'Terminar acceso',
     ended: 'El acceso delegado ha terminado',
     notSaved: 'Sin guardar',
-    unsynced: {
-      title: '¿Perder los borradores sin guardar?',
-      message:
-        'Algunos cambios no han llegado al servidor. Al terminar el acceso, no queda nada de este negocio en el teléfono.',
-      confirm: 'Descartar y terminar',
-    },
+    endedWithDrafts:
+      'El acceso delegado ha terminado. Tus cambios sin guardar quedan en este teléfono hasta que vuelvas al negocio.',
   },
   contact: {
     awaiting: 'Pendiente de confirmar: {{email}}',

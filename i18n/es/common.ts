@@ -28,6 +28,7 @@ export const common = {
   unsaved: {
     title: '¿Descartar los cambios?',
     message: 'Todavía no se han guardado.',
+    elsewhere: 'Hay un formulario abierto con cambios sin guardar, que se perderán.',
     discard: 'Descartar',
   },
   tabs: {

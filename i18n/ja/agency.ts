@@ -13,12 +13,8 @@ export const agency = {
     end: '代理を終了',
     ended: '代理ログインが終了しました',
     notSaved: '未保存',
-    unsynced: {
-      title: '未保存の下書きを破棄しますか？',
-      message:
-        'サーバーに保存されていない編集があります。代理ログインを終了すると、このお店のデータは端末に残りません。',
-      confirm: '破棄して終了',
-    },
+    endedWithDrafts:
+      '代理ログインが終了しました。未保存の編集は、次にこのお店を開くまで端末に残ります。',
   },
   contact: {
     awaiting: '本人の確認待ち：{{email}}',

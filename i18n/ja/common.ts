@@ -27,6 +27,7 @@ export const common = {
   unsaved: {
     title: '変更を破棄しますか？',
     message: '変更はまだ保存されていません。',
+    elsewhere: '入力中の画面に未保存の変更があり、続けると失われます。',
     discard: '破棄する',
   },
   tabs: {

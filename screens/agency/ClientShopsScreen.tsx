@@ -44,7 +44,7 @@ export function ClientShopsScreen() {
             size="small"
             label={t('agency.proxy.start')}
             disabled={proxy.busy}
-            onPress={() => proxy.run({ shopId: shop.id })}
+            onPress={() => proxy.start(shop.id)}
           />
           <OnlineButton
             variant="quiet"

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CapsuleButton } from '../../components/CapsuleButton';
-import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { Text } from '../../components/Text';
 import { useEndProxy } from '../../hooks/agency/useProxy';
 
 export function ProxyBanner({ shopName }: { shopName: string }) {
   const { t } = useTranslation();
-  const { stage, end, endAnyway, stay } = useEndProxy();
+  const { busy, end } = useEndProxy();
   return (
     <View className="bg-strong px-gutter py-1.5">
       <View className="flex-row items-center gap-3">
@@ -23,20 +22,11 @@ export function ProxyBanner({ shopName }: { shopName: string }) {
           variant="secondary"
           size="small"
           label={t('agency.proxy.end')}
-          busy={stage === 'leaving'}
+          busy={busy}
           onPress={end}
           className="max-w-[60%]"
         />
       </View>
-      <ConfirmDialog
-        open={stage === 'asking'}
-        onClose={stay}
-        title={t('agency.proxy.unsynced.title')}
-        message={t('agency.proxy.unsynced.message')}
-        confirmLabel={t('agency.proxy.unsynced.confirm')}
-        destructive
-        onConfirm={endAnyway}
-      />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StatusBar, useColorScheme, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/Icon';
+import { LeaveQuestion } from '../../components/overlays/LeaveQuestion';
 import { ToastHost } from '../../components/overlays/ToastHost';
 import { Text } from '../../components/Text';
 import { SkinProvider } from '../../contexts/SkinContext';
@@ -34,6 +35,7 @@ export function AppFrame({ children }: { children: ReactNode }) {
           {children}
         </KeyboardAvoidingView>
       </View>
+      <LeaveQuestion />
       <ToastHost />
     </SkinProvider>
   );

@@ -5,6 +5,7 @@ import { CapsuleButton } from '../../components/CapsuleButton';
 import { Notice } from '../../components/Notice';
 import type { OverlayProps } from '../../components/overlays/Overlay';
 import { Sheet } from '../../components/overlays/Sheet';
+import { useUnsavedForm } from '../../hooks/useUnsavedForm';
 import { SubmitButton } from './SubmitButton';
 
 interface Props extends OverlayProps {
@@ -19,6 +20,7 @@ export function FormSheet({ open, onClose, title, submitLabel, form, children }:
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   if (asking && !open) setAsking(false);
+  useUnsavedForm(open && form.changed);
 
   function ask() {
     Keyboard.dismiss();

@@ -7,7 +7,11 @@ import { useLogOut } from '../../hooks/session/useLogOut';
 
 export function LogOutButton(look: Pick<CapsuleButtonProps, 'variant' | 'size' | 'className'>) {
   const { t } = useTranslation();
-  const { stage, unsyncedDrafts, ask, cancel, confirm } = useLogOut();
+  const { stage, unsyncedDrafts, unsavedForm, ask, cancel, confirm } = useLogOut();
+  const losses = [
+    unsyncedDrafts > 0 && t('auth.logOut.unsynced', { count: unsyncedDrafts }),
+    unsavedForm && t('common.unsaved.elsewhere'),
+  ].filter(Boolean);
   // A proxy is left by its banner, and its user logs out from the console.
   if (useAccount().proxy) return null;
   return (
@@ -23,13 +27,9 @@ export function LogOutButton(look: Pick<CapsuleButtonProps, 'variant' | 'size' |
         open={stage === 'asking'}
         onClose={cancel}
         title={t('auth.logOut.title')}
-        message={
-          unsyncedDrafts > 0
-            ? t('auth.logOut.unsynced', { count: unsyncedDrafts })
-            : t('auth.logOut.message')
-        }
+        message={losses.join('\n') || t('auth.logOut.message')}
         confirmLabel={t('auth.logOut.action')}
-        destructive={unsyncedDrafts > 0}
+        destructive={losses.length > 0}
         onConfirm={confirm}
       />
     </>

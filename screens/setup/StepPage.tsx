@@ -12,6 +12,7 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useShops } from '../../contexts/ShopsContext';
 import { dismissLinkReturn } from '../../hooks/setup/useGoogleLink';
 import { useBackButton } from '../../hooks/useBackButton';
+import { leaveForms } from '../../services/unsavedForms';
 import { AddressChangeNotice } from '../agency/AddressChangeNotice';
 import { LogOutButton } from '../common/LogOutButton';
 import { PendingInvites } from '../invites/PendingInvites';
@@ -78,10 +79,11 @@ function WayOut() {
 function CloseButton({ returnTo }: { returnTo: string }) {
   const { t } = useTranslation();
   const { switchTo } = useShops();
-  const leave = () => {
-    dismissLinkReturn();
-    switchTo(returnTo);
-  };
+  const leave = () =>
+    leaveForms(() => {
+      dismissLinkReturn();
+      switchTo(returnTo);
+    });
   useBackButton(leave);
   return <IconButton raised icon={X} label={t('common.close')} onPress={leave} />;
 }

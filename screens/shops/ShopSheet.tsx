@@ -7,6 +7,7 @@ import { Sheet } from '../../components/overlays/Sheet';
 import { RowGroup } from '../../components/RowGroup';
 import { useAccount } from '../../contexts/AccountContext';
 import { useShops } from '../../contexts/ShopsContext';
+import { leaveForms } from '../../services/unsavedForms';
 import { OnlineButton } from '../common/OnlineButton';
 
 export function ShopSheet({ open, onClose }: OverlayProps) {
@@ -15,8 +16,11 @@ export function ShopSheet({ open, onClose }: OverlayProps) {
   const mayAdd = useAccount().user.role === 'owner';
 
   function choose(shopId: string) {
-    onClose();
-    switchTo(shopId);
+    if (shopId === current?.id) return onClose();
+    leaveForms(() => {
+      onClose();
+      switchTo(shopId);
+    });
   }
 
   return (
@@ -30,7 +34,7 @@ export function ShopSheet({ open, onClose }: OverlayProps) {
             variant="accent"
             icon={Plus}
             label={t('shops.add')}
-            onPress={() => setAdding(true)}
+            onPress={() => leaveForms(() => setAdding(true))}
           />
         )
       }

@@ -6,6 +6,7 @@ import { Scroll } from '../../components/layout/Scroll';
 import { Notice } from '../../components/Notice';
 import { useEndpoint } from '../../hooks/api/useEndpoint';
 import { useSkinForm } from '../../hooks/skins/useSkinForm';
+import { useUnsavedForm } from '../../hooks/useUnsavedForm';
 import { OnlineButton } from '../common/OnlineButton';
 import { SubmitButton } from '../common/SubmitButton';
 import { Unloaded } from '../common/Unloaded';
@@ -30,6 +31,7 @@ export function SkinEditor() {
 function Editor({ settings }: { settings: SkinSettings }) {
   const { t } = useTranslation();
   const { form, revert, preview, borrowed, startOwn } = useSkinForm(settings);
+  useUnsavedForm(form.changed);
   if (borrowed) {
     return (
       <Page footer={<OnlineButton label={t('skins.startOwn')} onPress={startOwn} />}>

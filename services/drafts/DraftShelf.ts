@@ -1,7 +1,9 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { draftsApi, type ReplyDraft } from '@shopbell/shared/api/drafts';
+import { CallFailure } from '../callFailure';
 import { callApi } from '../http';
 import { cacheDraft } from '../reviewCache';
+import { actorId } from '../session';
 import type { KeyedStorage } from '../storage';
 import { streamApi } from '../stream';
 import { DraftKeeper } from './DraftKeeper';
@@ -17,6 +19,7 @@ interface OpenDraft {
 /** One login's drafts. Each review has its own, so no late answer can land in another's editor. */
 export class DraftShelf {
   private readonly opened = new Map<string, OpenDraft>();
+  private readonly actor = actorId();
 
   constructor(
     private readonly device: KeyedStorage,
@@ -42,11 +45,21 @@ export class DraftShelf {
     };
     const keeper = new DraftKeeper(KEY_PREFIX + reviewId, {
       device: this.device,
-      saveOnServer: edit => callApi(draftsApi.save, { reviewId, ...edit }).then(cached),
+      saveOnServer: edit =>
+        this.asOwnActor(() => callApi(draftsApi.save, { reviewId, ...edit })).then(cached),
     });
     const redrafter = new Redrafter(keeper, (request, listening) =>
       streamApi(draftsApi.write, { reviewId, ...request }, listening).then(cached),
     );
     return { keeper, redrafter };
+  }
+
+  /** Once its login or proxy is over, a keeper saves nothing, and leaves the device's copy for the next. */
+  private async asOwnActor(save: () => Promise<ReplyDraft>): Promise<ReplyDraft> {
+    const stopIfGone = () => {
+      if (actorId() !== this.actor) throw CallFailure.unanswered('cancelled');
+    };
+    stopIfGone();
+    return save().finally(stopIfGone);
   }
 }

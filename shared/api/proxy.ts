@@ -5,6 +5,7 @@ import { post } from './endpoint';
 export interface ShopProxy {
   id: string;
   accessToken: string;
+  shopId: string;
   shopName: string;
 }
 

@@ -1,5 +1,15 @@
 import { agencyBuilder, newAddress } from '../helpers/agencies';
-import { button, choice, expect, field, ownDemo, shown, tab, test } from '../helpers/browser';
+import {
+  button,
+  choice,
+  expect,
+  field,
+  inDialog,
+  ownDemo,
+  shown,
+  tab,
+  test,
+} from '../helpers/browser';
 import { storedOnDevice } from '../helpers/device-storage';
 import { camille, editor, FRENCH_REPLY, hannah, row } from '../helpers/inbox';
 import { expectNoOverflow } from '../helpers/overflow';
@@ -51,7 +61,7 @@ test('an agency is notified of a review during its proxy, and not after', async 
   await expect(button(page, 'End proxy')).toHaveCount(0);
 });
 
-test('a proxy leaves nothing on the device, and warns before it loses a draft', async ({
+test('a proxy that is ended offline leaves only its unsynced draft, until logout', async ({
   page,
   context,
 }) => {
@@ -68,15 +78,12 @@ test('a proxy leaves nothing on the device, and warns before it loses a draft', 
 
   await context.setOffline(true);
   await editor(page).fill(FRENCH_REPLY);
-  await expect(shown(page, 'Not saved yet')).toBeVisible();
   await button(page, 'End proxy').click();
-  await answer(page, 'Cancel');
-  await expect(editor(page)).toHaveValue(FRENCH_REPLY);
-  await button(page, 'End proxy').click();
-  await answer(page, 'Discard and end');
+  await expect(shown(page, 'Your unsaved edits stay on this phone')).toBeVisible();
   await expect(tab(page, 'Shops')).toBeVisible();
   const stored = await storedOnDevice(page);
-  for (const trace of [camille.author, FRENCH_REPLY, proxy.accessToken])
+  expect(stored).toContain(FRENCH_REPLY);
+  for (const trace of [camille.author, camille.comment, proxy.accessToken])
     expect(stored).not.toContain(trace);
 
   await context.setOffline(false);
@@ -84,6 +91,51 @@ test('a proxy leaves nothing on the device, and warns before it loses a draft', 
     .poll(async () => (await demo.api.as(proxy.accessToken).send('GET', '/shops')).status)
     .toBe(401);
   await expect(entry(page, 'Suzuya')).toBeVisible();
+
+  await button(page, 'Account').click();
+  await button(page, 'Log out').click();
+  await expect(shown(page, '1 draft is saved only on this phone')).toBeVisible();
+  await inDialog(page, 'Log out').click();
+  await expect(button(page, 'Log in')).toBeVisible();
+  await expect.poll(() => storedOnDevice(page)).not.toContain(FRENCH_REPLY);
+});
+
+test('an edit under a proxy outlives a killed app and a dead proxy, for its writer alone', async ({
+  page,
+}) => {
+  const { arrive, agent, agency, owner, shopId } = await openConsole(page);
+  await arrive(camille);
+  const [{ id }] = (await owner.send('GET', `/shops/${shopId}/reviews`)).body.items;
+  const onServer = async () => (await owner.send('GET', `/reviews/${id}`)).body.draft.text;
+  const drafted = await onServer();
+  async function openReview() {
+    await tab(page, 'Reviews').click();
+    await row(page, camille).click();
+  }
+
+  await demo.api.addFault({ target: 'api', method: 'PUT', path: '/draft$' });
+  await button(page, 'Proxy login').click();
+  await openReview();
+  await editor(page).fill(FRENCH_REPLY);
+  await expect.poll(() => storedOnDevice(page)).toContain(FRENCH_REPLY);
+  await page.reload();
+  await openReview();
+  await expect(editor(page)).toHaveValue(FRENCH_REPLY);
+
+  await inTokyo('14:00');
+  await page.reload();
+  await expect(tab(page, 'Shops')).toBeVisible();
+  await demo.api.clearFaults();
+
+  await demo.openAs(page, await agencyBuilder(demo.api).addColleague(agency));
+  await button(page, 'Proxy login').click();
+  await openReview();
+  await expect(editor(page)).toHaveValue(drafted);
+  expect(await onServer()).toBe(drafted);
+
+  await demo.openAs(page, agent);
+  await button(page, 'Proxy login').click();
+  await expect.poll(onServer).toBe(FRENCH_REPLY);
 });
 
 test('a new shop outlives a failed invitation, and is linked to Google by proxy', async ({

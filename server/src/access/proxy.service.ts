@@ -30,6 +30,7 @@ export class ProxyService {
       return {
         id,
         accessToken: this.tokens.issue({ sessionId, proxyId: id }, TOKEN_LIFETIME),
+        shopId,
         shopName: (await this.shops.get(shopId)).name,
       };
     });
