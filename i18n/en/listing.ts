@@ -8,9 +8,17 @@ export const listing = {
   inReviewNotice: 'Google is reviewing your edit. People see the earlier value until it is done.',
   closingWarning:
     'Google will tell everyone that the shop has closed for good, and may not let you undo it.',
-  readOnly: {
-    title: 'Edit on Google',
-    detail: 'Change these in your Business Profile, since Google may ask to verify the shop again.',
+  address: {
+    addressLines: 'Street and building',
+    sublocality: 'District',
+    locality: 'City',
+    administrativeArea: 'State, province or prefecture',
+    postalCode: 'Postal code',
+  },
+  category: {
+    current: 'Now on Google',
+    search: 'Search categories',
+    none: 'No category starts with that. Try its first word, or a shorter one.',
   },
   fields: {
     name: 'Name',
@@ -24,6 +32,10 @@ export const listing = {
     specialDays: 'Special days',
   },
   advice: {
+    address:
+      'Give the place where customers find you. After a change, Google may ask to verify the shop again.',
+    category:
+      'Choose the one that best says what the shop is. After a change, Google may ask to verify the shop again.',
     description:
       'In a few sentences, say what you offer, where you are and what sets you apart. Leave out links, prices and offers.',
     hours: 'Tap a day to change it. For 24 hours, open and close at the same time.',

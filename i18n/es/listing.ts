@@ -9,10 +9,17 @@ export const listing = {
     'Google está revisando tu cambio. Hasta que termine, se sigue viendo el valor anterior.',
   closingWarning:
     'Google mostrará que el negocio ha cerrado para siempre, y puede que no te deje deshacerlo.',
-  readOnly: {
-    title: 'Se editan en Google',
-    detail:
-      'Cámbialos en tu Perfil de Empresa, porque Google puede pedirte que verifiques de nuevo el negocio.',
+  address: {
+    addressLines: 'Calle y número',
+    sublocality: 'Barrio',
+    locality: 'Localidad',
+    administrativeArea: 'Provincia o estado',
+    postalCode: 'Código postal',
+  },
+  category: {
+    current: 'Ahora en Google',
+    search: 'Buscar categorías',
+    none: 'Ninguna categoría empieza así. Prueba con su primera palabra o con una más corta.',
   },
   fields: {
     name: 'Nombre',
@@ -26,6 +33,10 @@ export const listing = {
     specialDays: 'Días especiales',
   },
   advice: {
+    address:
+      'Indica dónde te encuentran tus clientes. Tras un cambio, Google puede pedirte que vuelvas a verificar el negocio.',
+    category:
+      'Elige la que mejor describa el negocio. Tras un cambio, Google puede pedirte que vuelvas a verificarlo.',
     description:
       'Cuenta en unas frases qué ofreces, dónde estás y qué te distingue. No pongas enlaces, precios ni ofertas.',
     hours:

@@ -6,10 +6,17 @@ export const listing = {
   changedNotice: 'この項目はGoogleによって変更されています。',
   inReviewNotice: 'Googleが変更を審査中です。完了までは以前の内容が表示されます。',
   closingWarning: 'Googleに「閉業」と表示されます。元に戻せない場合があります。',
-  readOnly: {
-    title: 'Googleで編集する項目',
-    detail:
-      'オーナー確認が再度必要になる場合があるため、ビジネスプロフィールから変更してください。',
+  address: {
+    addressLines: '番地・建物名',
+    sublocality: '地区',
+    locality: '市区町村（上の欄に含まない場合）',
+    administrativeArea: '都道府県・州',
+    postalCode: '郵便番号',
+  },
+  category: {
+    current: '現在のカテゴリ',
+    search: 'カテゴリを検索',
+    none: 'この言葉で始まるカテゴリはありません。短い言葉や別の言い方でお試しください。',
   },
   fields: {
     name: '店名',
@@ -23,6 +30,10 @@ export const listing = {
     specialDays: '特別営業時間',
   },
   advice: {
+    address:
+      'お客様が訪れる場所の住所を入力してください。変更すると、Googleから再度オーナー確認を求められることがあります。',
+    category:
+      'お店の業態にいちばん近いものを選んでください。変更すると、Googleから再度オーナー確認を求められることがあります。',
     description:
       '何のお店か、場所、こだわりを数文で伝えましょう。URL、価格、割引の案内は入れないでください。',
     hours: '曜日をタップして変更します。24時間営業は、開店と閉店を同じ時刻にしてください。',

@@ -6,15 +6,12 @@ import { Scroll } from '../../components/layout/Scroll';
 import { ListRow } from '../../components/ListRow';
 import { RowGroup } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
-import { TitledSection } from '../../components/TitledSection';
 import { useAskGoogle, useListing } from '../../hooks/listing/useListing';
 import type { RoutedProps } from '../../navigation/types';
 import { Loaded } from '../common/Loaded';
 import { Screen } from '../common/Screen';
 import { AlertNotice } from './changes/AlertNotice';
 import { FieldRow } from './fields/FieldRow';
-
-const readOnlyFields = ['address', 'category'] as const;
 
 export function BasicInfoScreen({ navigation }: RoutedProps<'BasicInfo'>) {
   const { t } = useTranslation();
@@ -50,20 +47,6 @@ export function BasicInfoScreen({ navigation }: RoutedProps<'BasicInfo'>) {
                   onPress={() => navigation.navigate('Menu')}
                 />
               </RowGroup>
-              <TitledSection
-                title={t('listing.readOnly.title')}
-                detail={t('listing.readOnly.detail')}
-              >
-                <RowGroup>
-                  {readOnlyFields.map(field => (
-                    <ListRow
-                      key={field}
-                      label={t(`listing.fields.${field}`)}
-                      detail={listing.values[field] || t('listing.checks.missing')}
-                    />
-                  ))}
-                </RowGroup>
-              </TitledSection>
             </>
           )}
         </Loaded>

@@ -1,49 +1,28 @@
-import { useTranslation } from 'react-i18next';
-import type { EditableField, Listing } from '@shopbell/shared/api/listing';
-import { Scroll } from '../../components/layout/Scroll';
-import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
+import type { SimpleField } from '@shopbell/shared/api/listing';
+import type { ListingValues } from '@shopbell/shared/listing/values';
 import { useFieldForm } from '../../hooks/listing/useFieldForm';
 import { useListing } from '../../hooks/listing/useListing';
-import { useLeave } from '../../hooks/useLeave';
 import type { RoutedProps } from '../../navigation/types';
-import { Screen } from '../common/Screen';
-import { SubmitButton } from '../common/SubmitButton';
-import { Unloaded } from '../common/Unloaded';
-import { UnsavedGuard } from '../common/UnsavedGuard';
-import { AlertNotice } from './changes/AlertNotice';
+import { AddressPage } from './fields/AddressPage';
+import { CategoryPage } from './fields/CategoryPage';
 import { FieldInput } from './fields/FieldInput';
+import { FieldPage, UnloadedFieldPage } from './fields/FieldPage';
 
 export function ListingFieldScreen({ route }: RoutedProps<'ListingField'>) {
-  const { t } = useTranslation();
   const { field } = route.params;
   const query = useListing();
-  if (query.data) return <FieldPage key={field} field={field} listing={query.data} />;
-  return (
-    <Screen title={t(`listing.fields.${field}`)}>
-      <Scroll>
-        <Unloaded query={query} />
-      </Scroll>
-    </Screen>
-  );
+  if (!query.data) return <UnloadedFieldPage field={field} query={query} />;
+  const { values } = query.data;
+  if (field === 'address') return <AddressPage />;
+  if (field === 'category') return <CategoryPage current={values.category} />;
+  return <SimpleFieldPage key={field} field={field} values={values} />;
 }
 
-function FieldPage({ field, listing }: { field: EditableField; listing: Listing }) {
-  const { t } = useTranslation();
-  const form = useFieldForm(field, listing.values, useLeave());
-  const check = listing.checks[field];
+function SimpleFieldPage({ field, values }: { field: SimpleField; values: ListingValues }) {
+  const form = useFieldForm(field, values);
   return (
-    <Screen
-      title={t(`listing.fields.${field}`)}
-      footer={<SubmitButton form={form} label={t('listing.approve')} disabled={!form.changed} />}
-    >
-      <Scroll>
-        {check === 'changed' && <AlertNotice message={t('listing.changedNotice')} />}
-        {check === 'inReview' && <Notice mood="brand" message={t('listing.inReviewNotice')} />}
-        <Text tone="muted">{t(`listing.advice.${field}`)}</Text>
-        <FieldInput field={field} form={form} />
-      </Scroll>
-      <UnsavedGuard when={form.changed && !form.busy} />
-    </Screen>
+    <FieldPage field={field} form={form}>
+      <FieldInput field={field} form={form} />
+    </FieldPage>
   );
 }

@@ -7,8 +7,10 @@ import {
   Optional,
   Rule,
   TextField,
+  TextListField,
   Tidy,
 } from '../input/fields';
+import { problems } from '../input/problems';
 import {
   hasOverlap,
   fitsSpecialDay,
@@ -17,7 +19,7 @@ import {
   type WeeklyPeriod,
 } from '../listing/hours';
 import { listingProblems } from '../listing/problems';
-import { tidyLine, tidyParagraphs, tidyPhone, tidyWebsite } from '../listing/tidy';
+import { tidyLine, tidyParagraphs, tidyPhone, tidyPostalCode, tidyWebsite } from '../listing/tidy';
 import {
   openStatuses,
   type ListingField,
@@ -32,7 +34,8 @@ import { PageQuery, type Page } from './page';
 export const MAX_DESCRIPTION_LENGTH = 750;
 export const MAX_PERIODS_A_DAY = 4;
 
-export const editableFields = [
+/** Approved as one value each. The address and the category have routes of their own. */
+export const simpleFields = [
   'description',
   'hours',
   'phone',
@@ -40,7 +43,16 @@ export const editableFields = [
   'name',
   'openStatus',
 ] as const;
+export type SimpleField = (typeof simpleFields)[number];
+
+export const editableFields = [...simpleFields, 'address', 'category'] as const;
 export type EditableField = (typeof editableFields)[number];
+
+/** One of Google's business categories. */
+export interface Category {
+  id: string;
+  name: string;
+}
 
 /** `changed` by Google and not yet decided on; `inReview` at Google; `fixed` if right there. */
 export type FieldCheck = 'missing' | 'short' | 'changed' | 'inReview' | 'fixed';
@@ -149,6 +161,32 @@ export class ApprovalInput {
   @Optional() @ChoiceField(openStatuses) openStatus?: OpenStatus;
 }
 
+const AddressPart = (tidy = tidyLine) =>
+  field(Tidy(tidy), TextField({ max: 80, mayBeEmpty: true }));
+
+const AddressLines = () =>
+  field(
+    TextListField({ most: 5, max: 80 }, tidyLine),
+    ArrayNotEmpty({ context: problems.required }),
+  );
+
+/** Google decides which parts a country needs, and does not let the country change. */
+export class PostalAddress {
+  @AddressLines() addressLines!: string[];
+  @AddressPart() sublocality!: string;
+  @AddressPart() locality!: string;
+  @AddressPart() administrativeArea!: string;
+  @AddressPart(tidyPostalCode) postalCode!: string;
+}
+
+export class CategoryQuery {
+  @TextField({ max: 100 }) search!: string;
+}
+
+export class CategoryInput {
+  @TextField({ max: 200 }) categoryId!: string;
+}
+
 export class DayInput {
   @CalendarDay() date!: Day;
 }
@@ -163,6 +201,14 @@ export const listingApi = {
   /** Reads the listing and the menu from Google now. */
   refresh: post('/shops/:shopId/listing/refresh').returnsNothing(),
   approve: patch('/shops/:shopId/listing', ApprovalInput).returns<Listing>(),
+  /** In its parts, as Google has it now. */
+  readAddress: get('/shops/:shopId/listing/address').returns<PostalAddress>(),
+  approveAddress: put('/shops/:shopId/listing/address', PostalAddress).returns<Listing>(),
+  /** Those of the shop's country whose name, in the caller's language, starts with the search. */
+  findCategories: get('/shops/:shopId/listing/categories', CategoryQuery).returns<{
+    items: Category[];
+  }>(),
+  approveCategory: put('/shops/:shopId/listing/category', CategoryInput).returns<Listing>(),
   suggestDescription: post('/shops/:shopId/listing/description-suggestion').returns<{
     text: string;
   }>(),
@@ -182,6 +228,12 @@ export const listingErrors = defineErrors({
     ja: '項目は1つずつ承認してください。',
     en: 'Approve one field at a time.',
     es: 'Aprueba los campos de uno en uno.',
+  },
+  no_storefront: {
+    status: 409,
+    ja: 'このお店はGoogleに住所なしで登録されています。住所はビジネスプロフィールから追加してください。',
+    en: 'Google lists this shop without an address. Add one in your Business Profile.',
+    es: 'Google muestra este negocio sin dirección. Añádela en tu Perfil de Empresa.',
   },
   listing_busy: {
     status: 409,

@@ -10,10 +10,13 @@ export const tidyParagraphs = (text: string): string =>
     .join('\n')
     .replace(/\n{3,}/g, '\n\n');
 
+const withPlainDashes = (text: string) => withoutInvisibles(text).replace(/[\p{Pd}−ー]/gu, '-');
+
 export const tidyPhone = (text: string): string =>
-  withoutInvisibles(text)
-    .replace(/[\p{Pd}−ー]/gu, '-')
-    .replace(/^\s*(tel(éfono)?|phone|電話(番号)?|☎)[\s.:]*/i, '');
+  withPlainDashes(text).replace(/^\s*(tel(éfono)?|phone|電話(番号)?|☎)[\s.:]*/i, '');
+
+export const tidyPostalCode = (text: string): string =>
+  withPlainDashes(text).replace('〒', '').toUpperCase();
 
 export function tidyWebsite(text: string): string {
   const address = withoutInvisibles(text).replace(/。/g, '.').trim();

@@ -1,4 +1,13 @@
-import { button, expect, field, openFromMore, ownDemo, shown, test } from '../helpers/browser';
+import {
+  button,
+  choice,
+  expect,
+  field,
+  openFromMore,
+  ownDemo,
+  shown,
+  test,
+} from '../helpers/browser';
 
 const demo = ownDemo();
 const DAYTIME = '2026-03-11T01:30Z';
@@ -80,6 +89,29 @@ test('fields are approved one by one, and special days are set and taken back', 
   await button(page, /^Delete: /).click();
   await button(page, 'Delete').click();
   await expect(shown(page, 'No special days coming')).toBeVisible();
+});
+
+test('the address and the category are changed on Google', async ({ page }) => {
+  const shop = await openInNewShop(page, 'Basic info', { language: 'en' });
+  await button(page, /^Address/).click();
+  await expect(field(page, 'City')).toHaveValue('Bristol');
+  await field(page, 'Street and building').fill('3 Chime Street');
+  await field(page, 'Postal code').fill('bs1 4dj');
+  await shop.changeGoogle({ refuseEdits: 'INVALID_ADDRESS' });
+  await button(page, APPROVE).click();
+  await expect(shown(page, 'Google does not accept this address')).toBeVisible();
+  await shop.changeGoogle({ refuseEdits: null });
+  await tapUntilGone(page, APPROVE);
+  await expect(button(page, /^Address/)).toContainText('3 Chime Street, Bristol BS1 4DJ');
+
+  await button(page, /^Category/).click();
+  await page.getByRole('searchbox').fill('noodles');
+  await expect(shown(page, 'No category starts with that')).toBeVisible();
+  await page.getByRole('searchbox').fill('ram');
+  await choice(page, 'Ramen restaurant').click();
+  await tapUntilGone(page, APPROVE);
+  await expect(button(page, /^Category/)).toContainText('Ramen restaurant');
+  expect((await shop.google()).listingWrites).toEqual(['storefrontAddress', 'categories']);
 });
 
 test('the menu blocks an empty name, previews bulk lines, and is sent on approval', async ({

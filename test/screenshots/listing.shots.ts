@@ -50,6 +50,12 @@ tour('listing', async context => {
   await visit('more.rows.BasicInfo', 'listing-basic-info', { whole: true, stay: true });
   await visit('listing.fields.phone', 'listing-phone');
   await visit('listing.fields.openStatus', 'listing-status');
+  await visit('listing.fields.address', 'listing-address', { whole: true });
+  await tap('listing.fields.category');
+  await page.getByRole('searchbox').fill(language === 'ja' ? 'ラ' : 'r');
+  await expect(page.getByRole('radio').first()).toBeVisible();
+  await snap('listing-category');
+  await tap('common.back');
   await visit('listing.fields.hours', 'listing-hours');
   await visit('listing.fields.specialDays', 'listing-special-days', { stay: true });
   await button(page, /2099.*:00/).click();

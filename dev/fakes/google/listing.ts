@@ -5,6 +5,7 @@ import { weekdays } from '@shopbell/shared/listing/hours';
 import type { WireListing } from '../../../server/src/integrations/google/listing-fields';
 import { wireHours } from '../../../server/src/integrations/google/listing-hours';
 import type { WireFoodMenu } from '../../../server/src/integrations/google/menu-entries';
+import { wireCategory, type CategoryKey } from './categories';
 import { perLocation, type FakeLocation } from './directory';
 import { wireLocation } from './wire-location';
 
@@ -32,10 +33,10 @@ const menuKinds: Partial<Record<Industry, MenuKind>> = {
   lodging: 'none',
 };
 
-const categoryNames: Record<MenuKind, Localized> = {
-  food: { ja: '飲食店', en: 'Restaurant', es: 'Restaurante' },
-  services: { ja: 'サービス業', en: 'Service establishment', es: 'Empresa de servicios' },
-  none: { ja: '店舗', en: 'Store', es: 'Tienda' },
+const categories: Record<MenuKind, CategoryKey> = {
+  food: 'restaurant',
+  services: 'service_establishment',
+  none: 'store',
 };
 
 const phones: Localized = { ja: '075-555-0100', en: '0117 496 0100', es: '915 55 01 00' };
@@ -43,11 +44,10 @@ const phones: Localized = { ja: '075-555-0100', en: '0117 496 0100', es: '915 55
 export const listingOf = perLocation((location): FakeListing => {
   const language = matchDisplayLanguage(location.language) ?? 'en';
   const menuKind = menuKinds[location.industry] ?? 'services';
-  const name = `categories/gcid:${location.industry}`;
   const periods = wireHours(weekdays.map(weekday => ({ weekday, open: '11:00', close: '21:00' })));
   return {
     own: {
-      categories: { primaryCategory: { name, displayName: categoryNames[menuKind][language] } },
+      categories: { primaryCategory: wireCategory(categories[menuKind], language) },
       openInfo: { status: 'OPEN' },
       phoneNumbers: { primaryPhone: phones[language] },
       regularHours: { periods },
@@ -67,7 +67,14 @@ export function merchantView(location: FakeLocation): WireListing {
   const { metadata, ...basics } = wireLocation(location);
   const canHaveFoodMenus = menuKind === 'food' || undefined;
   const canModifyServiceList = menuKind === 'services' || undefined;
-  return { ...basics, ...own, metadata: { ...metadata, canHaveFoodMenus, canModifyServiceList } };
+  // A test takes the address away by setting it to null.
+  const storefrontAddress = { ...basics, ...own }.storefrontAddress ?? undefined;
+  return {
+    ...basics,
+    ...own,
+    storefrontAddress,
+    metadata: { ...metadata, canHaveFoodMenus, canModifyServiceList },
+  };
 }
 
 export function publicView(location: FakeLocation): WireListing {

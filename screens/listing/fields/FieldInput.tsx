@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { EditableField } from '@shopbell/shared/api/listing';
+import type { SimpleField } from '@shopbell/shared/api/listing';
 import { openStatuses } from '@shopbell/shared/listing/values';
 import { InputField } from '../../../components/fields/InputField';
 import { SelectField } from '../../../components/fields/SelectField';
@@ -14,7 +14,7 @@ const keyboards = {
   website: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
 } as const;
 
-export function FieldInput({ field, form }: { field: EditableField; form: FieldForm }) {
+export function FieldInput({ field, form }: { field: SimpleField; form: FieldForm }) {
   const { t } = useTranslation();
   const label = t(`listing.fields.${field}`);
   if (field === 'description') return <DescriptionInput {...form.field(field)} label={label} />;

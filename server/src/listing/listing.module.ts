@@ -14,6 +14,7 @@ import { DescriptionWriter } from './fields/description-writer';
 import { FieldWriter } from './fields/field-writer';
 import { ListingController } from './fields/listing.controller';
 import { ListingService } from './fields/listing.service';
+import { LookupsService } from './fields/lookups.service';
 import { ListingFacts } from './listing-facts';
 import { MenuMirror } from './menu/menu-mirror';
 import { MenuPublisher } from './menu/menu-publisher';
@@ -34,6 +35,7 @@ import { ListingTurns } from './sync/listing-turns';
     ListingMirror,
     ListingSyncJobs,
     ListingService,
+    LookupsService,
     FieldWriter,
     ApprovalsService,
     DescriptionWriter,

@@ -51,6 +51,71 @@ describe('fields', () => {
     expect((await shop.changes()).map(({ source }) => source)).toEqual(['app', 'app']);
   });
 
+  test('an address is tidied and sent whole, in its own country', async () => {
+    const shop = await addListedShop(api);
+    const before = await shop.call(listingApi.readAddress);
+    await shop.call(listingApi.approveAddress, before);
+    const moved = {
+      ...before,
+      addressLines: [' 京都市下京区鐘町5 ', '', '鐘ビル2階'],
+      postalCode: '〒６００ー８００１',
+    };
+    const { values } = await shop.call(listingApi.approveAddress, moved);
+    expect(values.address).toBe('〒600-8001 京都府 京都市下京区鐘町5 鐘ビル2階');
+    const { listing, listingWrites } = await shop.google();
+    expect(listingWrites).toEqual(['storefrontAddress']);
+    expect(listing.storefrontAddress).toEqual({
+      regionCode: 'JP',
+      languageCode: 'ja',
+      postalCode: '600-8001',
+      administrativeArea: '京都府',
+      addressLines: ['京都市下京区鐘町5', '鐘ビル2階'],
+    });
+
+    const refusalOf = async address =>
+      (await shop.attempt(listingApi.approveAddress, address)).body;
+    for (const addressLines of [[' '], [...'123456']])
+      expect((await refusalOf({ ...before, addressLines })).fields).toHaveProperty('addressLines');
+    await shop.changeGoogle({ refuseEdits: 'PIN_DROP_REQUIRED' });
+    expect((await refusalOf(before)).fields.address).toContain('place the pin');
+  });
+
+  test('a category is found by its start, and the additional ones stay', async () => {
+    const [restaurant, ramen, bar] = ['restaurant', 'ramen_restaurant', 'bar'].map(id => ({
+      name: `categories/gcid:${id}`,
+    }));
+    const categories = { primaryCategory: restaurant, additionalCategories: [ramen, bar] };
+    const shop = await addListedShop(api, { listing: { categories } });
+    expect(await shop.call(listingApi.findCategories, { search: 'ramen r' })).toEqual({
+      items: [{ id: ramen.name, name: 'Ramen restaurant' }],
+    });
+
+    const choose = categoryId => shop.attempt(listingApi.approveCategory, { categoryId });
+    expect((await choose(ramen.name)).body).toMatchObject({
+      values: { category: 'ラーメン屋' },
+      alerts: 0,
+    });
+    await choose(ramen.name);
+    expect((await choose('categories/gcid:moon_base')).body.fields.category).toContain(
+      'does not offer',
+    );
+    expect(await shop.google()).toMatchObject({
+      listingWrites: ['categories'],
+      listing: { categories: { primaryCategory: ramen, additionalCategories: [bar] } },
+    });
+  });
+
+  test('a business without a storefront can find categories, and is given no address', async () => {
+    const shop = await addListedShop(api);
+    const address = await shop.call(listingApi.readAddress);
+    await shop.follow({ listing: { storefrontAddress: null, serviceArea: { regionCode: 'JP' } } });
+    expect((await shop.call(listingApi.findCategories, { search: 'ba' })).items).toHaveLength(2);
+    expect((await shop.attempt(listingApi.approveAddress, address)).body.code).toBe(
+      'no_storefront',
+    );
+    expect((await shop.google()).listingWrites).toEqual([]);
+  });
+
   test('a bad value, or Google’s refusal, shows on its field', async () => {
     const shop = await addListedShop(api);
     const pastMidnight = [

@@ -1,8 +1,10 @@
 import { googleErrors } from '@shopbell/shared/api/link';
+import { listingErrors } from '@shopbell/shared/api/listing';
 import type { Localized } from '@shopbell/shared/languages';
 import { listingProblems } from '@shopbell/shared/listing/problems';
 import { AppError } from '../common/app-error';
 import { GoogleError } from '../integrations/google/google-error';
+import type { WireListing } from '../integrations/google/listing-fields';
 
 const explanations: Record<string, Localized> = {
   PROFILE_DESCRIPTION_CONTAINS_URL: listingProblems.hasLink,
@@ -15,6 +17,26 @@ const explanations: Record<string, Localized> = {
     ja: '電話番号の変更がGoogleで制限されています。ビジネスプロフィールから直接変更してください。',
     en: 'Google does not let the phone number be changed from here. Change it in your Business Profile.',
     es: 'Google no permite cambiar el teléfono desde aquí. Cámbialo en tu Perfil de Empresa.',
+  },
+  INVALID_ADDRESS: {
+    ja: 'この住所はGoogleに受け付けられませんでした。各項目をご確認ください。',
+    en: 'Google does not accept this address. Check each part.',
+    es: 'Google no acepta esta dirección. Revisa cada parte.',
+  },
+  MISSING_ADDRESS_COMPONENTS: {
+    ja: '住所に必要な項目が足りません。空欄をご確認ください。',
+    en: 'Google needs more of the address. Check the empty parts.',
+    es: 'Google necesita más datos de la dirección. Revisa los campos vacíos.',
+  },
+  PIN_DROP_REQUIRED: {
+    ja: 'この住所の場所をGoogleが特定できません。ビジネスプロフィールで変更し、地図にピンを置いてください。',
+    en: 'Google cannot find this on the map. Change it in your Business Profile, where you can place the pin.',
+    es: 'Google no la encuentra en el mapa. Cámbiala en tu Perfil de Empresa, donde puedes colocar el marcador.',
+  },
+  INVALID_CATEGORY: {
+    ja: 'このカテゴリはGoogleで使用できません。別のものを選んでください。',
+    en: 'Google does not offer this category. Choose another.',
+    es: 'Google no ofrece esta categoría. Elige otra.',
   },
   STRING_TOO_LONG: {
     ja: 'Googleの文字数制限を超えています。短くしてください。',
@@ -79,3 +101,9 @@ export const explainRefusal =
     const kind = { code: 'edit_refused', status: 422, message };
     throw field ? AppError.onField(field, kind) : new AppError(kind);
   };
+
+/** Google would silently discard an address for a business that only visits its customers. */
+export function withStorefront(listing: WireListing): WireListing {
+  if (!listing.storefrontAddress) throw new AppError(listingErrors.no_storefront);
+  return listing;
+}

@@ -5,6 +5,10 @@ export const audiences = {
   managers: [
     'GET /shops/:shopId/listing',
     'PATCH /shops/:shopId/listing',
+    'GET /shops/:shopId/listing/address',
+    'PUT /shops/:shopId/listing/address',
+    'GET /shops/:shopId/listing/categories',
+    'PUT /shops/:shopId/listing/category',
     'POST /shops/:shopId/listing/description-suggestion',
     'PUT /shops/:shopId/special-days',
     'POST /shops/:shopId/special-days/clear',

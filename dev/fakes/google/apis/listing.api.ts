@@ -1,4 +1,5 @@
 import type { WireListing } from '../../../../server/src/integrations/google/listing-fields';
+import { categoriesIn } from '../categories';
 import type { FakeLocation } from '../directory';
 import type { FakeGoogle } from '../fake-google';
 import { invalidArgument } from '../google-refusal';
@@ -39,9 +40,18 @@ export function addRoutes(google: FakeGoogle): void {
     if (!updateMask || PATCHED_WHOLE.test(updateMask)) {
       throw invalidArgument('update_mask', 'Invalid field mask provided');
     }
-    edit(location, updateMask, request.body);
+    edit(location, updateMask, withCategoryNamed(request.body, location));
     return merchantView(location);
   });
+}
+
+/** Google goes by a category's id, and supplies the name itself. */
+function withCategoryNamed(body: WireListing, { language }: FakeLocation): WireListing {
+  if (!body.categories) return body;
+  const id = body.categories.primaryCategory?.name;
+  const primaryCategory = categoriesIn(language).find(({ name }) => name === id);
+  if (!primaryCategory) throw refusal('INVALID_CATEGORY');
+  return { ...body, categories: { ...body.categories, primaryCategory } };
 }
 
 function edit(location: FakeLocation, updateMask: string, body: WireListing): void {

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { editableFields } from '@shopbell/shared/api/listing';
+import { simpleFields } from '@shopbell/shared/api/listing';
 import type { ListingValues } from '@shopbell/shared/listing/values';
 import {
   fieldPatch,
@@ -33,7 +33,7 @@ export interface ListingChanges extends Partial<
 }
 
 function toWire({ address, specialDays, ...fields }: Fields, base: WireListing): WireListing {
-  const patches = editableFields.flatMap(field => {
+  const patches = simpleFields.flatMap(field => {
     const value = fields[field];
     delete fields[field];
     return value === undefined ? [] : [fieldPatch(base, field, value)];

@@ -1,10 +1,17 @@
 import { Injectable } from '@nestjs/common';
+import type { Category } from '@shopbell/shared/api/listing';
 import type { MenuKind } from '@shopbell/shared/api/menu';
 import type { ListingField } from '@shopbell/shared/listing/values';
 import type { LocationAccess } from './google-access';
 import { INFORMATION_URL } from './google-locations';
 import { GoogleTransport } from './google-transport';
-import { listingFields, partOf, wirePaths, type WireListing } from './listing-fields';
+import {
+  listingFields,
+  partOf,
+  wirePaths,
+  type WireCategory,
+  type WireListing,
+} from './listing-fields';
 
 export interface GoogleListing {
   /** What the public sees, with the merchant's edits that Google is still reviewing laid over it. */
@@ -20,8 +27,11 @@ interface WireUpdated {
   pendingMask?: string;
 }
 
+const CATEGORIES_FOUND = 30;
+
 const parts: (keyof WireListing)[] = [
   ...listingFields.map(field => wirePaths[field][0]),
+  'serviceArea',
   'serviceItems',
   'metadata',
 ];
@@ -79,6 +89,19 @@ export class GoogleListings {
       current: { ...listing.current, ...partOf({ ...patch, ...taken }, field) },
       googleEdits: listing.googleEdits.filter(edit => edit.field !== field),
     };
+  }
+
+  async findCategories(
+    access: LocationAccess,
+    search: string,
+    locale: { regionCode: string; languageCode: string },
+  ): Promise<Category[]> {
+    const { categories = [] } = await this.transport.read<{ categories?: WireCategory[] }>(
+      access,
+      `${INFORMATION_URL}/categories`,
+      { ...locale, view: 'BASIC', filter: `displayName=${search}`, pageSize: CATEGORIES_FOUND },
+    );
+    return categories.map(({ name, displayName = name }) => ({ id: name, name: displayName }));
   }
 
   patch(access: LocationAccess, updateMask: string, body: WireListing): Promise<WireListing> {

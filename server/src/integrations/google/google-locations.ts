@@ -28,6 +28,7 @@ export interface WireAddress {
   languageCode?: string;
   administrativeArea?: string;
   locality?: string;
+  sublocality?: string;
   addressLines?: string[];
 }
 
@@ -107,9 +108,10 @@ export function formatAddress({
   languageCode,
   administrativeArea,
   locality,
+  sublocality,
   addressLines = [],
 }: WireAddress): string {
   return languageCode === 'ja'
-    ? [administrativeArea, locality, ...addressLines].filter(Boolean).join(' ')
-    : [...addressLines, locality, administrativeArea].filter(Boolean).join(', ');
+    ? [administrativeArea, locality, sublocality, ...addressLines].filter(Boolean).join(' ')
+    : [...addressLines, sublocality, locality, administrativeArea].filter(Boolean).join(', ');
 }

@@ -1,4 +1,5 @@
-import type { EditableField } from '@shopbell/shared/api/listing';
+import { isDeepStrictEqual } from 'node:util';
+import type { PostalAddress, SimpleField } from '@shopbell/shared/api/listing';
 import type { SpecialDay } from '@shopbell/shared/listing/hours';
 import {
   asText,
@@ -19,10 +20,17 @@ import {
 } from './listing-hours';
 import type { WireService } from './menu-entries';
 
+export interface WireCategory {
+  /** Its id. */
+  name: string;
+  displayName?: string;
+}
+
 export interface WireListing {
   title?: string;
   storefrontAddress?: WireAddress & { regionCode?: string; postalCode?: string };
-  categories?: { primaryCategory?: { name: string; displayName?: string } };
+  categories?: { primaryCategory?: WireCategory; additionalCategories?: WireCategory[] };
+  serviceArea?: { regionCode?: string };
   openInfo?: { status?: string };
   profile?: { description?: string };
   phoneNumbers?: { primaryPhone?: string; additionalPhones?: string[] };
@@ -77,6 +85,24 @@ export const readValues = (wire: WireListing): ListingValues => ({
 export const textOf = (wire: WireListing, field: ListingField): string =>
   asText(readValues(wire)[field]);
 
+export const addressPartsOf = ({
+  storefrontAddress: address = {},
+}: WireListing): PostalAddress => ({
+  addressLines: address.addressLines ?? [],
+  sublocality: address.sublocality ?? '',
+  locality: address.locality ?? '',
+  administrativeArea: address.administrativeArea ?? '',
+  postalCode: address.postalCode ?? '',
+});
+
+function identityOf(wire: WireListing, field: ListingField) {
+  if (field === 'address') return addressPartsOf(wire);
+  return field === 'category' ? wire.categories?.primaryCategory?.name : textOf(wire, field);
+}
+
+export const agreeOn = (field: ListingField, one: WireListing, other: WireListing): boolean =>
+  isDeepStrictEqual(identityOf(one, field), identityOf(other, field));
+
 /** The patch that sets a field to what it is in `wire`. */
 export function partOf(wire: WireListing, field: ListingField): WireListing {
   const [part] = wirePaths[field];
@@ -84,7 +110,7 @@ export function partOf(wire: WireListing, field: ListingField): WireListing {
 }
 
 const patches: {
-  [Field in EditableField]: (value: ListingValues[Field], current: WireListing) => WireListing;
+  [Field in SimpleField]: (value: ListingValues[Field], current: WireListing) => WireListing;
 } = {
   name: title => ({ title }),
   openStatus: status => ({ openInfo: { status: wireStatuses[status] } }),
@@ -95,11 +121,25 @@ const patches: {
   hours: periods => ({ regularHours: { periods: wireHours(periods) } }),
 };
 
-export const fieldPatch = <Field extends EditableField>(
+export const fieldPatch = <Field extends SimpleField>(
   current: WireListing,
   field: Field,
   value: ListingValues[Field],
 ): WireListing => patches[field](value, current);
+
+/** The address is written whole, so its country and language must go along. */
+export function addressPatch(current: WireListing, address: PostalAddress): WireListing {
+  const parts = Object.entries({ ...current.storefrontAddress, ...address });
+  return { storefrontAddress: Object.fromEntries(parts.filter(([, value]) => value !== '')) };
+}
+
+/** The categories are written together, so the additional ones must go along. */
+export function categoryPatch({ categories }: WireListing, name: string): WireListing {
+  const additionalCategories = categories?.additionalCategories?.filter(
+    other => other.name !== name,
+  );
+  return { categories: { primaryCategory: { name }, additionalCategories } };
+}
 
 /** The whole list with one date replaced. A day that is neither closed nor has hours leaves it. */
 export function specialDayPatch(current: WireListing, day: SpecialDay): WireListing {

@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import {
-  editableFields,
   listingErrors,
+  simpleFields,
   type ApprovalInput,
+  type PostalAddress,
   type SpecialDayInput,
 } from '@shopbell/shared/api/listing';
 import type { SpecialDay } from '@shopbell/shared/listing/hours';
@@ -12,13 +13,16 @@ import type { Day } from '@shopbell/shared/numbers/calendar';
 import { AppError } from '../../common/app-error';
 import type { ShopCaller } from '../../common/http/access';
 import {
+  addressPatch,
+  agreeOn,
+  categoryPatch,
   fieldPatch,
   specialDayPatch,
-  textOf,
   type WireListing,
 } from '../../integrations/google/listing-fields';
 import { ChangeLog } from '../changes/change-log';
 import { ListingFacts } from '../listing-facts';
+import { withStorefront } from '../refusals';
 import { FieldWriter } from './field-writer';
 import { formatPhone } from './phone';
 
@@ -31,13 +35,21 @@ export class ApprovalsService {
   ) {}
 
   async approve(caller: ShopCaller, input: ApprovalInput): Promise<void> {
-    const [field, another] = editableFields.filter(name => name in input);
+    const [field, another] = simpleFields.filter(name => name in input);
     const value = field && input[field];
     if (!field || another || value === undefined) throw new AppError(listingErrors.one_field_only);
     await this.push(caller, field, current => {
       const phone = input.phone && formatPhone(input.phone, current.storefrontAddress?.regionCode);
       return fieldPatch(current, field, phone ?? value);
     });
+  }
+
+  approveAddress(caller: ShopCaller, address: PostalAddress): Promise<void> {
+    return this.push(caller, 'address', current => addressPatch(withStorefront(current), address));
+  }
+
+  approveCategory(caller: ShopCaller, categoryId: string): Promise<void> {
+    return this.push(caller, 'category', current => categoryPatch(current, categoryId));
   }
 
   async setSpecialDay(caller: ShopCaller, input: SpecialDayInput): Promise<void> {
@@ -66,8 +78,7 @@ export class ApprovalsService {
     return this.writer.write(caller.shopId, field, ({ current, googleEdits }) => {
       const patch = patchFor(current);
       const isAlreadyFixed =
-        textOf(patch, field) === textOf(current, field) &&
-        !googleEdits.some(edit => edit.field === field);
+        agreeOn(field, patch, current) && !googleEdits.some(edit => edit.field === field);
       if (isAlreadyFixed) return null;
       return { patch, record: written => this.changes.recordEdit(caller, field, current, written) };
     });

@@ -1,11 +1,20 @@
 import { Controller } from '@nestjs/common';
-import { ApprovalInput, DayInput, listingApi, SpecialDayInput } from '@shopbell/shared/api/listing';
+import {
+  ApprovalInput,
+  CategoryInput,
+  CategoryQuery,
+  DayInput,
+  listingApi,
+  PostalAddress,
+  SpecialDayInput,
+} from '@shopbell/shared/api/listing';
 import { Access, type ShopCaller } from '../../common/http/access';
 import { CalledBy, Input, Serves } from '../../common/http/route';
 import { ListingSyncJobs } from '../sync/listing-sync.jobs';
 import { ApprovalsService } from './approvals.service';
 import { DescriptionWriter } from './description-writer';
 import { ListingService } from './listing.service';
+import { LookupsService } from './lookups.service';
 
 @Controller()
 export class ListingController {
@@ -13,6 +22,7 @@ export class ListingController {
     private readonly listing: ListingService,
     private readonly sync: ListingSyncJobs,
     private readonly approvals: ApprovalsService,
+    private readonly lookups: LookupsService,
     private readonly descriptions: DescriptionWriter,
   ) {}
 
@@ -29,6 +39,28 @@ export class ListingController {
   @Serves(listingApi.approve, Access.shop('manage'))
   async approve(@CalledBy() caller: ShopCaller, @Input() input: ApprovalInput) {
     await this.approvals.approve(caller, input);
+    return this.read(caller);
+  }
+
+  @Serves(listingApi.readAddress, Access.shop('manage'))
+  readAddress(@CalledBy() { shopId }: ShopCaller) {
+    return this.lookups.address(shopId);
+  }
+
+  @Serves(listingApi.approveAddress, Access.shop('manage'))
+  async approveAddress(@CalledBy() caller: ShopCaller, @Input() address: PostalAddress) {
+    await this.approvals.approveAddress(caller, address);
+    return this.read(caller);
+  }
+
+  @Serves(listingApi.findCategories, Access.shop('manage'))
+  async findCategories(@CalledBy() caller: ShopCaller, @Input() { search }: CategoryQuery) {
+    return { items: await this.lookups.categories(caller, search) };
+  }
+
+  @Serves(listingApi.approveCategory, Access.shop('manage'))
+  async approveCategory(@CalledBy() caller: ShopCaller, @Input() { categoryId }: CategoryInput) {
+    await this.approvals.approveCategory(caller, categoryId);
     return this.read(caller);
   }
 

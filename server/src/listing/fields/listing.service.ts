@@ -22,7 +22,7 @@ export class ListingService {
   ) {}
 
   async read(shopId: string): Promise<Listing> {
-    const listing = (await this.facts.of(shopId)) ?? (await this.readFirst(shopId));
+    const listing = await this.stored(shopId);
     const changed = (await this.changes.alertsOf(shopId)).map(({ field }) => field);
     const checks = editableFields.map(field => [field, checkField(listing, field, changed)]);
     const values = listingFields.map(field => [field, listing[field]]);
@@ -32,6 +32,10 @@ export class ListingService {
       alerts: changed.length,
       today: await this.facts.today(shopId),
     };
+  }
+
+  async stored(shopId: string): Promise<StoredListing> {
+    return (await this.facts.of(shopId)) ?? this.readFirst(shopId);
   }
 
   private async readFirst(shopId: string): Promise<StoredListing> {

@@ -8,7 +8,7 @@ const JAPANESE_CITY = /^[^区]+?市市?(.{1,4}?区)?|^.+?[区町村]/;
 const localityOf = ({ locality, addressLines = [], administrativeArea = '' }: WireAddress) =>
   locality ?? addressLines[0]?.match(JAPANESE_CITY)?.[0] ?? administrativeArea;
 
-export const placeOf = ({ storefrontAddress: address = {} }: WireListing): Place => ({
+export const placeOf = ({ storefrontAddress: address = {}, serviceArea }: WireListing): Place => ({
   locality: localityOf(address),
-  regionCode: address.regionCode ?? '',
+  regionCode: address.regionCode ?? serviceArea?.regionCode ?? '',
 });
