@@ -1,6 +1,7 @@
 import { Any, LessThan } from 'typeorm';
 import type { NotificationKind } from '@shopbell/shared/api/notifications';
 import { DAY, HOUR } from '@shopbell/shared/durations';
+import { Jobs } from '../../../server/src/common/jobs/jobs';
 import { isDaytime } from '../../../server/src/common/shop-time';
 import { DeliveryService } from '../../../server/src/notifications/delivery.service';
 import { NoticeEntity } from '../../../server/src/notifications/entities/notice.entity';
@@ -42,6 +43,7 @@ async function retellWaitingReviews({ app, database, clock }: StandIn, shopId: s
   const delivery = new DeliveryService(
     database,
     past,
+    app.get(Jobs),
     new Situations(database, past),
     app.get(Recipients),
     app.get(LiveService),
@@ -57,7 +59,7 @@ async function retellWaitingReviews({ app, database, clock }: StandIn, shopId: s
   }
   for (const { createdAt } of waiting) {
     past.hold(firstDaytimeFrom(createdAt, timeZone));
-    if (past.now() < clock.now()) await delivery.deliverFor([{ shopId }]);
+    if (past.now() < clock.now()) await delivery.deliverFor({ shopId });
   }
 }
 

@@ -8,6 +8,7 @@ import { ReviewEntity } from '../reviews/entities/review.entity';
 import type { AboutShop } from '../shops/shops.events';
 import { AutoReplier } from './auto-replier';
 import { AutopilotSettingsService } from './autopilot-settings.service';
+import { Backfill } from './backfill';
 import { CaseBook } from './case-book';
 
 /** One at a time for each shop, so that every reply is compared with the one sent before it. */
@@ -17,12 +18,10 @@ const runJob: JobKind<AboutShop> = {
   uniqueBy: ({ shopId }) => shopId,
 };
 
-const SHOPS_WITH_WORK = `
+const SHOPS_WITH_DUE_CASES = `
   SELECT a."shopId" FROM autopilots a JOIN shops s ON s.id = a."shopId"
-  WHERE a.enabled AND s."linkState" = 'linked' AND (
-    a.backfill
-    OR EXISTS (SELECT FROM autopilot_cases c WHERE c."shopId" = a."shopId" AND c."dueAt" <= $1)
-  )`;
+  WHERE a.enabled AND s."linkState" = 'linked'
+    AND EXISTS (SELECT FROM autopilot_cases c WHERE c."shopId" = a."shopId" AND c."dueAt" <= $1)`;
 
 @Injectable()
 export class AutopilotJobs {
@@ -32,6 +31,7 @@ export class AutopilotJobs {
     private readonly jobs: Jobs,
     private readonly settings: AutopilotSettingsService,
     private readonly cases: CaseBook,
+    private readonly backfill: Backfill,
     private readonly replier: AutoReplier,
   ) {}
 
@@ -52,8 +52,8 @@ export class AutopilotJobs {
 
   @Sweep('queue-autopilot', '*/5 * * * *')
   async queueShops(): Promise<void> {
-    const shops = await this.database.rows<AboutShop>(SHOPS_WITH_WORK, [this.clock.now()]);
-    await this.jobs.enqueue(runJob, ...shops);
+    const shops = await this.database.rows<AboutShop>(SHOPS_WITH_DUE_CASES, [this.clock.now()]);
+    await this.jobs.enqueue(runJob, ...shops, ...(await this.backfill.dueShops()));
   }
 
   @OnJob(runJob)

@@ -1,10 +1,11 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { DAY, HOUR } from '@shopbell/shared/durations';
 import { autopilotStandIn, backlog, praise } from '../../../test/helpers/autopilot';
 import { GOOD_REPLY } from '../../../test/helpers/drafting';
 import { Settings } from '../common/config/settings';
 import { Worker } from '../common/jobs/worker';
 import { createServer } from '../create-server';
+import { AutoReplier } from './auto-replier';
 import { AutopilotJobs } from './autopilot.jobs';
 import { backfillTurns } from './backfill-turns';
 
@@ -44,6 +45,19 @@ test('it goes newest first, spread over the day, ten a day, and new reviews cost
   expect(await shop.status()).toMatchObject({ sentToday: 0, backfillRemaining: 2 });
   await api.settle('2026-03-11T01:00Z');
   expect(await shop.status()).toMatchObject({ sentToday: 2, backfillRemaining: 0 });
+});
+
+test('a shop gets no job before its day begins, or once its backlog is answered', async () => {
+  const shop = await shopWith({ backfill: true }, ratings(2));
+  const steps = vi.spyOn(app.get(AutoReplier), 'step');
+  await api.settle('2026-03-10T23:59Z');
+  expect(steps).not.toHaveBeenCalled();
+
+  await passTime(2 * HOUR);
+  expect(await shop.answered()).toHaveLength(2);
+  steps.mockClear();
+  await passTime(HOUR);
+  expect(steps).not.toHaveBeenCalled();
 });
 
 test('a review that came in the instant before consent is not lost', async () => {

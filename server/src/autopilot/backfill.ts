@@ -5,17 +5,30 @@ import { Database } from '../common/database/database';
 import { PreparationService } from '../drafts/preparation.service';
 import { ReviewEntity } from '../reviews/entities/review.entity';
 import type { ShopEntity } from '../shops/entities/shop.entity';
+import type { AboutShop } from '../shops/shops.events';
 import { backfillTurns } from './backfill-turns';
 import { CaseBook } from './case-book';
 import { DayTally } from './day-tally';
-import { AutopilotCaseEntity } from './entities/autopilot-case.entity';
 import type { AutopilotEntity } from './entities/autopilot.entity';
 
 /** A held review costs no turn, so a model that only repeats itself would read the whole backlog. */
 const CASES_PER_DAY = 4 * BACKFILL_PER_DAY;
 
-/** Every review that autopilot did not take up on its arrival. */
-const NOT_NEW = '(review.isBacklog OR review.createdAt < :since OR review.arrivedAt <= :since)';
+/** SQL for a `review` that autopilot may answer, and did not take up on its arrival. */
+const isCandidate = ({ minStars, since, now }: Record<'minStars' | 'since' | 'now', string>) => `
+  NOT review.answered AND NOT review."everAnswered" AND NOT review."isComplaint"
+  AND review."deletedAt" IS NULL AND review."blankedDigest" IS NULL AND review."flagReason" IS NULL
+  AND review.stars >= ${minStars} AND review."createdAt" < ${now}
+  AND (review."isBacklog" OR review."createdAt" < ${since} OR review."arrivedAt" <= ${since})
+  AND NOT EXISTS (SELECT FROM autopilot_cases WHERE "reviewId" = review.id)`;
+
+const SHOPS_WITH_CANDIDATES = `
+  SELECT a."shopId", a."backfillSince", s."timeZone" FROM autopilots a JOIN shops s ON s.id = a."shopId"
+  WHERE a."backfillSince" IS NOT NULL AND s."linkState" = 'linked' AND EXISTS (
+    SELECT FROM reviews review WHERE review."shopId" = a."shopId"
+      AND ${isCandidate({ minStars: 'a."minStars"', since: 'a."agreedAt"', now: '$1' })})`;
+
+type BackfillingShop = AboutShop & { backfillSince: Date; timeZone: string };
 
 /** Feeds autopilot the reviews that were written before it was turned on. */
 @Injectable()
@@ -27,6 +40,15 @@ export class Backfill {
     private readonly cases: CaseBook,
     private readonly tally: DayTally,
   ) {}
+
+  /** The shops that have older reviews left, and whose day of turns has begun. */
+  async dueShops(): Promise<AboutShop[]> {
+    const now = this.clock.now();
+    const shops = await this.database.rows<BackfillingShop>(SHOPS_WITH_CANDIDATES, [now]);
+    return shops
+      .filter(({ backfillSince, timeZone }) => backfillTurns(backfillSince, now, timeZone) > 0)
+      .map(({ shopId }) => ({ shopId }));
+  }
 
   /** How many replies it may send at this moment. */
   async turnsLeft(shop: ShopEntity, { backfillSince }: AutopilotEntity): Promise<number> {
@@ -65,12 +87,8 @@ export class Backfill {
     return this.database
       .repository(ReviewEntity)
       .createQueryBuilder('review')
-      .leftJoin(AutopilotCaseEntity, 'taken', 'taken.reviewId = review.id')
-      .where({ shopId, answered: false, everAnswered: false, isComplaint: false })
-      .andWhere('review.deletedAt IS NULL AND review.blankedDigest IS NULL')
-      .andWhere('review.flagReason IS NULL AND taken.reviewId IS NULL')
-      .andWhere('review.stars >= :minStars', { minStars })
-      .andWhere('review.createdAt < :now', { now })
-      .andWhere(NOT_NEW, { since: enabled ? agreedAt : now });
+      .where({ shopId })
+      .andWhere(isCandidate({ minStars: ':minStars', since: ':since', now: ':now' }))
+      .setParameters({ minStars, since: enabled ? agreedAt : now, now });
   }
 }

@@ -5,11 +5,13 @@ import type { AboutKeyword } from '../keywords/keywords.events';
 import type { AboutShop } from '../shops/shops.events';
 import { DiagnosisTurnEntity, type Measure } from './entities/diagnosis-turn.entity';
 
+// Assistants are asked about the shop's town, so without one its turn would stay due for ever.
 const dueQuery = `
   SELECT k.id AS "keywordId", "shopId"
   FROM keywords k JOIN links USING ("shopId")
   WHERE ($3::uuid IS NULL OR "shopId" = $3) AND "placeId" IS NOT NULL AND NOT EXISTS (
-    SELECT FROM diagnosis_turns WHERE "keywordId" = k.id AND measure = $1 AND "dueAt" > $2)`;
+    SELECT FROM diagnosis_turns WHERE "keywordId" = k.id AND measure = $1 AND "dueAt" > $2)
+    AND ($1 = 'rank' OR EXISTS (SELECT FROM listings WHERE "shopId" = k."shopId" AND place->>'locality' <> ''))`;
 
 @Injectable()
 export class DiagnosisSchedule {

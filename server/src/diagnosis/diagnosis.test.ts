@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { diagnosisApi } from '@shopbell/shared/api/diagnosis';
 import { keywordsApi } from '@shopbell/shared/api/keywords';
 import { DAY, HOUR, MINUTE, WEEK } from '@shopbell/shared/durations';
@@ -7,6 +7,7 @@ import { finishJobs } from '../../../dev/stand-in/settle';
 import { ownStandIn } from '../../../test/helpers/stand-in';
 import { ShopEntity } from '../shops/entities/shop.entity';
 import { AioRunEntity } from './entities/aio-run.entity';
+import { RunStarter } from './mentions/run-starter';
 
 const { api, standIn } = await ownStandIn();
 const { clock, database } = standIn;
@@ -156,6 +157,16 @@ describe('mentions', () => {
     expect(await shop.ranks()).toMatchObject(unmeasured);
     expect(await shop.mentions()).toMatchObject(unmeasured);
     expect((await shop.start(shop.ids[0])).body.code).toBe('aio_not_located');
+  });
+
+  test('a shop with no town is not taken up again by every sweep', async () => {
+    const listing = { storefrontAddress: { regionCode: 'JP' } };
+    const shop = await newShop({ keywords: ['gyoza'], listing });
+    await pass(HOUR);
+    expect(await shop.mentions()).toMatchObject({ obstacle: 'not_located' });
+    const starts = vi.spyOn(standIn.app.get(RunStarter), 'startDue');
+    await pass(HOUR);
+    expect(starts).not.toHaveBeenCalled();
   });
 
   test('a run whose job was lost is finished by the next sweep', async () => {

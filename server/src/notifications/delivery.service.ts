@@ -3,7 +3,8 @@ import { ArrayOverlap, LessThan } from 'typeorm';
 import { DAY } from '@shopbell/shared/durations';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
-import { Sweep } from '../common/jobs/declarations';
+import { OnJob, Sweep, type JobKind } from '../common/jobs/declarations';
+import { Jobs } from '../common/jobs/jobs';
 import type { ShopEntity } from '../shops/entities/shop.entity';
 import type { AboutShop } from '../shops/shops.events';
 import { compose, isUrgent, type Situation } from './compose';
@@ -16,31 +17,37 @@ import { MAIL_AFTER } from './urgent-mail.jobs';
 
 const KEPT_FOR = 90 * DAY;
 
+export const deliverJob: JobKind<AboutShop> = {
+  name: 'deliver-shop-notices',
+  concurrency: 4,
+  uniqueBy: ({ shopId }) => shopId,
+};
+
 /** Turns the notices that are due into notifications, for shops where it is daytime. */
 @Injectable()
 export class DeliveryService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly jobs: Jobs,
     private readonly situations: Situations,
     private readonly recipients: Recipients,
     private readonly live: LiveService,
   ) {}
 
   @Sweep('deliver-notices')
-  async deliverWaiting(): Promise<void> {
-    await this.deliverFor(
-      await this.database.rows(`SELECT DISTINCT "shopId" FROM notices WHERE "dueAt" <= $1`, [
-        this.clock.now(),
-      ]),
+  async queueWaiting(): Promise<void> {
+    const shops = await this.situations.dueInDaytime(
+      `SELECT "shopId" FROM notices WHERE "dueAt" <= $1`,
     );
+    await this.jobs.enqueue(deliverJob, ...shops);
   }
 
-  async deliverFor(shops: AboutShop[]): Promise<void> {
-    for (const shop of await this.situations.shopsInDaytime(shops)) {
-      // Two processes at once could each take part of a night, and make two bundles.
-      await this.database.exclusively(`notices of ${shop.id}`, () => this.deliver(shop));
-    }
+  @OnJob(deliverJob)
+  async deliverFor({ shopId }: AboutShop): Promise<void> {
+    const shop = await this.situations.shopInDaytime(shopId);
+    // Two processes at once could each take part of a night, and make two bundles.
+    if (shop) await this.database.exclusively(`notices of ${shopId}`, () => this.deliver(shop));
   }
 
   private async deliver(shop: ShopEntity): Promise<void> {

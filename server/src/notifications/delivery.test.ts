@@ -1,15 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { autopilotApi } from '@shopbell/shared/api/autopilot';
 import { changesApi } from '@shopbell/shared/api/listing';
 import { notificationsApi } from '@shopbell/shared/api/notifications';
 import { repliesApi } from '@shopbell/shared/api/replies';
 import { HOUR, MINUTE } from '@shopbell/shared/durations';
+import { until } from '../../../test/helpers/drafting';
 import { notifyingStandIn, tokyo } from '../../../test/helpers/notified-shop';
 import { numberedReviews } from '../../../test/helpers/review-shop';
+import { Mailer } from '../integrations/mail/mailer';
 import { DeliveryService } from './delivery.service';
 import { NoticesJobs } from './notices.jobs';
 import { NoticesService } from './notices.service';
+import { Recipients } from './recipients';
 
 const { api, standIn, addShop, passTime } = await notifyingStandIn();
 
@@ -59,7 +62,7 @@ describe('reviews', () => {
     expect(await shop.inbox()).toEqual([]);
 
     standIn.clock.hold(tokyo(11, '09:00'));
-    await Promise.all([1, 2, 3].map(() => standIn.app.get(DeliveryService).deliverWaiting()));
+    await Promise.all([1, 2, 3].map(() => standIn.app.get(DeliveryService).deliverFor(shop)));
     await api.settle(tokyo(11, '09:01'));
     expect(await shop.inbox()).toMatchObject([
       {
@@ -165,6 +168,20 @@ describe('reviews', () => {
 });
 
 describe('other news', () => {
+  test('a shop whose delivery fails holds back no other’s', async () => {
+    const shops = [await addShop(), await addShop(), await addShop()];
+    await passTime(10 * HOUR);
+    for (const shop of shops) await shop.raise('backlog_imported');
+    const recipients = standIn.app.get(Recipients);
+    let failing;
+    vi.spyOn(recipients, 'of').mockImplementation(async shopId => {
+      if (shopId === (failing ??= shopId)) throw new Error('Broken');
+      return Recipients.prototype.of.call(recipients, shopId);
+    });
+    await passTime(11 * HOUR);
+    expect((await Promise.all(shops.map(shop => shop.kinds()))).flat()).toHaveLength(2);
+  });
+
   test('a broken link is told once, and not at all if it is mended before the morning', async () => {
     const [broken, mended] = [await addShop(), await addShop()];
     for (const { shopId } of [broken, mended]) await api.changeGoogle(shopId, { revoked: true });
@@ -214,6 +231,18 @@ describe('mail', () => {
     expect(letter.text).not.toContain('4-star');
     await passTime(HOUR);
     expect(await shop.mail()).toHaveLength(1);
+  });
+
+  test('a letter that stalls holds back no other shop’s', async () => {
+    const shops = [await addShop(), await addShop()];
+    for (const shop of shops) await shop.raise('post_failed', randomUUID());
+    const letters = async () => (await Promise.all(shops.map(shop => shop.mail()))).flat();
+    let sentMeanwhile;
+    vi.spyOn(standIn.app.get(Mailer), 'send').mockImplementationOnce(async () => {
+      sentMeanwhile = await until(async () => (await letters()).length);
+    });
+    await passTime(30 * MINUTE);
+    expect(sentMeanwhile).toBe(1);
   });
 
   test('what has been seen or answered is not mailed', async () => {

@@ -178,7 +178,7 @@ describe('the live stream', () => {
       const [here, there] = [await listen(shop), await listen(shop, await second.getUrl())];
 
       clock.hold(tokyo(11, '09:00'));
-      await second.get(DeliveryService).deliverWaiting();
+      await second.get(DeliveryService).deliverFor(shop);
       expect([await here(), await there()]).toEqual(['collect', 'collect']);
       await second.close();
       expect(await there()).toBe('ended');

@@ -22,7 +22,7 @@ export class NoticesService {
   raise(notice: Notice): Promise<void> {
     return this.database.transaction(async () => {
       await this.plan(notice, this.clock.now());
-      await this.delivery.deliverFor([notice]);
+      await this.delivery.deliverFor(notice);
     });
   }
 

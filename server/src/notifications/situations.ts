@@ -5,6 +5,7 @@ import { Database } from '../common/database/database';
 import { isDaytime } from '../common/shop-time';
 import { ReviewEntity } from '../reviews/entities/review.entity';
 import { ShopEntity } from '../shops/entities/shop.entity';
+import type { AboutShop } from '../shops/shops.events';
 import type { Situation } from './compose';
 
 /** Reads what decides whether news is told now: the hour at its shop, and the state of its subject. */
@@ -15,11 +16,22 @@ export class Situations {
     private readonly clock: Clock,
   ) {}
 
-  async shopsInDaytime(news: { shopId: string }[]): Promise<ShopEntity[]> {
-    if (news.length === 0) return [];
-    const ids = [...new Set(news.map(({ shopId }) => shopId))];
-    const shops = await this.database.repository(ShopEntity).findBy({ id: Any(ids) });
-    return shops.filter(({ timeZone }) => isDaytime(timeZone, this.clock.now()));
+  /** Null at night, and once the shop is gone. */
+  async shopInDaytime(shopId: string): Promise<ShopEntity | null> {
+    const shop = await this.database.repository(ShopEntity).findOneBy({ id: shopId });
+    return shop && isDaytime(shop.timeZone, this.clock.now()) ? shop : null;
+  }
+
+  /** `dueShopIds` is SQL, in which $1 is the time. */
+  async dueInDaytime(dueShopIds: string): Promise<AboutShop[]> {
+    const now = this.clock.now();
+    const zones = await this.database.rows<{ timeZone: string; ids: string[] }>(
+      `SELECT "timeZone", array_agg(id) AS ids FROM shops WHERE id IN (${dueShopIds}) GROUP BY 1`,
+      [now],
+    );
+    return zones
+      .filter(({ timeZone }) => isDaytime(timeZone, now))
+      .flatMap(({ ids }) => ids.map(shopId => ({ shopId })));
   }
 
   async of(shop: ShopEntity, subjectIds: string[]): Promise<Situation> {

@@ -1,12 +1,14 @@
 import { Injectable, Logger } from '@nestjs/common';
-import { Any, LessThanOrEqual, MoreThan } from 'typeorm';
+import { Any, MoreThan } from 'typeorm';
 import { DAY, MINUTE } from '@shopbell/shared/durations';
 import { UserDirectory } from '../accounts/user-directory';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
-import { Sweep } from '../common/jobs/declarations';
+import { OnJob, Sweep, type JobKind } from '../common/jobs/declarations';
+import { Jobs } from '../common/jobs/jobs';
 import { Mailer } from '../integrations/mail/mailer';
 import type { ShopEntity } from '../shops/entities/shop.entity';
+import type { AboutShop } from '../shops/shops.events';
 import { isUrgent } from './compose';
 import { NotificationEntity } from './entities/notification.entity';
 import { hears, Recipients } from './recipients';
@@ -17,12 +19,20 @@ export const MAIL_AFTER = 30 * MINUTE;
 const RETRY_AFTER = 10 * MINUTE;
 const RETRY_FOR = DAY;
 
+// An outage at Google gives every shop urgent news at once, and a letter is mostly waiting.
+export const urgentMailJob: JobKind<AboutShop> = {
+  name: 'mail-urgent-news',
+  concurrency: 8,
+  uniqueBy: ({ shopId }) => shopId,
+};
+
 /** Nothing can wake a closed app promptly, so urgent news that stays unseen is also mailed. */
 @Injectable()
 export class UrgentMailJobs {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly jobs: Jobs,
     private readonly mailer: Mailer,
     private readonly users: UserDirectory,
     private readonly situations: Situations,
@@ -30,15 +40,17 @@ export class UrgentMailJobs {
   ) {}
 
   @Sweep('mail-unseen-notifications')
-  async mailUnseen(): Promise<void> {
-    const due = await this.database.repository(NotificationEntity).find({
-      select: { shopId: true },
-      where: { mailDueAt: LessThanOrEqual(this.clock.now()) },
-    });
-    for (const shop of await this.situations.shopsInDaytime(due)) await this.mailPeopleOf(shop);
+  async queueUnseen(): Promise<void> {
+    const shops = await this.situations.dueInDaytime(
+      `SELECT "shopId" FROM notifications WHERE "mailDueAt" <= $1`,
+    );
+    await this.jobs.enqueue(urgentMailJob, ...shops);
   }
 
-  private async mailPeopleOf(shop: ShopEntity): Promise<void> {
+  @OnJob(urgentMailJob)
+  async mailPeopleOf({ shopId }: AboutShop): Promise<void> {
+    const shop = await this.situations.shopInDaytime(shopId);
+    if (!shop) return;
     // Taken before sending, so that neither a crash nor another process mails them again.
     const taken = await this.database.rows<NotificationEntity>(
       `UPDATE notifications SET "mailDueAt" = NULL WHERE "shopId" = $1 AND "mailDueAt" <= $2 RETURNING *`,

@@ -4,6 +4,7 @@ import { DAY, HOUR, MINUTE, SECOND } from '@shopbell/shared/durations';
 import { finishJobs, runSweeps } from '../../../dev/stand-in/settle';
 import { addPostingShop, afterNoon, NOON } from '../../../test/helpers/posting-shop';
 import { ownStandIn } from '../../../test/helpers/stand-in';
+import { Settings } from '../common/config/settings';
 import { GoogleError } from '../integrations/google/google-error';
 import { GooglePosts } from '../integrations/google/google-posts';
 import { ShopEntity } from '../shops/entities/shop.entity';
@@ -285,4 +286,19 @@ test('posts made on Google are listed, read-only, and dropped after 30 unread da
   await api.changeGoogle(shopId, { revoked: true });
   await api.settle(afterNoon(31 * DAY));
   expect(await shop.posts()).toEqual([]);
+});
+
+test('lists are read within a tenth of Google’s budget, and each shop gets its turn', async () => {
+  for (const { shopId } of [await addPostingShop(api), await addPostingShop(api)])
+    onTestFinished(() => standIn.database.repository(ShopEntity).delete(shopId));
+  const settings = standIn.app.get(Settings);
+  const { GOOGLE_REQUESTS_PER_MINUTE } = settings;
+  onTestFinished(() => void Object.assign(settings, { GOOGLE_REQUESTS_PER_MINUTE }));
+  settings.GOOGLE_REQUESTS_PER_MINUTE = 20;
+
+  const reads = vi.spyOn(google, 'listAll').mockClear();
+  await sweepAfter(6 * HOUR);
+  expect(reads).toHaveBeenCalledTimes(2);
+  await sweepAfter(6 * HOUR + MINUTE);
+  expect(new Set(reads.mock.calls.map(([access]) => access.locationId)).size).toBe(3);
 });

@@ -3,14 +3,15 @@ import { Injectable } from '@nestjs/common';
 import { HOUR, MINUTE, SECOND } from '@shopbell/shared/durations';
 import { nextAttemptAt } from '../../common/back-off';
 import { Clock } from '../../common/clock';
+import { Settings } from '../../common/config/settings';
 import { Database } from '../../common/database/database';
+import { turnsPerMinute } from '../../link/google-budget';
 import { LINK_WORKS } from '../../link/link-state';
 import type { AboutShop } from '../../shops/shops.events';
 import { PostSyncEntity } from '../entities/post-sync.entity';
 
 const waits = { shortest: MINUTE, longest: 6 * HOUR };
 const FRESH_FOR = 15 * SECOND;
-const SHOPS_PER_SWEEP = 30;
 
 /** Decides when a shop's posts are read from Google. */
 @Injectable()
@@ -18,6 +19,7 @@ export class PostSyncLog {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly settings: Settings,
   ) {}
 
   dueShops(): Promise<AboutShop[]> {
@@ -25,7 +27,7 @@ export class PostSyncLog {
       `SELECT shops.id AS "shopId" FROM shops LEFT JOIN post_syncs sync ON sync."shopId" = shops.id
        WHERE ${LINK_WORKS} AND (sync."dueAt" IS NULL OR sync."dueAt" <= $1)
        ORDER BY sync."dueAt" NULLS FIRST LIMIT $2`,
-      [this.clock.now(), SHOPS_PER_SWEEP],
+      [this.clock.now(), turnsPerMinute(this.settings, 'postLists')],
     );
   }
 

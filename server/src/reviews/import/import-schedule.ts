@@ -3,9 +3,9 @@ import { SECOND } from '@shopbell/shared/durations';
 import { Clock } from '../../common/clock';
 import { Settings } from '../../common/config/settings';
 import { Database } from '../../common/database/database';
+import { turnsPerMinute } from '../../link/google-budget';
 import { LINK_WORKS } from '../../link/link-state';
 import type { AboutShop } from '../../shops/shops.events';
-import { turnsPerMinute } from './budget';
 import type { ReviewAtGoogle } from './review-mirror';
 
 /** Turns are given out once a minute, a little early or late, so this is every second turn. */

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { Settings } from '../../common/config/settings';
-import { turnsPerMinute } from './budget';
+import { turnsPerMinute } from '../../link/google-budget';
 
 /** A person's requests go ahead of background work, so pull to refresh has to keep to a share. */
 @Injectable()

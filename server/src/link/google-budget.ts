@@ -1,4 +1,4 @@
-import type { Settings } from '../../common/config/settings';
+import type { Settings } from '../common/config/settings';
 
 /** Of each minute's requests to Google. A full import counts once here, but reads many pages. */
 const shares = {
@@ -7,6 +7,7 @@ const shares = {
   refreshesOfOneShop: 0.02,
   moderation: 0.1,
   fullImports: 0.01,
+  postLists: 0.1,
 };
 
 export const turnsPerMinute = (settings: Settings, work: keyof typeof shares): number =>
