@@ -104,8 +104,8 @@ export const analyticsApi = {
   searchTerms: get('/shops/:shopId/search-terms', RangeQuery).returns<SearchTerms>(),
   reviews: get('/shops/:shopId/review-analytics', RangeQuery).returns<ReviewAnalytics>(),
   /**
-   * For when Home or Analytics opens. It answers once Google has, or at once after a recent sync.
-   * A failure at Google is no error here: it shows as `refreshFailed`.
+   * For when Home or Analytics opens. It answers once Google has, or at once after a recent sync
+   * or repeated failures. A failure at Google is no error here: it shows as `refreshFailed`.
    */
   refresh: post('/shops/:shopId/metrics/refresh').returns<Freshness>(),
 };

@@ -55,6 +55,8 @@ test('a failed refresh keeps the dated figures, and coming back updates them', a
   await expect(tile(page, 'Calls')).toContainText('+80');
 
   await demo.api.clearFaults();
+  const later = { now: '2026-05-23T03:15Z', exceptShops: [shop.shopId] };
+  await demo.api.control('POST', '/settle', later);
   await tab(page, 'More').click();
   await tab(page, 'Home').click();
   await expect(tile(page, 'Calls')).toContainText('+89');

@@ -1,7 +1,8 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { Between } from 'typeorm';
-import { DAY, HOUR } from '@shopbell/shared/durations';
+import { DAY, HOUR, MINUTE } from '@shopbell/shared/durations';
 import { addDays, addMonths, later, type Span } from '@shopbell/shared/numbers/calendar';
+import { waitAfter } from '../../common/back-off';
 import { Clock } from '../../common/clock';
 import { Database } from '../../common/database/database';
 import { dayIn } from '../../common/shop-time';
@@ -11,11 +12,13 @@ import { LinkAccessService } from '../../link/link-access.service';
 import { LINK_WORKS } from '../../link/link-state';
 import type { AboutShop } from '../../shops/shops.events';
 import { MetricDayEntity } from '../entities/metric-day.entity';
+import { MetricSyncEntity } from '../entities/metric-sync.entity';
 import { ShopBasisService, type ShopBasis } from '../shop-basis.service';
 
 const HISTORY_MONTHS = 18;
 /** Google revises a day for about this long. */
 const REVISION_DAYS = 14;
+const LONGEST_REST = 15 * MINUTE;
 
 @Injectable()
 export class MetricSyncService {
@@ -57,13 +60,21 @@ export class MetricSyncService {
     );
   }
 
+  lastAttempt(shopId: string): Promise<MetricSyncEntity | null> {
+    return this.database.repository(MetricSyncEntity).findOneBy({ shopId });
+  }
+
   private async recordAttempt(shopId: string, succeededAt: Date | null): Promise<void> {
+    const failures = succeededAt ? 0 : ((await this.lastAttempt(shopId))?.failures ?? 0) + 1;
+    // The first failure may be a stray one, and the screen offers to try again.
+    const restsUntil =
+      failures > 1 ? this.clock.after(Math.min(waitAfter(failures - 2), LONGEST_REST)) : null;
     await this.database.execute(
-      `INSERT INTO metric_syncs AS sync ("shopId", attempts, failed, "syncedAt", "dueAt")
-       VALUES ($1, 1, $2, $3, $4)
-       ON CONFLICT ("shopId") DO UPDATE SET attempts = sync.attempts + 1, failed = $2,
-         "syncedAt" = coalesce($3, sync."syncedAt"), "dueAt" = $4`,
-      [shopId, !succeededAt, succeededAt, this.clock.after(succeededAt ? DAY : HOUR)],
+      `INSERT INTO metric_syncs AS sync ("shopId", attempts, failed, failures, "restsUntil", "syncedAt", "dueAt")
+       VALUES ($1, 1, $2 > 0, $2, $3, $4, $5)
+       ON CONFLICT ("shopId") DO UPDATE SET attempts = sync.attempts + 1, failed = $2 > 0, failures = $2,
+         "restsUntil" = $3, "syncedAt" = coalesce($4, sync."syncedAt"), "dueAt" = $5`,
+      [shopId, failures, restsUntil, succeededAt, this.clock.after(succeededAt ? DAY : HOUR)],
     );
   }
 }

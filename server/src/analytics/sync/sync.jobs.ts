@@ -8,7 +8,7 @@ import { Jobs } from '../../common/jobs/jobs';
 import { hasLink } from '../../link/link-state';
 import { shopLinked } from '../../link/link.events';
 import type { AboutShop } from '../../shops/shops.events';
-import { MetricSyncEntity } from '../entities/metric-sync.entity';
+import type { MetricSyncEntity } from '../entities/metric-sync.entity';
 import { MetricSyncService } from './metric-sync.service';
 import { SearchTermSyncService } from './search-term-sync.service';
 
@@ -46,10 +46,10 @@ export class SyncJobs {
     private readonly searchTerms: SearchTermSyncService,
   ) {}
 
-  /** Syncs unless the figures are fresh, and waits for it. False if the wait ran out. */
+  /** Syncs unless it is too soon, and waits for it. False if the wait ran out. */
   async refresh(shopId: string): Promise<boolean> {
-    const last = await this.lastAttempt(shopId);
-    if (this.isFresh(last) || !(await hasLink(this.database, shopId))) return true;
+    const last = await this.metrics.lastAttempt(shopId);
+    if ((last && this.isTooSoonAfter(last)) || !(await hasLink(this.database, shopId))) return true;
     const afterAttempt = last?.attempts ?? 0;
     await this.jobs.enqueue(syncMetricsJob, { shopId, afterAttempt });
 
@@ -81,16 +81,12 @@ export class SyncJobs {
     await this.jobs.enqueue(syncMetricsJob, ...(await this.metrics.dueShops(SHOPS_PER_SWEEP)));
   }
 
-  private isFresh(last: MetricSyncEntity | null): boolean {
-    if (!last?.syncedAt || last.failed) return false;
-    return this.clock.isWithin(FRESH_FOR, last.syncedAt);
-  }
-
-  private lastAttempt(shopId: string): Promise<MetricSyncEntity | null> {
-    return this.database.repository(MetricSyncEntity).findOneBy({ shopId });
+  private isTooSoonAfter({ failed, restsUntil, syncedAt }: MetricSyncEntity): boolean {
+    if (failed) return restsUntil !== null && restsUntil > this.clock.now();
+    return syncedAt !== null && this.clock.isWithin(FRESH_FOR, syncedAt);
   }
 
   private async attemptedSince(shopId: string, attempt: number): Promise<boolean> {
-    return ((await this.lastAttempt(shopId))?.attempts ?? 0) > attempt;
+    return ((await this.metrics.lastAttempt(shopId))?.attempts ?? 0) > attempt;
   }
 }

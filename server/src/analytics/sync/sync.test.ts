@@ -1,9 +1,10 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { analyticsApi } from '@shopbell/shared/api/analytics';
 import { homeApi } from '@shopbell/shared/api/home';
 import { linkApi } from '@shopbell/shared/api/link';
 import { finishJobs, runSweeps } from '../../../../dev/stand-in/settle';
 import { everyDay, figuresStandIn, noon } from '../../../../test/helpers/figures';
+import { GooglePerformance } from '../../integrations/google/google-performance';
 
 const { api, standIn, shopAt } = await figuresStandIn();
 
@@ -106,6 +107,34 @@ describe('opening Home or Analytics', () => {
       dataThrough: '2026-03-15',
       refreshFailed: false,
     });
+  });
+
+  test('while Google keeps failing, opens ask it less and less often, until one succeeds', async () => {
+    const shop = await shopAt(noon('2026-03-10'), fiveCalls);
+    const asked = vi.spyOn(standIn.app.get(GooglePerformance), 'activeDays');
+    /** Opens twice a minute, and gives the minute of each request that it led to. */
+    async function openFor(minutes, hour) {
+      const requests = [];
+      for (let minute = 0; minute < minutes; minute++) {
+        setClock(Date.UTC(2026, 2, 10, hour, minute));
+        asked.mockClear();
+        await shop.ask(analyticsApi.refresh);
+        await finishJobs(standIn);
+        expect(await shop.ask(analyticsApi.refresh)).toMatchObject({ refreshFailed: true });
+        await finishJobs(standIn);
+        requests.push(...asked.mock.calls.map(() => minute));
+      }
+      return requests;
+    }
+
+    await failMetrics();
+    expect(await openFor(46, 4)).toEqual([0, 0, 1, 3, 7, 15, 30, 45]);
+    await api.clearFaults();
+    setClock('2026-03-10T05:00Z');
+    expect(await shop.ask(analyticsApi.refresh)).toMatchObject({ refreshFailed: false });
+    await finishJobs(standIn);
+    await failMetrics();
+    expect(await openFor(3, 6)).toEqual([0, 0, 1]);
   });
 
   test('figures outlast a broken link, and relinking catches up', async () => {

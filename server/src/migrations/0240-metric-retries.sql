@@ -1,0 +1,3 @@
+ALTER TABLE metric_syncs
+  ADD failures integer NOT NULL DEFAULT 0,
+  ADD "restsUntil" timestamptz;
