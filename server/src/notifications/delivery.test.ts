@@ -8,8 +8,10 @@ import { HOUR, MINUTE } from '@shopbell/shared/durations';
 import { until } from '../../../test/helpers/drafting';
 import { notifyingStandIn, tokyo } from '../../../test/helpers/notified-shop';
 import { numberedReviews } from '../../../test/helpers/review-shop';
+import { AutoReplier } from '../autopilot/auto-replier';
 import { Mailer } from '../integrations/mail/mailer';
 import { DeliveryService } from './delivery.service';
+import { LiveService } from './live.service';
 import { NoticesJobs } from './notices.jobs';
 import { NoticesService } from './notices.service';
 import { Recipients } from './recipients';
@@ -117,6 +119,25 @@ describe('reviews', () => {
     await passTime(30 * MINUTE);
     expect(await shop.kinds()).toEqual(['new_review', 'review_worsened']);
     expect(await shop.mail()).toHaveLength(1);
+  });
+
+  test.each([
+    ['review_below_threshold', { ...rating, stars: 3 }],
+    ['review_flagged', { ...rating, stars: 3, comment: '美味しいけど髪の毛が入っていた' }],
+    ['review_flagged', oneStar],
+    ['new_review', rating],
+  ])('with autopilot on, and however late it runs, %s rings once', async (kind, review) => {
+    const { shopId, owner, receive, kinds } = await addShop();
+    await owner.call(autopilotApi.update, { shopId, enabled: true, confirmed: true });
+    const rings = vi.spyOn(standIn.app.get(LiveService), 'ring');
+    const replier = standIn.app.get(AutoReplier);
+    vi.spyOn(replier, 'step').mockImplementationOnce(async () => {
+      await until(async () => (await kinds()).length);
+      return true;
+    });
+    await receive(tokyo(10, '13:00'), review);
+    expect(await kinds()).toEqual([kind]);
+    expect(rings).toHaveBeenCalledOnce();
   });
 
   test('one that autopilot left to a person is told again when it drops to 1 star', async () => {

@@ -2,9 +2,9 @@ import { Injectable } from '@nestjs/common';
 import { IsNull } from 'typeorm';
 import type { NotificationKind } from '@shopbell/shared/api/notifications';
 import { HOUR } from '@shopbell/shared/durations';
+import { newReviewSorted } from '../autopilot/autopilot.events';
 import { Database } from '../common/database/database';
 import { OnEvent } from '../common/jobs/declarations';
-import { newReviewScreened } from '../drafts/drafts.events';
 import { linkTakenOver, linkTroubled } from '../link/link.events';
 import { ReviewEntity } from '../reviews/entities/review.entity';
 import {
@@ -34,8 +34,8 @@ export class NoticesJobs {
     private readonly notices: NoticesService,
   ) {}
 
-  /** It waits for the verdict, so that a complaint rings once, as a complaint. */
-  @OnEvent(newReviewScreened, { name: 'announce-review' })
+  /** It waits for the verdict and for autopilot, so that a flagged review rings once, as flagged. */
+  @OnEvent(newReviewSorted, { name: 'announce-review' })
   announceReview({ shopId, reviewId }: AboutReview): Promise<void> {
     const about = { shopId, subjectId: reviewId };
     const reminder = { ...about, kind: 'reply_reminder' } as const;
