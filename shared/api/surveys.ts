@@ -72,6 +72,16 @@ export const surveyErrors = defineErrors({
   },
 });
 
+export const signUnprintable = (characters: string) =>
+  defineErrors({
+    sign_unprintable: {
+      status: 422,
+      ja: `店名の「${characters}」はPOPに印刷できません。「お店のプロフィール」で店名を変更してください。`,
+      en: `The sign can’t print “${characters}” in your shop’s name. Change the name in Shop profile.`,
+      es: `El cartel no puede imprimir «${characters}» en el nombre de tu negocio. Cámbialo en Perfil del negocio.`,
+    },
+  }).sign_unprintable;
+
 const tooFewOptions = {
   ja: '異なる選択肢を2つ以上入力してください。',
   en: 'Give at least two different options.',

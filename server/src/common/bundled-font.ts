@@ -25,6 +25,10 @@ const fileOf = (subset: string, weight: number) =>
 
 const open = (file: string) => (opened[file] ??= openSync(file) as Font);
 
+/** Joins accents to their letters. Plain NFC would also swap the old kanji forms in names for new ones. */
+export const withAccentsJoined = (text: string) =>
+  text.replace(/\P{sc=Han}+/gu, stretch => stretch.normalize());
+
 /** The bundled file that draws a character, if any does. A server may have no fonts of its own. */
 export function fontFileFor(character: string, weight: 400 | 700): string | undefined {
   const codePoint = character.codePointAt(0) ?? 0;

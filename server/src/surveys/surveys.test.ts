@@ -13,7 +13,7 @@ const { api, standIn } = await ownStandIn({
   TRUSTED_PROXIES: '127.0.0.1',
   SURVEY_ANSWERS_PER_MINUTE: String(new Settings().SURVEY_ANSWERS_PER_MINUTE),
 });
-const { owner, shopId, token } = await api.addShop({ name: '麺屋 髙﨑 🍜' });
+const { owner, shopId, token } = await api.addShop({ name: '麺屋 髙﨑' });
 standIn.clock.hold(new Date('2026-01-31T15:00Z'));
 
 const [rating, source, liked, words] = [
@@ -278,6 +278,29 @@ describe('the sign', () => {
     expect(text).toContain('麺屋髙﨑');
     expect(sign.inkBetween(250, 270)).toBeGreaterThan(0.1);
     expect(sign.inkBetween(230, 245)).toBe(0);
+  });
+
+  test.each([
+    ['김치 치킨 Kyoto', '김 치 킨'],
+    ['麺屋 🍜👨‍🍳', '🍜 👨‍🍳'],
+    ['辻\u{E0100}屋', '辻\u{E0100}'],
+  ])('for “%s” is refused, naming what cannot be printed', async (name, lacking) => {
+    const { id: surveyId } = await addSurvey();
+    await owner.call(shopsApi.update, { shopId, name });
+    expect(await owner.attempt(surveysApi.sign, { surveyId })).toMatchObject({
+      status: 422,
+      body: { code: 'sign_unprintable', message: expect.stringContaining(`「${lacking}」`) },
+    });
+  });
+
+  test.each([
+    ['Cafe\u0301\u200b♥\ufe0fPhở', 'Café♥Phở'],
+    ['\ufa19田', '\ufa19田'],
+  ])('prints “%s” as it looks', async (name, printed) => {
+    const survey = await addSurvey();
+    await owner.call(shopsApi.update, { shopId, name });
+    const { text } = await printSign(await survey.download('sign'));
+    expect(text.replace(/\s/g, '')).toContain(printed);
   });
 
   test.each(industries)('for %s is one page whose code opens the survey', async industry => {

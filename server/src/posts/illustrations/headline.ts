@@ -1,7 +1,7 @@
 import { sumBy } from '@shopbell/shared/numbers/arithmetic';
 import type { Glyph } from 'fontkit';
 import sharp from 'sharp';
-import { boldGlyphOf, UNITS_PER_EM } from '../../common/bundled-font';
+import { boldGlyphOf, UNITS_PER_EM, withAccentsJoined } from '../../common/bundled-font';
 
 // Google shows a post's picture at 4:3.
 const WIDTH = 1200;
@@ -17,7 +17,7 @@ const lineBreaks = [
   /(?<=\p{sc=Hiragana})(?<![おご])[\p{sc=Han}\p{sc=Katakana}]/gu,
 ];
 
-export const tidyHeadline = (headline: string) => headline.normalize().replace(/\s+/g, ' ');
+export const tidyHeadline = (headline: string) => withAccentsJoined(headline).replace(/\s+/g, ' ');
 
 export const isPrintable = (headline: string) => [...headline].every(boldGlyphOf);
 
