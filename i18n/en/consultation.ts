@@ -12,6 +12,10 @@ export const consultation = {
   send: 'Ask',
   stop: 'Stop',
   thinking: 'Reading your shop’s data…',
+  unbacked: {
+    title: 'Not found in your shop’s data: {{figures}}',
+    message: 'Take this as the AI’s own guess or suggestion, not as fact.',
+  },
   nextActions: 'Next steps',
   addTodo: 'Add to to-dos',
   added: 'Added to your to-dos',

@@ -12,6 +12,10 @@ export const consultation = {
   send: 'Preguntar',
   stop: 'Detener',
   thinking: 'Leyendo los datos de tu negocio…',
+  unbacked: {
+    title: 'No consta en los datos de tu negocio: {{figures}}',
+    message: 'Tómalo como una suposición o sugerencia de la IA, no como un hecho.',
+  },
   nextActions: 'Próximos pasos',
   addTodo: 'Añadir a tareas',
   added: 'Añadido a tus tareas',

@@ -12,6 +12,10 @@ export const consultation = {
   send: '送信',
   stop: '停止',
   thinking: 'お店のデータを確認しています…',
+  unbacked: {
+    title: 'お店のデータで確認できない数字：{{figures}}',
+    message: '事実ではなく、AIの推測や提案としてお読みください。',
+  },
   nextActions: '次にやること',
   addTodo: 'やることに追加',
   added: 'やることリストに追加しました',

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { NextAction } from '@shopbell/shared/api/consultation';
+import { Notice } from '../../components/Notice';
 import { Prose } from '../../components/Prose';
 import { RowGroup } from '../../components/RowGroup';
 import { Spinner } from '../../components/Spinner';
@@ -10,10 +11,16 @@ import type { ArrivingTurn } from '../../hooks/consultation/useConversation';
 import { NextActionRow } from './NextActionRow';
 
 interface Props extends ArrivingTurn {
+  unbackedFigures?: string[];
   actions?: NextAction[];
 }
 
-export const Turn = memo(function Turn({ question, text, actions = [] }: Props) {
+export const Turn = memo(function Turn({
+  question,
+  text,
+  unbackedFigures = [],
+  actions = [],
+}: Props) {
   const { t } = useTranslation();
   return (
     <View className="gap-4 px-gutter py-3">
@@ -31,6 +38,13 @@ export const Turn = memo(function Turn({ question, text, actions = [] }: Props) 
             {t('consultation.thinking')}
           </Text>
         </View>
+      )}
+      {unbackedFigures.length > 0 && (
+        <Notice
+          mood="caution"
+          title={t('consultation.unbacked.title', { figures: unbackedFigures.join(' · ') })}
+          message={t('consultation.unbacked.message')}
+        />
       )}
       {actions.length > 0 && (
         <View className="gap-2">

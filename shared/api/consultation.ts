@@ -20,6 +20,8 @@ export interface ChatTurn {
   question: string;
   /** The answer, in Markdown. */
   text: string;
+  /** The answer's figures that the shop's data does not bear out, as they are written in it. */
+  unbackedFigures: string[];
   actions: NextAction[];
   createdAt: string;
 }

@@ -30,6 +30,7 @@ test('a failed question is kept, and its answer leads to a to-do and a screen', 
   await button(page, 'Try again').click();
   await expect(shown(page, /^731$/)).toBeVisible();
   await expect(field(page, 'Your question')).toHaveValue('');
+  await expect(shown(page, 'Not found in your shop’s data')).toHaveCount(0);
 
   const title = 'Put a QR sign by the till';
   await button(page, `Add to to-dos: ${title}`).click();
@@ -48,11 +49,13 @@ test('a failed question is kept, and its answer leads to a to-do and a screen', 
   await expect(shown(page, 'Ask about your shop')).toBeVisible();
 });
 
-test('an answer fetches no image and opens no link', async ({ page }) => {
+test('an answer fetches no image, opens no link and owns up to its invented figures', async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 320, height: 640 });
   const bait = `${demo.api.url}/health?bait`;
   const text = `## Plan\n\n![x](${bait}) [![y](${bait})](${bait})\n\n1. [Tap here](${bait})\n2. <img src="${bait}">\n\n| a | b |\n|---|---|\n| 1 | \`2\` |`;
-  const turn = { id: '1', question: 'Plan?', text, actions: [] };
+  const turn = { id: '1', question: 'Plan?', text, unbackedFigures: ['2,400', '31%'], actions: [] };
   await page.route('**/shops/*/chat*', route =>
     route.fulfill({ json: { items: [turn], nextCursor: null } }),
   );
@@ -60,6 +63,7 @@ test('an answer fetches no image and opens no link', async ({ page }) => {
   page.context().on('request', request => fetched.push(request.url()));
 
   await shopInChat(page);
+  await expect(shown(page, 'Not found in your shop’s data: 2,400 · 31%')).toBeVisible();
   await shown(page, 'Tap here').click();
   await expectNoOverflow(page);
   await button(page, 'Back').click();

@@ -11,10 +11,18 @@ import { ChatTurnEntity } from './entities/chat-turn.entity';
 const rightsOf = ({ permissions, canManage }: ShopCaller): ShopNeed[] =>
   canManage ? [...permissions, 'manage'] : permissions;
 
-const present = ({ id, question, text, actions, createdAt }: ChatTurnEntity): ChatTurn => ({
+const present = ({
   id,
   question,
   text,
+  unbackedFigures,
+  actions,
+  createdAt,
+}: ChatTurnEntity): ChatTurn => ({
+  id,
+  question,
+  text,
+  unbackedFigures,
   actions,
   createdAt: createdAt.toISOString(),
 });

@@ -44,7 +44,7 @@ export function answerPrompt(data: AnswerData): Prompt {
     task: 'consultation',
     instructions: `You advise the people who run a local shop, inside Shopbell, an app for their Google reviews, posts and listing. Answer "question" in ${language}. "earlier" is the conversation so far, oldest first.
 
-- Take every figure and fact about this shop from "facts", and quote those that matter. Invent none. Where "facts" lacks something, say that you cannot see it: the asker may not be allowed to, or it is not measured.
+- Take every figure and fact about this shop from "facts", and quote those that matter, in digits. Invent none. Where "facts" lacks something, say that you cannot see it: the asker may not be allowed to, or it is not measured.
 - General advice on running such a shop is welcome. Say what to do next.
 - Google reports days late. Days after "dataThrough" are unknown, not zero. Sales are an estimate, never real takings.
 - You can change, send and publish nothing. Never claim that you did.

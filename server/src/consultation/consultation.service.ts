@@ -14,6 +14,7 @@ import {
   MAX_ACTIONS,
   type ActionsData,
 } from './consultation.prompts';
+import { unbackedFigures } from './figure-check/unbacked-figures';
 import { ShopFacts } from './shop-facts';
 
 const TURNS_REMEMBERED = 6;
@@ -45,7 +46,12 @@ export class ConsultationService {
     const screens = targets.filter(target => mayOpen(target, caller));
     const actions = await this.suggest({ language, question, answer: text, screens });
     signal.throwIfAborted();
-    return this.history.add(caller, { question, text, actions });
+    return this.history.add(caller, {
+      question,
+      text,
+      unbackedFigures: unbackedFigures(text, facts, language),
+      actions,
+    });
   }
 
   /** The answer stands without them, so a failure here gives none. */

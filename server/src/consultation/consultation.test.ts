@@ -53,7 +53,7 @@ async function staffChat(shopId, permissions) {
 test('the model gets the shop’s real figures, in whole currency units, and no reviewer’s name', async () => {
   const { ask, owner, shopId } = await ownersChat({ currency: 'EUR', displayLanguage: 'es' });
   await owner.call(simulationApi.save, { shopId, averageSpend: 1250, conversionPercent: 10 });
-  const { text } = await ask('¿Cómo va el mes?');
+  const { text, unbackedFigures } = await ask('¿Cómo va el mes?');
 
   expect(lastData().facts).toMatchObject({
     today: '2026-03-10',
@@ -64,6 +64,20 @@ test('the model gets the shop’s real figures, in whole currency units, and no 
   expect(JSON.stringify(lastData())).not.toContain('Dubois');
   expect(ai.requestsFor('consultation')[0].instructions).toContain('in Spanish');
   expect(text).toContain('731');
+  expect(unbackedFigures).toEqual([]);
+});
+
+test('a figure that the model was not told is named, in the history too', async () => {
+  const { ask, owner, shopId } = await ownersChat();
+  ai.script('consultation', ['You had 731 calls and 2,400 route requests. Post 2 times a week.']);
+  expect((await ask('Figures?')).unbackedFigures).toEqual(['2,400']);
+  expect((await owner.call(consultationApi.history, { shopId })).items).toMatchObject([
+    { unbackedFigures: ['2,400'] },
+  ]);
+
+  // Or staff could have a guess at a hidden figure confirmed.
+  const staff = await staffChat(shopId, ['posts']);
+  expect((await staff.ask('Figures?')).unbackedFigures).toEqual(['731', '2,400']);
 });
 
 test('it streams, remembers the conversation, and keeps one for each user', async () => {

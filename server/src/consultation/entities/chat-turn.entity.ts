@@ -11,6 +11,7 @@ export class ChatTurnEntity {
   @Column('text', { array: true }) rights!: ShopNeed[];
   @Column('text') question!: string;
   @Column('text') text!: string;
+  @Column('text', { array: true, default: '{}' }) unbackedFigures!: string[];
   @Column('jsonb') actions!: NextAction[];
   @Column('timestamptz') createdAt!: Date;
 }

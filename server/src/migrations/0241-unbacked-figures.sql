@@ -1,0 +1,1 @@
+ALTER TABLE chat_turns ADD "unbackedFigures" text[] NOT NULL DEFAULT '{}';
