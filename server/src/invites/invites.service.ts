@@ -1,5 +1,5 @@
 import { Injectable, Logger } from '@nestjs/common';
-import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { RateLimiterRes } from 'rate-limiter-flexible';
 import { In, type FindOptionsWhere } from 'typeorm';
 import { commonErrors } from '@shopbell/shared/api/errors';
 import { INVITE_LIFETIME_DAYS, inviteErrors, type InviteState } from '@shopbell/shared/api/invites';
@@ -10,6 +10,7 @@ import { MAX_GUESSES, ShortCodes } from '../accounts/short-codes';
 import { AppError } from '../common/app-error';
 import { Clock } from '../common/clock';
 import { Database } from '../common/database/database';
+import { SharedLimiter } from '../common/security/shared-limiter';
 import { Mailer } from '../integrations/mail/mailer';
 import { InviteEntity } from './entities/invite.entity';
 import { inviteLetter } from './invite.letters';
@@ -29,20 +30,21 @@ interface Inviter {
 /** People join and leave rarely, so one lock serves every change of who belongs where. */
 export const MEMBERSHIP_LOCK = 'membership';
 
-const perHour = (points: number) => new RateLimiterMemory({ points, duration: 3600 });
-
 /** The sender's side of an invitation. It never looks at who has an account. */
 @Injectable()
 export class InvitesService {
-  private readonly mailsByInviter = perHour(50);
-  private readonly mailsByAddress = perHour(6);
+  private readonly mailsByInviter: SharedLimiter;
+  private readonly mailsByAddress: SharedLimiter;
 
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly shortCodes: ShortCodes,
     private readonly mailer: Mailer,
-  ) {}
+  ) {
+    this.mailsByInviter = new SharedLimiter(database, 'invites-by', 50, 3600);
+    this.mailsByAddress = new SharedLimiter(database, 'invites-to', 6, 3600);
+  }
 
   /** Replaces an earlier offer of the same place, whose code stops working. Mails nothing. */
   offer(email: string, place: Place): Promise<InviteEntity> {
@@ -106,8 +108,8 @@ export class InvitesService {
     try {
       if (userId) await this.mailsByInviter.consume(userId);
       await this.mailsByAddress.consume(email);
-    } catch {
-      throw new AppError(commonErrors.rate_limited);
+    } catch (refusal) {
+      throw refusal instanceof RateLimiterRes ? new AppError(commonErrors.rate_limited) : refusal;
     }
   }
 }
