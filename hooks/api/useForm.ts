@@ -36,7 +36,8 @@ export function useForm<Values extends object, Input>({
       if (!checked.ok) return;
       try {
         await submit(checked.value);
-        setSaved(values);
+        // A `submit` that resets the form has already said what counts as saved.
+        setSaved(latest => (latest === saved ? values : latest));
       } catch (error) {
         if (!(error instanceof CallFailure)) throw error;
         if (error.fields) show(error.fields);
@@ -59,7 +60,7 @@ export function useForm<Values extends object, Input>({
     submit: () => void (formik.isSubmitting || formik.submitForm()),
     reset: (values: Values = initialValues) => {
       formik.resetForm({ values });
-      setSaved(values);
+      setSaved({ ...values });
       setFailure(undefined);
     },
     busy: formik.isSubmitting,

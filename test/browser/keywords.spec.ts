@@ -29,6 +29,8 @@ test.describe('Keywords', () => {
     await field(page, 'New keyword').press('Enter');
     await expect(button(page, /^homemade gyoza/)).toContainText('In 1 reply · 8 languages');
     await expect(field(page, 'New keyword')).toHaveValue('');
+    await button(page, 'Back').click();
+    await button(page, 'Keywords').click();
 
     await button(page, 'Recommend keywords').click();
     await button(page, 'Add rich broth').click();
