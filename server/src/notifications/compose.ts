@@ -5,7 +5,10 @@ import type { ShopEntity } from '../shops/entities/shop.entity';
 import type { NoticeEntity } from './entities/notice.entity';
 import type { Message } from './entities/notification.entity';
 
-type Review = Pick<ReviewEntity, 'id' | 'answered' | 'flagReason' | 'replyModeration'>;
+type Review = Pick<
+  ReviewEntity,
+  'id' | 'answered' | 'repliedBy' | 'flagReason' | 'replyModeration'
+>;
 
 /** How things stand now, which may be hours after a notice was raised. */
 export interface Situation {
@@ -30,8 +33,8 @@ const isOpenComplaint = (review?: Review) =>
 
 function stillHolds(kind: NotificationKind, subjectId: string | null, now: Situation): boolean {
   const review = now.reviews.get(subjectId);
-  // An open flag has a notice of its own.
-  if (kind === 'new_review' && review?.flagReason) return review.answered;
+  // A flag has a notice of its own, unless the review came with a reply.
+  if (kind === 'new_review' && review?.flagReason) return review.answered && !review.repliedBy;
   if (arrivals.includes(kind) || kind === 'review_worsened') return review !== undefined;
   if (kind === 'reply_reminder') return review?.answered === false;
   if (kind === 'reply_rejected') return review?.replyModeration === 'rejected';

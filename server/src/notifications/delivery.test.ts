@@ -5,7 +5,7 @@ import { changesApi } from '@shopbell/shared/api/listing';
 import { notificationsApi } from '@shopbell/shared/api/notifications';
 import { repliesApi } from '@shopbell/shared/api/replies';
 import { HOUR, MINUTE } from '@shopbell/shared/durations';
-import { until } from '../../../test/helpers/drafting';
+import { heldAnswer, until } from '../../../test/helpers/drafting';
 import { notifyingStandIn, tokyo } from '../../../test/helpers/notified-shop';
 import { numberedReviews } from '../../../test/helpers/review-shop';
 import { AutoReplier } from '../autopilot/auto-replier';
@@ -100,6 +100,19 @@ describe('reviews', () => {
     onTestFinished(() => standIn.ai.reset());
     await shop.receive(tokyo(10, '13:00'), oneStar, praise);
     expect(await shop.kinds()).toEqual(['review_flagged', 'review_flagged']);
+  });
+
+  test('1 star that is answered while the model is still drafting does not ring again', async () => {
+    const shop = await addShop();
+    const draft = heldAnswer();
+    standIn.ai.script('review_reply', [draft.answer]);
+    onTestFinished(() => standIn.ai.reset());
+    const arriving = shop.receive(tokyo(10, '13:00'), oneStar);
+    await until(async () => (await shop.kinds()).length);
+    await answer(shop, oneStar);
+    draft.release('申し訳ございませんでした。');
+    await arriving;
+    expect(await shop.kinds()).toEqual(['review_flagged']);
   });
 
   test('a later flag takes the place of the plain news', async () => {

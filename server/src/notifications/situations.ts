@@ -36,7 +36,13 @@ export class Situations {
 
   async of(shop: ShopEntity, subjectIds: string[]): Promise<Situation> {
     const reviews = await this.database.repository(ReviewEntity).find({
-      select: { id: true, answered: true, flagReason: true, replyModeration: true },
+      select: {
+        id: true,
+        answered: true,
+        repliedBy: true,
+        flagReason: true,
+        replyModeration: true,
+      },
       where: { id: Any(subjectIds), deletedAt: IsNull() },
     });
     return { shop, reviews: new Map(reviews.map(review => [review.id, review])) };
