@@ -5,6 +5,8 @@ import BlobUtil from 'react-native-blob-util';
 import { accountsApi } from '@shopbell/shared/api/accounts';
 import { clientShopsApi } from '@shopbell/shared/api/agencies';
 import { consultationApi } from '@shopbell/shared/api/consultation';
+import { editableFields } from '@shopbell/shared/api/listing';
+import { staffApi } from '@shopbell/shared/api/staff';
 import { kyoto } from '../../dev/seed/kyoto/kyoto';
 import { TEST_PASSWORD, TEST_TOKEN, testLogins } from '../../dev/stand-in/test-logins';
 import { i18n } from '../../i18n';
@@ -174,6 +176,11 @@ describe('an owner', () => {
   openApp(testLogins.kyoto);
   testEach(shopScreens);
 
+  test.each(editableFields)('edits the listing’s %s', async field => {
+    act(() => rootNavigation.dispatch(StackActions.replace('ListingField', { field })));
+    await expectLoadedWith(t(`listing.advice.${field}`));
+  });
+
   test('backs out of setting up another shop', async () => {
     act(() => rootNavigation.dispatch(StackActions.replace('More')));
     tap(new RegExp(kyoto.shop.name));
@@ -196,4 +203,29 @@ describe('an owner', () => {
 describe('an agency', () => {
   openApp(testLogins.agency);
   testEach(consoleScreens);
+
+  test('discards an unsaved skin to act as a shop, and returns', async () => {
+    act(() => rootNavigation.dispatch(StackActions.replace('Console', { screen: 'Skin' })));
+    fireEvent.changeText(await screen.findByLabelText(t('skins.content.subtitle')), 'Unsaved');
+    fireEvent.press(screen.getByRole('tab', { name: t('agency.tabs.Shops') }));
+    await expectLoadedWith(t('agency.proxy.start'));
+    fireEvent.press(screen.getAllByText(t('agency.proxy.start'))[0]);
+    await expectLoadedWith(t('common.unsaved.elsewhere'));
+    tap(t('common.unsaved.discard'));
+    await expectLoadedWith(t('agency.proxy.actingAs'));
+    tap(t('agency.proxy.end'));
+    await expectLoadedWith(t('agency.tabs.SubAgencies'));
+  });
+});
+
+describe('staff without a shop', () => {
+  beforeAll(async () => {
+    const [shop] = await listed('/shops');
+    await standIn.api
+      .as(TEST_TOKEN)
+      .call(staffApi.remove, { shopId: shop.id, email: testLogins.staff.email });
+  });
+  openApp(testLogins.staff);
+
+  test('are told to ask the owner', () => expectLoadedWith(t('shops.none.title')));
 });
