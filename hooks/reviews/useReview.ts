@@ -15,7 +15,13 @@ const expectsNews = ({ sending, draft, replyState, deleted }: ReviewDetail) =>
   sending || (!draft && !deleted && replyState !== 'sent');
 
 const standingOf = (review: Review) =>
-  [review.version, review.replyState, review.replyModeration, review.hasDraft].join();
+  [
+    review.version,
+    review.replyState,
+    review.replyModeration,
+    review.hasDraft,
+    review.sending,
+  ].join();
 
 /** A review's detail, kept current while its screen is in front. */
 export function useReviewDetail(reviewId: string | undefined) {

@@ -1,7 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { repliesApi } from '@shopbell/shared/api/replies';
 import { reviewsApi, type ReviewListQuery } from '@shopbell/shared/api/reviews';
+import { SECOND } from '@shopbell/shared/durations';
 import { useShop } from '../../contexts/ShopsContext';
 import type { CallFailure } from '../../services/callFailure';
 import { toast } from '../../services/toast';
@@ -19,7 +20,15 @@ export function useReviewList(selection: ReviewListQuery) {
   const cache = useQueryClient();
   const refresh = useRefresh();
   const poll = useAction(reviewsApi.refresh);
-  const query = usePages(reviewsApi.list, { shopId, limit: PAGE_SIZE, ...selection });
+  const [sending, setSending] = useState(false);
+  const query = usePages(
+    reviewsApi.list,
+    { shopId, limit: PAGE_SIZE, ...selection },
+    // The list follows the counts, but a send can end without moving any.
+    { refetchInterval: sending && 5 * SECOND },
+  );
+  const anySending = query.data?.some(review => review.sending) ?? false;
+  if (anySending !== sending) setSending(anySending);
 
   const prefetch = useCallback(
     (reviewId: string) => void cache.prefetchQuery(endpointQuery(repliesApi.detail, { reviewId })),

@@ -23,6 +23,7 @@ export const reviews = {
     unanswered: 'No reply yet',
     overdue: 'Waiting {{days}} days',
     drafted: 'Draft ready',
+    sending: 'Sending to Google',
     sent: 'Replied',
     autopilot: 'Replied automatically',
     pending: 'Google is checking',

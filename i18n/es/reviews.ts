@@ -23,6 +23,7 @@ export const reviews = {
     unanswered: 'Sin responder',
     overdue: '{{days}} días esperando',
     drafted: 'Borrador listo',
+    sending: 'Enviando a Google',
     sent: 'Respondida',
     autopilot: 'Respondida automáticamente',
     pending: 'Google la está revisando',

@@ -23,6 +23,7 @@ export const reviews = {
     unanswered: '未返信',
     overdue: '{{days}}日間未返信',
     drafted: '下書きあり',
+    sending: 'Googleに送信中',
     sent: '返信済み',
     autopilot: '自動返信済み',
     pending: 'Googleが審査中',

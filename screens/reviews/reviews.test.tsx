@@ -79,3 +79,15 @@ test('Send carries what was typed into the phone’s input, and the version that
   const reply = { reviewId: 'one', reviewVersion: 3, text: ' Thanks, Hannah!\n' };
   expect(callApi).toHaveBeenCalledWith(repliesApi.send, reply);
 });
+
+test('a row says that its reply is being sent, until the send ends', async () => {
+  const reviews = [{ ...review, sending: true }];
+  openReviews(reviews);
+  await screen.findByText('Sending to Google');
+  expect(screen.queryByText('Draft ready')).toBeNull();
+
+  reviews[0] = { ...review, sending: false, replyState: 'failed' };
+  await act(() => jest.advanceTimersByTimeAsync(5000));
+  expect(await screen.findByText('Not sent')).toBeOnTheScreen();
+  expect(screen.queryByText('Sending to Google')).toBeNull();
+});

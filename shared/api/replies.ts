@@ -28,8 +28,6 @@ export interface ReviewDetail extends Review {
   /** Google's reason for rejecting the reply, such as `REPETITIVE`. The set is open-ended. */
   replyViolation: string | null;
   sendFailure: SendFailure | null;
-  /** A write to Google is under way or unconfirmed, and no other may start. */
-  sending: boolean;
 }
 
 export class ReplyInput {

@@ -55,13 +55,15 @@ export interface Review {
   isComplaint: boolean;
   flagReason: FlagReason | null;
   hasDraft: boolean;
+  /** A write to Google is under way or unconfirmed, and no other may start. */
+  sending: boolean;
 }
 
 export interface ReviewSummary {
   counts: Record<ReviewFilter, number>;
   /** Unanswered reviews, leaving out backlog older than 30 days. */
   waiting: number;
-  /** How many of the waiting ones have a draft. */
+  /** How many of the waiting ones have a draft that is not being sent already. */
   draftsReady: number;
   olderBacklog: number;
   /** Present until the first import ends. */

@@ -11,6 +11,7 @@ import { useLanguageNames } from '../../../hooks/useLanguageNames';
 const OVERDUE_DAYS = { from: 2, to: 30 };
 
 const stateMoods = {
+  sending: 'caution',
   rejected: 'danger',
   failed: 'danger',
   pending: 'caution',
@@ -22,7 +23,8 @@ const stateMoods = {
 } as const;
 
 function stateOf(review: Review, days: number): keyof typeof stateMoods {
-  const { replyState, replyModeration, repliedBy, hasDraft } = review;
+  const { replyState, replyModeration, repliedBy, hasDraft, sending } = review;
+  if (sending) return 'sending';
   if (replyState === 'failed') return replyModeration === 'rejected' ? 'rejected' : 'failed';
   if (replyState === 'sent') {
     if (replyModeration === 'pending') return 'pending';

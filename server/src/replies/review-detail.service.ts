@@ -18,8 +18,7 @@ const detailQuery = prepared(`
     r.translation, r."translationLang", r."complaintReason", r.praised, r.criticised, r."isBacklog",
     r."replyViolation", r."sendFailure", r."deletedAt" IS NOT NULL AS deleted,
     ${asIsoText('r."repliedAt"')} AS "repliedAt",
-    (SELECT email FROM users WHERE id = r."repliedByUserId") AS "repliedByEmail",
-    EXISTS (SELECT FROM reply_writes WHERE "reviewId" = $1 AND state IN ('checking', 'writing')) AS sending
+    (SELECT email FROM users WHERE id = r."repliedByUserId") AS "repliedByEmail"
   FROM ${reviewsWithDrafts}
   WHERE r.id = $1`);
 

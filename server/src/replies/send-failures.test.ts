@@ -1,4 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
+import { reviewsApi } from '@shopbell/shared/api/reviews';
 import { MINUTE, SECOND } from '@shopbell/shared/durations';
 import { reviewsStandIn } from '../../../test/helpers/review-shop';
 import { reviewToAnswer, THANKS } from '../../../test/helpers/review-to-answer';
@@ -137,6 +138,19 @@ describe('a write that gets no answer', () => {
     await write.arrive();
     expect((await review.send()).body).toMatchObject(sent);
     expect(await review.written()).toEqual([THANKS]);
+  });
+
+  test('shows as sending in the list, and not as a draft that is ready', async () => {
+    const review = await reviewToAnswer(world);
+    const overview = async () => ({
+      ...(await review.owner.call(reviewsApi.list, { shopId: review.shopId })),
+      ...(await review.summary()),
+    });
+    delayWrite();
+    await review.send();
+    expect(await overview()).toMatchObject({ items: [{ sending: true }], draftsReady: 0 });
+    await passTime(MINUTE);
+    expect(await overview()).toMatchObject({ items: [{ sending: false }], draftsReady: 1 });
   });
 
   test('fails after a minute if it never arrives, and can then be retried', async () => {

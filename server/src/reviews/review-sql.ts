@@ -6,6 +6,10 @@ export const reviewsWithDrafts = `reviews r LEFT JOIN reply_drafts d ON d."revie
 
 export const hasDraft = `(d.text <> '') IS TRUE`;
 
+/** A write to Google is open. The states are those of the index `one_sender_per_review`. */
+export const isSending = `EXISTS (
+  SELECT FROM reply_writes WHERE "reviewId" = r.id AND state IN ('checking', 'writing'))`;
+
 const all = `r."shopId" = $1 AND r."deletedAt" IS NULL`;
 
 /** Each matches a partial index. $1 is the shop's id. */
@@ -24,6 +28,7 @@ export const reviewColumns = `
   r."replyText", r."repliedBy", r."replyModeration", r."isComplaint",
   ${asIsoText('r."createdAt"')} AS "createdAt",
   ${hasDraft} AS "hasDraft",
+  ${isSending} AS sending,
   CASE WHEN NOT r.answered THEN r."flagReason" END AS "flagReason",
   CASE
     WHEN r.answered THEN 'sent'

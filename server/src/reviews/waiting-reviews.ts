@@ -1,7 +1,7 @@
 import type { QueueScope } from '@shopbell/shared/api/reviews';
 import { DAY } from '@shopbell/shared/durations';
 import type { Clock } from '../common/clock';
-import { filterConditions, hasDraft, reviewsWithDrafts } from './review-sql';
+import { filterConditions, hasDraft, isSending, reviewsWithDrafts } from './review-sql';
 
 // In the SQL here, $1 is the shop's id and $2 is `backlogCutoff`.
 
@@ -21,7 +21,7 @@ const firstImportProgress = `
 /** Selects one row: `waiting`, `draftsReady`, `olderBacklog` and `importing`. */
 export const waitingCountsSql = `
   SELECT count(*) FILTER (WHERE ${scopeConditions.waiting}) AS waiting,
-    count(*) FILTER (WHERE ${scopeConditions.waiting} AND ${hasDraft}) AS "draftsReady",
+    count(*) FILTER (WHERE ${scopeConditions.waiting} AND ${hasDraft} AND NOT ${isSending}) AS "draftsReady",
     count(*) FILTER (WHERE ${scopeConditions.olderBacklog}) AS "olderBacklog",
     (${firstImportProgress}) AS importing
   FROM ${reviewsWithDrafts}
