@@ -7,7 +7,6 @@ import { HomeController } from './home/home.controller';
 import { HomeService } from './home/home.service';
 import { RatingGoalJobs } from './home/rating-goal.jobs';
 import { RatingGoalService } from './home/rating-goal.service';
-import { MetricSums } from './metrics/metric-sums';
 import { MetricsService } from './metrics/metrics.service';
 import { SearchTermsService } from './metrics/search-terms.service';
 import { ReviewAnalyticsService } from './reviews/review-analytics.service';
@@ -30,7 +29,6 @@ import { SyncJobs } from './sync/sync.jobs';
     HomeService,
     RatingGoalService,
     RatingGoalJobs,
-    MetricSums,
     MetricsService,
     SearchTermsService,
     ReviewAnalyticsService,

@@ -1,46 +1,30 @@
 import { Injectable } from '@nestjs/common';
-import type { Freshness, MetricName } from '@shopbell/shared/api/analytics';
-import type { Home, Tile } from '@shopbell/shared/api/home';
+import type { Home } from '@shopbell/shared/api/home';
 import { DAY } from '@shopbell/shared/durations';
-import { monthSoFar, pastMonths, type Span } from '@shopbell/shared/numbers/calendar';
-import { isPending } from '@shopbell/shared/numbers/ranges';
-import { percentOf } from '@shopbell/shared/numbers/shares';
-import { countLeads, revenueOf } from '@shopbell/shared/numbers/simulation';
+import { monthSoFar, pastMonths } from '@shopbell/shared/numbers/calendar';
 import { Clock } from '../../common/clock';
-import { Database, prepared } from '../../common/database/database';
+import { Database } from '../../common/database/database';
 import { onlyRow } from '../../common/database/only-row';
+import { sideBySide } from '../../common/database/side-by-side';
 import type { ShopCaller } from '../../common/http/access';
-import { dayIn } from '../../common/shop-time';
 import { backlogCutoff, waitingCountsSql } from '../../reviews/waiting-reviews';
-import { MetricSums } from '../metrics/metric-sums';
-import { ShopBasisService, type ShopBasis } from '../shop-basis.service';
-import { assumptionsOf } from '../simulation/assumptions-of';
+import { spanSumsSql, sumsOver, type SpanSumsRow } from '../metrics/metric-sums';
+import { ShopBasisService } from '../shop-basis.service';
+import { presentMetrics, withheldMetrics } from './metric-figures';
 import {
   comparedBounds,
   presentRating,
-  reviewFiguresQuery,
+  presentReviewTile,
+  reviewFiguresSql,
   type ReviewFigures,
 } from './review-figures';
 
 const CELEBRATED_WITHIN = 30 * DAY;
 
-const inboxQuery = prepared(waitingCountsSql);
+type Figures = ReviewFigures & SpanSumsRow & Pick<Home, 'inbox'>;
 
-interface MetricsPart extends Pick<Home, 'monthPending' | 'sales'> {
-  freshness: Freshness;
-  tiles: Omit<Home['tiles'], 'reviews'>;
-}
-
-interface ReviewsPart extends Pick<Home, 'reviewCounts' | 'rating'> {
-  tile: Tile;
-}
-
-const withheld: MetricsPart = {
-  freshness: { dataThrough: null, syncedAt: null, refreshFailed: false },
-  monthPending: false,
-  tiles: { calls: null, routes: null, web: null },
-  sales: null,
-};
+const inboxSql = `SELECT to_json(counts) AS inbox FROM (${waitingCountsSql}) counts`;
+const figuresQuery = sideBySide(reviewFiguresSql, spanSumsSql, inboxSql);
 
 @Injectable()
 export class HomeService {
@@ -48,80 +32,42 @@ export class HomeService {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly basis: ShopBasisService,
-    private readonly sums: MetricSums,
   ) {}
 
-  async read(caller: ShopCaller): Promise<Home> {
-    const { shopId, permissions } = caller;
+  async read({ shopId, userId, permissions }: ShopCaller): Promise<Home> {
     const basis = await this.basis.of(shopId);
-    const month = monthSoFar(basis.today);
-    const [reviews, metrics, inbox] = await Promise.all([
-      this.readReviews(caller, basis, month),
-      permissions.includes('analytics') ? this.readMetrics(shopId, basis, month) : withheld,
-      permissions.includes('reviews') ? this.readInbox(shopId) : null,
-    ]);
+    const { today, timeZone, data } = basis;
+    const month = monthSoFar(today);
+    const lastMonth = pastMonths(today, 1);
+    const sums = sumsOver(shopId, [month, lastMonth, data]);
+    const figures = onlyRow(
+      await this.database.rows<Figures>(figuresQuery, [
+        ...[
+          shopId,
+          userId,
+          this.clock.before(CELEBRATED_WITHIN),
+          ...comparedBounds(timeZone, month),
+        ],
+        ...sums.values,
+        ...[shopId, backlogCutoff(this.clock)],
+      ]),
+    );
+    const metrics = permissions.includes('analytics')
+      ? presentMetrics(basis, { month, lastMonth }, sums.foundIn(figures))
+      : withheldMetrics;
     return {
       month,
       monthPending: metrics.monthPending,
-      tiles: { reviews: reviews.tile, ...metrics.tiles },
-      reviewCounts: reviews.reviewCounts,
-      rating: reviews.rating,
-      inbox,
+      tiles: { reviews: presentReviewTile(figures, timeZone), ...metrics.tiles },
+      reviewCounts: {
+        thisMonth: figures.thisMonth,
+        lastMonth: figures.lastMonth,
+        lastYear: figures.lastYear,
+      },
+      rating: presentRating(figures, basis.ratingGoalTenths),
+      inbox: permissions.includes('reviews') ? figures.inbox : null,
       sales: metrics.sales,
       ...metrics.freshness,
     };
   }
-
-  private async readInbox(shopId: string): Promise<Home['inbox']> {
-    const values = [shopId, backlogCutoff(this.clock)];
-    return onlyRow(await this.database.rows<Home['inbox']>(inboxQuery, values));
-  }
-
-  private async readReviews(
-    { shopId, userId }: ShopCaller,
-    { timeZone, ratingGoalTenths }: ShopBasis,
-    month: Span,
-  ): Promise<ReviewsPart> {
-    const lately = this.clock.before(CELEBRATED_WITHIN);
-    const values = [shopId, userId, lately, ...comparedBounds(timeZone, month)];
-    const figures = onlyRow(await this.database.rows<ReviewFigures>(reviewFiguresQuery, values));
-    const { count, thisMonth, lastMonth, lastYear, allOfLastMonth, firstWrittenAt } = figures;
-    const since = firstWrittenAt && dayIn(timeZone, firstWrittenAt);
-    return {
-      tile: tile({ gain: thisMonth, total: count, lastMonth: allOfLastMonth, since }),
-      reviewCounts: { thisMonth, lastMonth, lastYear },
-      rating: presentRating(figures, ratingGoalTenths),
-    };
-  }
-
-  private async readMetrics(shopId: string, basis: ShopBasis, month: Span): Promise<MetricsPart> {
-    const { today, data, freshness, currency } = basis;
-    const lastMonth = pastMonths(today, 1);
-    const sumOf = await this.sums.over(shopId, [month, lastMonth, data]);
-    const tileOf = (name: MetricName) =>
-      tile({
-        gain: sumOf(month)[name],
-        total: data ? sumOf(data)[name] : 0,
-        lastMonth: sumOf(lastMonth)[name],
-        since: data && data.from,
-      });
-    const assumptions = assumptionsOf(basis);
-    const salesIn = (span: Span) => revenueOf(countLeads(sumOf(span)), assumptions);
-    return {
-      freshness,
-      monthPending: isPending(month, freshness.dataThrough),
-      tiles: { calls: tileOf('calls'), routes: tileOf('routes'), web: tileOf('web') },
-      sales: {
-        revenue: salesIn(month),
-        lastMonth: salesIn(lastMonth),
-        currency,
-        assumed: assumptions.assumed,
-      },
-    };
-  }
 }
-
-const tile = (figures: Omit<Tile, 'percent'>): Tile => ({
-  percent: percentOf(figures.gain, figures.total),
-  ...figures,
-});

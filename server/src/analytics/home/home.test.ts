@@ -175,13 +175,13 @@ describe('staff', () => {
   });
 });
 
-test('Home takes five queries, access included, however much the shop has', async () => {
+test('Home takes three queries, access included, however much the shop has', async () => {
   const shop = await shopAt(noon('2026-03-10'), {
     metrics: everyDay('2025-01-01', '2026-03-07', { calls: 1 }),
     reviews: rated(...Array(60).fill(4)),
   });
   const rows = vi.spyOn(standIn.database, 'rows');
   await shop.ask(homeApi.read);
-  expect(rows).toHaveBeenCalledTimes(5);
+  expect(rows).toHaveBeenCalledTimes(3);
   rows.mockRestore();
 });

@@ -1,4 +1,4 @@
-import type { Rating } from '@shopbell/shared/api/home';
+import type { Rating, Tile } from '@shopbell/shared/api/home';
 import { monthsEarlier, type Span } from '@shopbell/shared/numbers/calendar';
 import {
   fiveStarsNeeded,
@@ -8,9 +8,9 @@ import {
   shownMean,
   type Ratings,
 } from '@shopbell/shared/numbers/rating-goal';
-import { prepared } from '../../common/database/database';
-import { boundsOf } from '../../common/shop-time';
+import { boundsOf, dayIn } from '../../common/shop-time';
 import { RATINGS, SHOP_REVIEWS, writtenBetween } from '../reviews/review-queries';
+import { presentTile } from './present-tile';
 
 export interface ReviewFigures extends Ratings {
   firstWrittenAt: Date | null;
@@ -22,7 +22,7 @@ export interface ReviewFigures extends Ratings {
 }
 
 /** Takes the shop, the user, the oldest moment worth celebrating, and then `comparedBounds`. */
-export const reviewFiguresQuery = prepared(`
+export const reviewFiguresSql = `
   SELECT ${RATINGS},
     (SELECT min("createdAt") FROM ${SHOP_REVIEWS}) AS "firstWrittenAt",
     (SELECT count(*) FROM ${writtenBetween('$4', '$5')}) AS "thisMonth",
@@ -31,13 +31,19 @@ export const reviewFiguresQuery = prepared(`
     (SELECT count(*) FROM ${writtenBetween('$6', '$4')}) AS "allOfLastMonth",
     (SELECT tenths FROM reached_goals
       WHERE "shopId" = $1 AND $2 <> ALL("celebratedBy") AND "reachedAt" > $3) AS "uncelebratedTenths"
-  FROM ${SHOP_REVIEWS}`);
+  FROM ${SHOP_REVIEWS}`;
 
 /** The month so far, and the same dates a month and a year earlier. */
 export const comparedBounds = (timeZone: string, month: Span): Date[] =>
   [month, monthsEarlier(month, 1), monthsEarlier(month, 12)].flatMap(span =>
     boundsOf(timeZone, span),
   );
+
+export function presentReviewTile(figures: ReviewFigures, timeZone: string): Tile {
+  const { count, thisMonth, allOfLastMonth, firstWrittenAt } = figures;
+  const since = firstWrittenAt && dayIn(timeZone, firstWrittenAt);
+  return presentTile({ gain: thisMonth, total: count, lastMonth: allOfLastMonth, since });
+}
 
 export function presentRating(figures: ReviewFigures, goalTenths: number | null): Rating {
   const { count, uncelebratedTenths: reached } = figures;

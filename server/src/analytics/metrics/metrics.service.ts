@@ -11,17 +11,30 @@ import {
   type RangeMonths,
 } from '@shopbell/shared/numbers/ranges';
 import { percentOf } from '@shopbell/shared/numbers/shares';
+import { Database } from '../../common/database/database';
+import { onlyRow } from '../../common/database/only-row';
+import { sideBySide } from '../../common/database/side-by-side';
 import { comparableStretches } from '../coverage';
 import { ShopBasisService } from '../shop-basis.service';
-import { eachMetric, MetricSums, type WeekdaySums } from './metric-sums';
+import {
+  eachMetric,
+  spanSumsSql,
+  sumsOver,
+  weekdaySumsSql,
+  type SpanSumsRow,
+  type WeekdaySums,
+  type WeekdaySumsRow,
+} from './metric-sums';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+const sumsQuery = sideBySide(spanSumsSql, weekdaySumsSql);
 
 @Injectable()
 export class MetricsService {
   constructor(
+    private readonly database: Database,
     private readonly basis: ShopBasisService,
-    private readonly sums: MetricSums,
   ) {}
 
   async read(shopId: string, months: RangeMonths): Promise<Metrics> {
@@ -30,12 +43,14 @@ export class MetricsService {
     const range = rangeEnding(today, months);
     const buckets = cutIntoBuckets(range, bucketUnits[months]);
     const { previous, lastYear } = comparableStretches(range, data);
-    const [sumOf, weekdays] = await Promise.all([
-      this.sums.over(shopId, [...buckets, previous, lastYear]),
-      this.sums.byWeekday(shopId, range),
-    ]);
+    const sums = sumsOver(shopId, [...buckets, previous, lastYear]);
+    const values = [...sums.values, shopId, range.from, range.to];
+    const row = onlyRow(await this.database.rows<SpanSumsRow & WeekdaySumsRow>(sumsQuery, values));
 
+    const sumOf = sums.foundIn(row);
+    const weekdays = row.weekdaySums;
     const total = (name: keyof WeekdaySums) => sumBy(weekdays, day => day[name]);
+    const withSums = (span: Span) => ({ from: span.from, to: span.to, ...sumOf(span) });
     const totals = eachMetric(total);
     const reportedDays = dataThrough ? countDays({ from: range.from, to: dataThrough }) : 0;
     return {
@@ -50,8 +65,8 @@ export class MetricsService {
         pending: isPending(bucket, dataThrough),
         ...sumOf(bucket),
       })),
-      previous: previous && { ...previous, ...sumOf(previous) },
-      lastYear: lastYear && { ...lastYear, ...sumOf(lastYear) },
+      previous: previous && withSums(previous),
+      lastYear: lastYear && withSums(lastYear),
       viewSources: { maps: total('mapsViews'), search: totals.views - total('mapsViews') },
       actionsPer100Views: percentOf(totals.calls + totals.routes + totals.web, totals.views),
       weekdays: data ? average(weekdays, { from: later(range.from, data.from), to: data.to }) : [],

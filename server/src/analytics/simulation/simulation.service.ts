@@ -15,22 +15,24 @@ import {
 } from '@shopbell/shared/numbers/ranges';
 import { simulate, type LeadCounts } from '@shopbell/shared/numbers/simulation';
 import { AppError } from '../../common/app-error';
-import { Database } from '../../common/database/database';
+import { Database, prepared } from '../../common/database/database';
+import { onlyRow } from '../../common/database/only-row';
 import { dayIn } from '../../common/shop-time';
 import { comparableStretches } from '../coverage';
 import { SalesAssumptionsEntity } from '../entities/sales-assumptions.entity';
 import { ShopBasisService, type ShopBasis } from '../shop-basis.service';
-import { MetricSums } from '../metrics/metric-sums';
+import { spanSumsSql, sumsOver, type SpanSumsRow } from '../metrics/metric-sums';
 import { assumptionsOf } from './assumptions-of';
 
 const WHAT_IF_DAYS = 30;
+
+const sumsQuery = prepared(spanSumsSql);
 
 @Injectable()
 export class SimulationService {
   constructor(
     private readonly database: Database,
     private readonly basis: ShopBasisService,
-    private readonly sums: MetricSums,
   ) {}
 
   async read(shopId: string, months: RangeMonths): Promise<Simulation> {
@@ -69,8 +71,10 @@ export class SimulationService {
     const lastDay = dataThrough ?? today;
     const recentMonth = { from: addDays(lastDay, 1 - WHAT_IF_DAYS), to: lastDay };
 
-    const spans = [range, ...months, previous, lastYear, sinceLinked, recentMonth];
-    const sumOf = await this.sums.over(shopId, spans);
+    const sums = sumsOver(shopId, [range, ...months, previous, lastYear, sinceLinked, recentMonth]);
+    const sumOf = sums.foundIn(
+      onlyRow(await this.database.rows<SpanSumsRow>(sumsQuery, sums.values)),
+    );
     const leadsIn = (span: Span) => {
       const { calls, routes } = sumOf(span);
       return { ...span, calls, routes };
