@@ -10,7 +10,13 @@ export interface Span {
   to: Day;
 }
 
-const dayAt = (time: number): Day => new Date(time).toISOString().slice(0, 10);
+const padded = (part: number, digits: number) => String(part).padStart(digits, '0');
+
+/** The day in UTC. A chart needs dozens, and `toISOString` takes several times as long. */
+export function dayAt(time: number): Day {
+  const date = new Date(time);
+  return `${padded(date.getUTCFullYear(), 4)}-${padded(date.getUTCMonth() + 1, 2)}-${padded(date.getUTCDate(), 2)}`;
+}
 
 /** January is 1. */
 export interface DateParts {

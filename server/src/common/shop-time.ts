@@ -1,12 +1,21 @@
 import moment from 'moment-timezone';
-import { addDays, dateParts, type Day, type Span } from '@shopbell/shared/numbers/calendar';
+import { MINUTE } from '@shopbell/shared/durations';
+import { addDays, dayAt, type Day, type Span } from '@shopbell/shared/numbers/calendar';
 
-export const dayIn = (timeZone: string, time: Date): Day =>
-  moment.tz(time, timeZone).format('YYYY-MM-DD');
+// Home converts ten times a call, so these ask the zone for its offset and build no Moment.
 
-function startOfDay(timeZone: string, date: Day): Date {
-  const { year, month, day } = dateParts(date);
-  return moment.tz([year, month - 1, day], timeZone).toDate();
+/** What the zone's clocks show, as if it were UTC. */
+function wallTime(timeZone: string, time: Date): number {
+  const minutesBehind = moment.tz.zone(timeZone)?.utcOffset(time.getTime()) ?? 0;
+  return time.getTime() - minutesBehind * MINUTE;
+}
+
+export const dayIn = (timeZone: string, time: Date): Day => dayAt(wallTime(timeZone, time));
+
+function startOfDay(timeZone: string, day: Day): Date {
+  const midnight = Date.parse(day);
+  const minutesBehind = moment.tz.zone(timeZone)?.parse(midnight) ?? 0;
+  return new Date(midnight + minutesBehind * MINUTE);
 }
 
 /** A span's first moment, and the first one after it. */
@@ -19,6 +28,6 @@ export const boundsOf = (timeZone: string, { from, to }: Span): [start: Date, en
 export const daytime = { from: 9, until: 21 };
 
 export function isDaytime(timeZone: string, time: Date): boolean {
-  const hour = moment.tz(time, timeZone).hour();
+  const hour = new Date(wallTime(timeZone, time)).getUTCHours();
   return hour >= daytime.from && hour < daytime.until;
 }
