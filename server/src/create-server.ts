@@ -26,6 +26,8 @@ export async function createServer(
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: settings.TRUSTED_PROXIES,
     frameworkErrors: answerFailure,
+    // Express-style middleware, which nothing here uses.
+    skipMiddie: true,
   });
 
   const http = adapter.getInstance();

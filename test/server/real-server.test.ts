@@ -84,6 +84,7 @@ test('keeps accounts, sessions and reviews through a kill, and logs none of thei
   const reviewsAt = async ({ api }) =>
     (await api.as(accessToken).call(reviewsApi.list, { shopId, filter: 'all' })).items;
   await expect.poll(() => reviewsAt(first), { timeout: 30_000 }).toHaveLength(1);
+  await expect.poll(first.output, { timeout: 30_000 }).toContain(reviewsApi.list.path);
   await first.stop('SIGKILL');
 
   const second = await serve(services);

@@ -1,3 +1,4 @@
+import type { ShopRights } from '@shopbell/shared/api/shops';
 import type { AccessRule, Caller, ShopCaller, ShopNeed } from '../common/http/access';
 import { fullRights, staffRights } from '../shops/shop-rights';
 import type { Standing } from './standing.service';
@@ -23,9 +24,15 @@ function admitToShop(need: ShopNeed, standing: Standing): ShopCaller | undefined
   const { caller, shopId, grant } = standing;
   if (!shopId) return undefined;
   if (caller.proxy && !(caller.proxy.shopId === shopId && standing.overseesShop)) return undefined;
+  const holding = ({ permissions, canManage }: ShopRights) => ({
+    shopId,
+    permissions,
+    canManage,
+    ...caller,
+  });
   if (caller.proxy || standing.ownsShop)
-    return need === 'oversee' ? undefined : { ...caller, shopId, ...fullRights };
-  return meetsNeed(need, standing) ? { ...caller, shopId, ...staffRights(grant ?? []) } : undefined;
+    return need === 'oversee' ? undefined : holding(fullRights);
+  return meetsNeed(need, standing) ? holding(staffRights(grant ?? [])) : undefined;
 }
 
 function meetsNeed(need: ShopNeed, { grant, overseesShop }: Standing): boolean {

@@ -1,5 +1,6 @@
 import type { LoggerService } from '@nestjs/common';
 import { destination, pino, type Logger } from 'pino';
+import { SECOND } from '@shopbell/shared/durations';
 
 /** Keeps only what names an error: its other fields can hold tokens or query parameters. */
 function describeError(error: unknown): object {
@@ -17,7 +18,8 @@ export class JsonLog implements LoggerService {
   constructor(level: string) {
     this.output = pino(
       { level, serializers: { err: describeError } },
-      destination({ sync: false }),
+      // In batches, since each write wakes a thread. What is left is written at exit.
+      destination({ sync: false, minLength: 8192, periodicFlush: SECOND / 2 }),
     );
   }
 

@@ -32,6 +32,7 @@ export const prepared = (text: string): PreparedQuery => ({ name: hash('sha1', t
  */
 export class Database implements OnApplicationShutdown {
   private readonly openTransaction = new AsyncLocalStorage<EntityManager>();
+  private transactionCount = 0;
 
   private constructor(
     private readonly source: DataSource,
@@ -65,9 +66,15 @@ export class Database implements OnApplicationShutdown {
     return this.manager().getRepository(entity);
   }
 
-  transaction<Result>(work: () => Promise<Result>): Promise<Result> {
+  async transaction<Result>(work: () => Promise<Result>): Promise<Result> {
     if (this.manager().queryRunner) return work();
-    return this.source.transaction(manager => this.openTransaction.run(manager, work));
+    this.transactionCount++;
+    try {
+      return await this.source.transaction(manager => this.openTransaction.run(manager, work));
+    } finally {
+      // Before Node 24, a storage that is enabled slows every promise. `run` enables it again.
+      if (--this.transactionCount === 0) this.openTransaction.disable();
+    }
   }
 
   /** A transaction that waits for every other one of the same name, in any process. */
@@ -85,9 +92,8 @@ export class Database implements OnApplicationShutdown {
   async execute(query: string | PreparedQuery, values?: unknown[]): Promise<pg.QueryResult> {
     const runner = this.manager().queryRunner;
     const connection = runner ? ((await runner.connect()) as pg.PoolClient) : this.pool();
-    return connection.query(
-      typeof query === 'string' ? { text: query, values } : { ...query, values },
-    );
+    if (typeof query === 'string') return connection.query(query, values);
+    return connection.query({ name: query.name, text: query.text, values });
   }
 
   async onApplicationShutdown(): Promise<void> {

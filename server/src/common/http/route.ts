@@ -11,6 +11,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Endpoint } from '@shopbell/shared/api/endpoint';
 import type { AccessRule } from './access';
 import { readInput } from './read-input';
+import { readQuery } from './read-query';
 
 /**
  * `ai` calls a model, `credentials` checks a password or code, `mail` writes to an address, and
@@ -50,10 +51,22 @@ export const declarationOf = (handler: object) =>
 
 export const requestOf = (context: ExecutionContext) => context.getArgByIndex<FastifyRequest>(0);
 
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Kept for the handler, since a guard may have read it first. */
+    checkedInput?: unknown;
+  }
+}
+
 export function inputOf(context: ExecutionContext): unknown {
-  const shape = declarationOf(context.getHandler())?.endpoint.input;
+  const endpoint = declarationOf(context.getHandler())?.endpoint;
+  if (!endpoint?.input) return undefined;
   const request = requestOf(context);
-  return shape && readInput(shape, request.method === 'GET' ? request.query : (request.body ?? {}));
+  request.checkedInput ??=
+    request.method === 'GET'
+      ? readQuery(endpoint.path, endpoint.input, request.query)
+      : readInput(endpoint.input, request.body ?? {});
+  return request.checkedInput;
 }
 
 /** The endpoint's input, tidied and checked. */
