@@ -3,6 +3,7 @@ import { KeyboardAvoidingView } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PaletteScope } from '../../theme/PaletteScope';
+import { ToastOutlet } from './ToastHost';
 
 export interface OverlayProps {
   open: boolean;
@@ -45,6 +46,7 @@ export function Overlay({
       >
         <PaletteScope className={place.box}>{children}</PaletteScope>
       </KeyboardAvoidingView>
+      {open && <ToastOutlet />}
     </Modal>
   );
 }

@@ -1,12 +1,14 @@
 import { clsx } from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect, useId, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore } from '../../services/store';
 import { shownToast } from '../../services/toast';
 import { elevation } from '../../theme/elevation';
+import { PaletteScope } from '../../theme/PaletteScope';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
@@ -17,9 +19,10 @@ const kinds = {
   failed: { ground: 'bg-danger', icon: CircleAlert, lasts: 6000 },
 };
 
+const useToast = () => useSyncExternalStore(shownToast.subscribe, shownToast.get);
+
 export function ToastHost() {
-  const { top } = useSafeAreaInsets();
-  const toast = useSyncExternalStore(shownToast.subscribe, shownToast.get);
+  const toast = useToast();
 
   useEffect(() => {
     if (!toast) return;
@@ -29,12 +32,29 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
+  return <ToastOutlet />;
+}
+
+const outlets = createStore<string[]>([]);
+
+/** Nothing can be drawn over a modal, so each has its own outlet, and the newest shows the toast. */
+export function ToastOutlet() {
+  const { top } = useSafeAreaInsets();
+  const toast = useToast();
+  const id = useId();
+  const inFront = useSyncExternalStore(outlets.subscribe, () => outlets.get()[0] === id);
+
+  useEffect(() => {
+    outlets.set([id, ...outlets.get()]);
+    return () => outlets.set(outlets.get().filter(other => other !== id));
+  }, [id]);
+
+  if (!toast || !inFront) return null;
   const { ground, icon } = kinds[toast.kind];
   return (
     <View className="absolute inset-x-gutter" style={{ top: top + 10, pointerEvents: 'none' }}>
       <Animated.View entering={FadeIn.duration(150)}>
-        <View
+        <PaletteScope
           role="alert"
           className={clsx(
             'max-w-full flex-row items-center gap-2 self-center rounded-card px-4 py-3',
@@ -46,7 +66,7 @@ export function ToastHost() {
           <Text variant="small" weight="semibold" tone="inverse" className="shrink">
             {toast.message}
           </Text>
-        </View>
+        </PaletteScope>
       </Animated.View>
     </View>
   );

@@ -1,0 +1,30 @@
+import { act, render, screen, within } from '@testing-library/react-native';
+import { Modal, Text } from 'react-native';
+import '../../i18n';
+import { toast } from '../../services/toast';
+import { Sheet } from './Sheet';
+import { ToastHost } from './ToastHost';
+
+jest.useFakeTimers();
+
+const page = open => (
+  <>
+    <Sheet open={open} onClose={jest.fn()} title="Signature">
+      <Text>The owner</Text>
+    </Sheet>
+    <ToastHost />
+  </>
+);
+
+test('a toast shows once, over an open sheet, and outlasts it', () => {
+  render(page(false));
+  screen.rerender(page(true));
+  act(() => toast.failed('Not saved'));
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Not saved')).toBeOnTheScreen();
+  expect(screen.getAllByText('Not saved')).toHaveLength(1);
+
+  screen.rerender(page(false));
+  act(() => jest.advanceTimersByTime(1000));
+  expect(screen.queryByText('The owner')).toBeNull();
+  expect(screen.getAllByText('Not saved')).toHaveLength(1);
+});
