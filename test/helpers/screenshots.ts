@@ -3,12 +3,14 @@ import { displayLanguages } from '@shopbell/shared/languages';
 import { i18n } from '../../i18n';
 import { expect, test } from './browser';
 
+const regions = { ja: 'JP', en: 'US', es: 'ES' };
+
 const variants = [
-  ...displayLanguages.flatMap(locale => [
-    { name: `${locale}-390`, locale, viewport: { width: 390, height: 844 } },
-    { name: `${locale}-320`, locale, viewport: { width: 320, height: 640 } },
+  ...displayLanguages.flatMap(language => [
+    { name: `${language}-390`, language, viewport: { width: 390, height: 844 } },
+    { name: `${language}-320`, language, viewport: { width: 320, height: 640 } },
   ]),
-  { name: 'dark', locale: 'en', colorScheme: 'dark' },
+  { name: 'dark', language: 'en', colorScheme: 'dark' },
 ];
 
 const ANIMATIONS_END = 400;
@@ -21,14 +23,21 @@ const hiddenHeight = () =>
       .map(box => box.scrollHeight - box.clientHeight),
   );
 
+const smallTargets = () =>
+  [...document.querySelectorAll('button, [role=radio], [role=checkbox], [role=tab], [role=link]')]
+    .filter(
+      ({ offsetWidth, offsetHeight }) => offsetWidth && Math.min(offsetWidth, offsetHeight) < 44,
+    )
+    .map(target => target.ariaLabel ?? target.textContent);
+
 /**
  * Walks through screens in every language and width. `snap(name)` saves screenshots/<variant>/<name>.png
  * and checks accessibility; with `whole`, the window first grows to show all that scrolls.
  */
 export function tour(title: string, walk) {
-  for (const { name: variant, ...options } of variants) {
+  for (const { name: variant, language, ...options } of variants) {
     test.describe(variant, () => {
-      test.use(options);
+      test.use({ ...options, locale: `${language}-${regions[language]}` });
       test(title, ({ page }) => {
         async function snap(name: string, { whole = false } = {}) {
           const size = page.viewportSize();
@@ -40,10 +49,11 @@ export function tour(title: string, walk) {
             });
           await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
           await page.setViewportSize(size);
+          expect.soft(await page.evaluate(smallTargets), `under 44 points in ${name}`).toEqual([]);
           if (variant === 'en-390' || variant === 'dark')
             expect.soft(await seriousFindings(page), name).toEqual([]);
         }
-        return walk({ page, snap, language: options.locale, t: i18n.getFixedT(options.locale) });
+        return walk({ page, snap, language, t: i18n.getFixedT(language) });
       });
     });
   }

@@ -34,7 +34,7 @@ tour('staff and account settings', async ({ page, snap, t }) => {
     .getByRole('alert')
     .filter({ hasText: t('invites.sent') })
     .waitFor({ state: 'detached' });
-  for (const name of ['devices', 'contact', 'deletion']) {
+  for (const name of ['language', 'devices', 'contact', 'deletion']) {
     await tab(page, t(`more.settingsTabs.${name}`)).click();
     await snap(`account-${name}`);
   }

@@ -38,6 +38,8 @@ tour('from sign-up through setup', async ({ page, snap, t }) => {
   await page.getByRole('radio', { name: t('shops.industries.restaurant') }).click();
   await snap('setup-2-shop');
   await tap('common.continue');
+  await button(page, t('setup.connect.action')).waitFor();
+  await snap('setup-3-connect');
   await tap('setup.connect.action');
   await page.locator('button[value=deny]').click();
   await button(page, t('common.retry')).waitFor();

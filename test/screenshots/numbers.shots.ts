@@ -1,6 +1,7 @@
 import { testLogins } from '../../dev/stand-in/test-logins';
 import { button, choice, field, ownDemo, shown, tab } from '../helpers/browser';
 import { addFigureShop } from '../helpers/figure-shops';
+import { rows } from '../helpers/inbox';
 import { tour } from '../helpers/screenshots';
 
 const seeded = ownDemo({ seeded: true });
@@ -10,7 +11,7 @@ const dated = ownDemo();
 tour('Home, analytics and the simulation', async ({ page, snap, t }) => {
   const whole = name => snap(name, { whole: true });
   await seeded.openAs(page, testLogins.kyoto);
-  await shown(page, t('home.goal.title')).waitFor();
+  await page.getByRole('heading', { name: t('home.goal.title') }).waitFor();
   await whole('home');
 
   await page
@@ -41,12 +42,15 @@ tour('Home, analytics and the simulation', async ({ page, snap, t }) => {
   await choice(page, t('analytics.subjects.reviews')).click();
   await shown(page, t('analytics.replies.title')).waitFor();
   await whole('analytics-reviews');
+  await page.getByRole('button', { name: t('common.stars', { count: 3 }) }).click();
+  await rows(page).first().waitFor();
+  await snap('analytics-review-selection');
 });
 
 tour('figures at their extremes', async ({ page, snap, t }) => {
   for (const kind of ['new', 'first-of-month', 'huge'] as const) {
     await dated.openAs(page, await addFigureShop(dated.api, kind));
-    await shown(page, t('home.goal.title')).waitFor();
+    await page.getByRole('heading', { name: t('home.goal.title') }).waitFor();
     await snap(`home-${kind}`, { whole: true });
     await tab(page, t('common.tabs.Analytics')).click();
     await button(page, t('simulation.open')).waitFor();
