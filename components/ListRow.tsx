@@ -10,6 +10,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const ROW = 'min-h-14 flex-row items-center gap-3 py-2.5';
+/** In hex. At full strength a switch that is off looks as heavy as one that is on. */
+const OFF_TRACK_ALPHA = 'b3';
 
 interface Wording {
   label: string;
@@ -99,7 +101,7 @@ export function SwitchRow({
           value={value}
           onValueChange={onChange}
           disabled={disabled}
-          trackColor={{ true: brand, false: muted }}
+          trackColor={{ true: brand, false: muted + OFF_TRACK_ALPHA }}
           thumbColor={lightPalette.surface}
         />
       }

@@ -34,7 +34,7 @@ export function Notice({ message, title, mood = 'neutral', icon, children }: Pro
         <Text variant="small" tone={tone}>
           {message}
         </Text>
-        {children ? <View className="mt-2 flex-row flex-wrap gap-2">{children}</View> : null}
+        {children ? <View className="mt-2 max-w-full gap-2 self-start">{children}</View> : null}
       </View>
     </View>
   );

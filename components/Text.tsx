@@ -35,6 +35,7 @@ export function Text({ variant = 'body', weight, tone = 'strong', className, ...
   return (
     <NativeText
       maxFontSizeMultiplier={2}
+      lineBreakStrategyIOS="standard"
       className={clsx(variants[variant], weight && weights[weight], tones[tone], className)}
       {...rest}
     />

@@ -19,7 +19,7 @@ export function TitledSection({ title, detail, aside, children }: Props) {
           <Text role="heading" variant="section" className="shrink">
             {title}
           </Text>
-          {aside}
+          {aside ? <View>{aside}</View> : null}
         </View>
         <Detail text={detail} />
       </View>

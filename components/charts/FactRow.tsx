@@ -8,13 +8,13 @@ interface Props {
   tone?: TextTone;
 }
 
-/** A label with its figure, which moves to a line of its own when both do not fit. */
+/** A label with its figure at the right. Only a very long figure moves to a line of its own. */
 export function FactRow({ label, value, detail, tone }: Props) {
   return (
     <View accessible>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text className="shrink">{label}</Text>
-        <Text weight="bold" tone={tone} className="shrink">
+        <Text className="grow basis-28">{label}</Text>
+        <Text weight="bold" tone={tone} className="ml-auto shrink">
           {value}
         </Text>
       </View>

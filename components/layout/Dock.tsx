@@ -14,6 +14,9 @@ interface DockTab {
   onPress: () => void;
 }
 
+// Long labels clear the pill's curve on the narrowest phone, and short ones share the width evenly.
+const labelStyle = { fontSize: 11, minWidth: 33, textAlign: 'center' } as const;
+
 /** The pill of tabs that floats over the top-level screens. */
 export function Dock({ tabs }: { tabs: DockTab[] }) {
   return (
@@ -29,7 +32,7 @@ export function Dock({ tabs }: { tabs: DockTab[] }) {
           aria-selected={selected}
           onPress={onPress}
           className={clsx(
-            'min-w-11 grow items-center justify-center rounded-full px-1',
+            'min-w-11 grow items-center justify-center rounded-full px-1 pb-0.5',
             selected ? 'bg-brand' : 'bg-surface',
           )}
         >
@@ -39,6 +42,7 @@ export function Dock({ tabs }: { tabs: DockTab[] }) {
             weight="semibold"
             tone={selected ? 'inverse' : 'muted'}
             allowFontScaling={false}
+            style={labelStyle}
           >
             {label}
           </Text>

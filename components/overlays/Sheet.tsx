@@ -28,7 +28,7 @@ export function Sheet({ open, onClose, title, header, footer, children }: Props)
         style={{ paddingBottom: Math.max(bottom, 16) }}
       >
         <View className="flex-row items-center gap-2 pl-gutter pr-3">
-          <Text role="heading" variant="section" className="flex-1">
+          <Text role="heading" variant="section" className="flex-1 py-2">
             {title}
           </Text>
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />

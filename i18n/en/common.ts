@@ -15,6 +15,7 @@ export const common = {
   search: 'Search',
   email: 'E-mail',
   language: 'Language',
+  yen: '¥',
   loading: 'Loading',
   showPassword: 'Show password',
   hidePassword: 'Hide password',

@@ -3,6 +3,7 @@ export const menu = {
   intro: 'Add your dishes or services one by one, or paste a whole list.',
   keptInApp: 'Google offers no menu for this kind of shop, so yours is kept in the app only.',
   add: 'Add an item',
+  new: 'New item',
   edit: 'Edit item',
   name: 'Name',
   price: 'Price',

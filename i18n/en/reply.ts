@@ -50,7 +50,7 @@ export const reply = {
   instruction: {
     open: 'Tell the AI',
     label: 'What should the reply say?',
-    example: 'Say the terrace opens in May',
+    example: 'e.g. Say the terrace opens in May',
     hint: 'Write in any language. The reply stays in {{language}}.',
     submit: 'Work it in',
   },

@@ -44,7 +44,7 @@ export const skins = {
   ai: {
     title: 'Ideas from the AI',
     wish: 'What mood are you after? (optional)',
-    example: 'Calm and natural',
+    example: 'e.g. calm and natural',
     action: 'Propose 3 skins',
   },
   content: {

@@ -20,7 +20,7 @@ export const surveys = {
     title: 'Start with the AI',
     detail: 'It writes questions that suit your shop. You can change each one.',
     focus: 'What do you want to know? (optional)',
-    example: 'Waiting times',
+    example: 'e.g. waiting times',
     action: 'Write the questions',
   },
   form: {

@@ -1,7 +1,7 @@
 export const account = {
   devices: {
     intro: 'Estos dispositivos tienen tu sesión abierta.',
-    current: 'Este dispositivo',
+    current: 'Actual',
     unnamed: 'Dispositivo desconocido',
     lastActive: 'Último uso: {{when}}',
     logOutOthers: 'Cerrar las demás sesiones',

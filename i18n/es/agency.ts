@@ -10,14 +10,14 @@ export const agency = {
   proxy: {
     start: 'Acceder',
     actingAs: 'En nombre de',
-    end: 'Terminar acceso',
+    end: 'Terminar',
     ended: 'El acceso delegado ha terminado',
     notSaved: 'Sin guardar',
     endedWithDrafts:
       'El acceso delegado ha terminado. Tus cambios sin guardar quedan en este teléfono hasta que vuelvas al negocio.',
   },
   contact: {
-    awaiting: 'Pendiente de confirmar: {{email}}',
+    awaiting: 'Por confirmar: {{email}}',
     inviteHint: 'Enviaremos una invitación a esta dirección.',
     changeHint: 'Ahora accede con {{email}}. Solo cambiará cuando lo confirme en la aplicación.',
     invite: 'Enviar invitación',

@@ -9,7 +9,7 @@ export const analytics = {
   },
   range: {
     label: 'Periodo',
-    short: '{{count}} m',
+    short: '{{count}}M',
     months_one: '1 mes',
     months_other: '{{count}} meses',
   },

@@ -15,6 +15,7 @@ export const common = {
   search: 'Buscar',
   email: 'Correo electrónico',
   language: 'Idioma',
+  yen: 'JPY',
   loading: 'Cargando',
   showPassword: 'Mostrar contraseña',
   hidePassword: 'Ocultar contraseña',

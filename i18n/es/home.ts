@@ -35,7 +35,7 @@ export const home = {
     of: 'de {{goal}}',
     needed_one: 'La alcanzas con 1 reseña más de cinco estrellas',
     needed_other: 'La alcanzas con {{count, number}} reseñas más de cinco estrellas',
-    notSet: 'Tu meta se fijará cuando lleguen las primeras reseñas.',
+    notSet: 'Se fijará cuando lleguen las primeras reseñas.',
     highest: 'Es la meta más alta. Cada reseña de cinco estrellas te acerca más.',
     held: 'Estás en tu meta. Sigue así.',
     reached: '¡Has llegado a {{goal}} estrellas!',

@@ -1,6 +1,7 @@
 export const keywords = {
   title: 'Palabras clave',
-  intro: 'Lo que buscan tus clientes. La IA las menciona en las respuestas cuando encajan.',
+  intro:
+    'Son las frases que buscan tus clientes. La IA las menciona en las respuestas cuando encajan.',
   levels: { low: 'Baja', medium: 'Media', high: 'Alta' },
   editor: {
     count: 'Palabras clave: {{found}}',

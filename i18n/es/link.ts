@@ -5,7 +5,7 @@ export const link = {
       message: 'Las reseñas y las cifras llegan solas, y puedes responder y publicar desde aquí.',
     },
     broken: {
-      title: 'Se ha perdido la conexión con Google',
+      title: 'Conexión con Google perdida',
       message:
         'No llegan reseñas nuevas y el piloto automático está en pausa hasta que reconectes.',
     },

@@ -41,7 +41,7 @@ export const listing = {
       'Cuenta en unas frases qué ofreces, dónde estás y qué te distingue. No pongas enlaces, precios ni ofertas.',
     hours:
       'Toca un día para cambiarlo. Si abres 24 horas, pon la misma hora de apertura y de cierre.',
-    phone: 'Usa un número con el que se llame directamente a este negocio.',
+    phone: 'Usa el número directo de este negocio.',
     website: 'Usa la página de este negocio. Déjalo vacío para no mostrar ninguna.',
     name: 'Usa el nombre de tu rótulo, sin eslóganes ni palabras clave. Si lo cambias, Google puede pedirte otra verificación.',
     openStatus: 'Si solo cierras unos días, usa los días especiales.',

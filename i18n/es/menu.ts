@@ -3,7 +3,8 @@ export const menu = {
   intro: 'Añade tus platos o servicios de uno en uno, o pega una lista entera.',
   keptInApp:
     'Google no ofrece carta para este tipo de negocio, así que la tuya solo se guarda en la aplicación.',
-  add: 'Añadir artículo',
+  add: 'Añadir',
+  new: 'Nuevo artículo',
   edit: 'Editar artículo',
   name: 'Nombre',
   price: 'Precio',

@@ -50,7 +50,7 @@ export const reply = {
   instruction: {
     open: 'Pedir a la IA',
     label: '¿Qué debe decir la respuesta?',
-    example: 'Di que la terraza abre en mayo',
+    example: 'P. ej., di que la terraza abre en mayo',
     hint: 'Escribe en el idioma que quieras. La respuesta seguirá en {{language}}.',
     submit: 'Aplicar',
   },

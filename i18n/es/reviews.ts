@@ -35,7 +35,7 @@ export const reviews = {
     complaint: 'Posible queja',
     below_threshold: 'Requiere tu respuesta',
   },
-  criticised: 'Critica: {{topics}}',
+  criticised: 'Quejas: {{topics}}',
   flagAdvice: 'Lee la respuesta con especial cuidado antes de enviarla.',
   empty: {
     all: {

@@ -20,7 +20,7 @@ export const simulation = {
   assumed: 'Estas dos cifras son supuestos de tu sector. Pon las tuyas para afinar la estimación.',
   currencyChanged:
     'La moneda del negocio ha cambiado, así que usamos un supuesto en lugar de tus {{spend}}. Vuelve a escribir el gasto medio.',
-  ours: 'Es una estimación de Shopbell, no de Google.',
+  ours: 'Estimación de Shopbell, no de Google.',
   caveat:
     'Google cuenta los toques en Llamar y Cómo llegar, no las visitas ni las ventas. Una persona puede tocar ambos, y algunas habrían venido igualmente.',
   band: {
@@ -42,8 +42,8 @@ export const simulation = {
   whatIf: {
     title: '¿Y si creces?',
     rise: 'Crecimiento',
-    routes: '{{rise}} más de rutas',
-    calls: '{{rise}} más de llamadas',
+    routes: 'Rutas +{{rise}}',
+    calls: 'Llamadas +{{rise}}',
     monthly: '{{amount}} al mes',
     basis: 'Sobre {{leads}} en los últimos 30 días con datos',
   },

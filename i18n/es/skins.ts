@@ -44,7 +44,7 @@ export const skins = {
   ai: {
     title: 'Ideas de la IA',
     wish: '¿Qué estilo buscas? (opcional)',
-    example: 'Sereno y natural',
+    example: 'P. ej., sereno y natural',
     action: 'Proponer 3 diseños',
   },
   content: {

@@ -5,7 +5,7 @@ export const staff = {
   edit: 'Negocios y permisos',
   addressHint: 'Tendrá acceso cuando acepte.',
   empty: {
-    title: 'Aún no hay nadie en el equipo',
+    title: 'Aún no tienes equipo',
     message:
       'Invita a alguien para que te ayude con las reseñas, las publicaciones o la carta. Tú decides qué puede hacer.',
   },

@@ -20,7 +20,7 @@ export const surveys = {
     title: 'Empieza con la IA',
     detail: 'Escribe preguntas a la medida de tu negocio. Puedes cambiarlas todas.',
     focus: '¿Qué quieres saber? (opcional)',
-    example: 'El tiempo de espera',
+    example: 'P. ej., el tiempo de espera',
     action: 'Crear preguntas',
   },
   form: {

@@ -46,7 +46,7 @@ export const todos = {
   next: {
     title: 'Próximas tareas',
     all: 'Ver todas',
-    none: 'Descubre qué hacer ahora',
+    none: 'Descubre qué hacer',
   },
   targets: {
     reviews: 'Responder reseñas',

@@ -1,6 +1,6 @@
 export const account = {
   devices: {
-    intro: 'このアカウントにログインしている端末です。',
+    intro: 'ログイン中の端末の一覧です。',
     current: 'この端末',
     unnamed: '不明な端末',
     lastActive: '最終利用：{{when}}',

@@ -75,7 +75,7 @@ export const agency = {
     done: '削除しました',
   },
   addressChange: {
-    title: 'メールアドレスを変更しますか？',
+    title: 'アドレスを変更しますか？',
     message:
       '{{agencyName}} から、ログイン用アドレスを {{email}} に変更する依頼が届いています。ご自身のアドレスの場合のみ承認してください。',
     confirm: 'アドレスを変更する',

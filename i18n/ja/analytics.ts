@@ -4,7 +4,7 @@ export const analytics = {
     views: '表示回数',
     routes: 'ルート検索',
     calls: '電話',
-    web: 'サイト',
+    web: 'サイト訪問',
     reviews: '口コミ',
   },
   range: {
@@ -13,7 +13,7 @@ export const analytics = {
     months_other: '{{count}}か月',
   },
   span: '{{from}}〜{{to}}',
-  dataThrough: '{{from}}から{{date}}までのデータ',
+  dataThrough: '集計：{{from}}〜{{date}}',
   pendingDays_other: '直近{{count}}日分はGoogleの集計待ちです',
   nothingReported:
     'Googleからの数字はまだありません。お店が検索されると、数日後にここに表示されます。',

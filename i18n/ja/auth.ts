@@ -27,7 +27,7 @@ export const auth = {
   },
   logOut: {
     action: 'ログアウト',
-    title: 'この端末からログアウトしますか？',
+    title: 'ログアウトしますか？',
     message: 'お店の情報と下書きはアカウントに残ります。',
     unsynced_other: 'この端末にだけ保存されている下書き{{count}}件が失われます。',
   },

@@ -15,6 +15,7 @@ export const common = {
   search: '検索',
   email: 'メールアドレス',
   language: '言語',
+  yen: '円',
   loading: '読み込み中',
   showPassword: 'パスワードを表示',
   hidePassword: 'パスワードを隠す',

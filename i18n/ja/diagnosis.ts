@@ -10,7 +10,7 @@ export const diagnosis = {
   fact: '{{label}}：{{value}}',
   history: '履歴',
   noHistory: '計測すると、ここに結果が並びます。',
-  noKeywords: 'キーワードがありません',
+  noKeywords: 'キーワードはまだありません',
   obstacles: {
     not_configured:
       'このサーバーでは、この診断が設定されていません。運営者にお問い合わせください。',
@@ -75,7 +75,7 @@ export const diagnosis = {
     },
     replyRate: {
       name: '返信率',
-      why: '最近の口コミに未返信が目立ちます。',
+      why: '最近、未返信が目立ちます。',
       figure: '直近3か月の返信率',
       action: '口コミに返信する',
     },

@@ -4,7 +4,7 @@ export const keywords = {
   levels: { low: '少なめ', medium: 'ふつう', high: '多め' },
   editor: {
     count: 'キーワード {{found}}個',
-    countOfCap: 'キーワード {{found}}/{{cap}}・{{level}}',
+    countOfCap: 'キーワード{{found}}/{{cap}} {{level}}',
     opensSettings: '返信設定のキーワード量を開きます',
     overCap: 'キーワードが設定より多くなっています。このままでも送信できます。',
   },
@@ -16,7 +16,7 @@ export const keywords = {
   list: {
     title: 'お店のキーワード',
     countOfMost: '{{found}}/{{most}}件',
-    emptyTitle: 'キーワードは未登録です',
+    emptyTitle: 'キーワードはまだありません',
     emptyMessage: '上の欄に入力するか、AIのおすすめから選んでください。',
     notInReplies: '返信に使わない',
   },

@@ -24,7 +24,7 @@ export const link = {
   keepsSettings: '再連携しても設定と下書きはそのまま残り、その間に届いた口コミも取り込まれます。',
   unlink: {
     action: 'Googleとの連携を解除',
-    title: 'Googleとの連携を解除しますか？',
+    title: '連携を解除しますか？',
     message:
       '口コミの取り込み、自動返信、予約投稿が止まります。口コミの本文は30日後にShopbellから消え、再連携すると戻ります。公開済みの内容はGoogleに残ります。',
     confirm: '解除する',

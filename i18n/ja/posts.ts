@@ -85,7 +85,7 @@ export const posts = {
     title: '公開する日時',
     date: '日付',
     time: '時刻',
-    hint: 'お店の現地時間で、{{minutes}}分以上先を選んでください。',
+    hint: 'お店の現地時間で、{{minutes}}分以上先を選べます。',
     confirm: 'この日時で予約',
     done: '投稿を予約しました',
     cancel: '予約を取り消す',

@@ -12,11 +12,11 @@ export const reply = {
     end: {
       waiting: {
         title: 'すべて返信しました',
-        message: 'おつかれさまでした。返信を待っている最近の口コミはありません。',
+        message: 'おつかれさまでした。\n新しい口コミはすべて返信済みです。',
       },
       olderBacklog: {
         title: 'すべて返信しました',
-        message: 'おつかれさまでした。過去の口コミにもすべて返信しました。',
+        message: 'おつかれさまでした。\n過去の口コミもすべて返信済みです。',
       },
       skipped: {
         title: 'ひととおり確認しました',
@@ -48,7 +48,7 @@ export const reply = {
   instruction: {
     open: 'AIに指示',
     label: '返信で伝えたいこと',
-    example: 'テラス席は5月からと伝えて',
+    example: '例：テラス席は5月からと伝えて',
     hint: 'どの言語で書いても、返信は{{language}}で作成されます。',
     submit: '返信に反映する',
   },
@@ -70,8 +70,8 @@ export const reply = {
     outdated: '編集前の訳です。「翻訳」で更新できます。',
   },
   conflict: {
-    title: 'この下書きは別の場所でも変更されました',
-    message: 'どちらの文章で続けるか選んでください。',
+    title: '下書きがほかでも編集されました',
+    message: 'どちらの文章で続けますか？',
     mine: 'あなたの文章',
     theirs: 'もう一方の文章',
     keepMine: '自分の文章を使う',

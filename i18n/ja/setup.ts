@@ -28,7 +28,7 @@ export const setup = {
     },
     control: {
       label: '決めるのはあなた',
-      detail: '許可なく公開されることはありません。',
+      detail: '許可なしには何も公開しません。',
     },
   },
   location: {

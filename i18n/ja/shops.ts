@@ -11,8 +11,8 @@ export const shops = {
   add: 'お店を追加',
   setupUnfinished: '設定が未完了です',
   none: {
-    title: 'オーナーに権限を依頼してください',
-    message: '利用できるお店がまだありません。',
+    title: '担当のお店がありません',
+    message: 'オーナーに権限を依頼してください。',
     checkAgain: 'もう一度確認する',
   },
   industries: {

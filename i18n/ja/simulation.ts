@@ -18,12 +18,12 @@ export const simulation = {
   assumed: '業種の目安による仮の数字です。お店の数字を入力すると、実態に近づきます。',
   currencyChanged:
     '通貨が変わったため、保存済みの{{spend}}に代えて仮の数字を使っています。客単価を入力し直してください。',
-  ours: 'Shopbellの試算で、Googleの数字ではありません。',
+  ours: 'Googleではなく、Shopbellの試算です。',
   caveat:
     'Googleが数えるのは「電話」と「ルート」のタップ数で、来店数や売上ではありません。同じ人が両方をタップした場合や、もともと来店予定だった人も含まれます。',
   band: {
     title: '試算の幅',
-    detail: '来店率が3分の1上下した場合（上限100%）',
+    detail: '来店率が今より3分の1低い場合と、高い場合（上限100%）',
     low: '低め',
     high: '高め',
   },
@@ -39,8 +39,8 @@ export const simulation = {
   whatIf: {
     title: 'もし増えたら？',
     rise: '増加率',
-    routes: 'ルート検索が{{rise}}増',
-    calls: '電話が{{rise}}増',
+    routes: 'ルート検索 +{{rise}}',
+    calls: '電話 +{{rise}}',
     monthly: '月に{{amount}}',
     basis: '直近30日間の{{leads}}が基準',
   },

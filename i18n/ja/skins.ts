@@ -50,7 +50,7 @@ export const skins = {
   },
   content: {
     title: 'お店に表示するカード',
-    detail: '担当するお店のホーム画面の下部に表示されます。',
+    detail: 'お店のホーム画面の下部に表示されます。',
     subtitle: 'サブタイトル',
     notices: 'お知らせ',
     links: 'SNSリンク',

@@ -10,7 +10,7 @@ export const surveys = {
   },
   types: {
     stars: '星で評価',
-    single: '1つ選択',
+    single: '単一選択',
     multi: '複数選択',
     text: '自由記述',
   },

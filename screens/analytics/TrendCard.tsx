@@ -43,13 +43,13 @@ export function TrendCard({ total, previous, lastYear, range, children, ...timel
   return (
     <Card className="gap-2">
       <View className="flex-row flex-wrap-reverse items-center justify-between gap-2">
-        <View accessible className="shrink grow-[100]">
+        <View accessible className="min-w-32 shrink grow-[100]">
           <Text variant="caption" weight="semibold" tone="muted">
             {timeline.name}
           </Text>
           <Text variant="figure">{reported ? formats.number(total) : NO_FIGURE}</Text>
         </View>
-        {/* It fills the width only when a long total pushes it onto a line of its own. */}
+        {/* A narrow phone gives it a line of its own, so that it stays put as the total changes. */}
         <View className="grow">
           <RangePicker {...range} short />
         </View>

@@ -22,11 +22,13 @@ export function WelcomeScreen({ navigation }: EntryScreenProps<'Welcome'>) {
         <View className="items-end pt-1">
           <LanguageChip />
         </View>
-        <View className="grow justify-end gap-1 pb-3">
-          <BrandMark size={64} />
-          <Text role="heading" variant="hero" className="mt-3">
-            {displayName}
-          </Text>
+        <View className="grow justify-end gap-3 pb-3">
+          <View className="flex-row flex-wrap items-center gap-3.5">
+            <BrandMark size={56} />
+            <Text role="heading" variant="hero">
+              {displayName}
+            </Text>
+          </View>
           <Text tone="muted">{t('auth.tagline')}</Text>
         </View>
         <AddressField {...form.field('email')} />

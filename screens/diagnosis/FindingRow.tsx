@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useShop } from '../../contexts/ShopsContext';
 import { useOpenFix } from '../../hooks/diagnosis/useOpenFix';
+import { NO_FIGURE } from '../../utils/format';
 import { findingFact, findingName } from './findingWording';
 
 const ROW = 'flex-row items-center gap-2 py-3.5';
@@ -19,13 +20,14 @@ export function FindingRow({ finding }: { finding: Finding }) {
   const { t } = useTranslation();
   const shop = useShop();
   const openFix = useOpenFix();
+  const fact = findingFact(t, finding);
   const wording = (
     <View className="flex-1">
       <Text weight="semibold">{findingName(t, finding)}</Text>
       <Text variant="small" tone="muted" className="mb-1.5">
         {t(`diagnosis.checks.${finding.check}.why`)}
       </Text>
-      <Badge label={t('diagnosis.fact', findingFact(t, finding))} mood="caution" />
+      {fact.value !== NO_FIGURE && <Badge label={t('diagnosis.fact', fact)} mood="caution" />}
     </View>
   );
   if (!mayOpen(checkTargets[finding.check], shop)) return <View className={ROW}>{wording}</View>;

@@ -46,7 +46,7 @@ function WaitingCard({ waiting, draftsReady }: Inbox) {
   const { t } = useTranslation();
   return (
     <Card ground="brand" className="flex-row flex-wrap items-center justify-between gap-2.5">
-      <View className="shrink">
+      <View className="shrink grow-[100]">
         <Text variant="section" tone="inverse">
           {t('home.inbox.waiting', { count: waiting })}
         </Text>
@@ -56,7 +56,9 @@ function WaitingCard({ waiting, draftsReady }: Inbox) {
           </Text>
         )}
       </View>
-      <AnswerButton scope="waiting" label={t('home.inbox.answer')} />
+      <View className="grow">
+        <AnswerButton scope="waiting" label={t('home.inbox.answer')} />
+      </View>
     </Card>
   );
 }

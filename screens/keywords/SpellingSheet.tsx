@@ -4,6 +4,7 @@ import { spellingsOf } from '@shopbell/shared/keywords/matcher';
 import { InputField } from '../../components/fields/InputField';
 import { SelectField } from '../../components/fields/SelectField';
 import type { useSpellingEditor } from '../../hooks/keywords/useSpellingEditor';
+import { useLanguageNames } from '../../hooks/useLanguageNames';
 import { useLanguageOptions } from '../../hooks/useLanguageOptions';
 import { FormSheet } from '../common/FormSheet';
 
@@ -14,9 +15,10 @@ interface Props {
 
 export function SpellingSheet({ keyword, editor: { form, isOpen, edited, close } }: Props) {
   const { t } = useTranslation();
+  const { titleOf } = useLanguageNames();
   const spelled = spellingsOf(keyword).map(({ lang }) => lang);
   const unspelled = useLanguageOptions().filter(({ value }) => !spelled.includes(value));
-  const title = edited ? t(`languages.${edited}`) : t('keywords.spellings.add');
+  const title = edited ? titleOf(edited) : t('keywords.spellings.add');
   return (
     <FormSheet open={isOpen} onClose={close} title={title} form={form}>
       {!edited && (

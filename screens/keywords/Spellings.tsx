@@ -10,11 +10,13 @@ import { Text } from '../../components/Text';
 import { TitledSection } from '../../components/TitledSection';
 import { useOnline } from '../../hooks/api/useOnline';
 import { useSpellingEditor } from '../../hooks/keywords/useSpellingEditor';
+import { useLanguageNames } from '../../hooks/useLanguageNames';
 import { useLanguageOptions } from '../../hooks/useLanguageOptions';
 import { SpellingSheet } from './SpellingSheet';
 
 export function Spellings({ keyword }: { keyword: Keyword }) {
   const { t } = useTranslation();
+  const { titleOf } = useLanguageNames();
   const editor = useSpellingEditor(keyword);
   const disabled = !useOnline() || editor.removing;
   const byLanguageName = useLanguageOptions().flatMap(({ value }) =>
@@ -26,7 +28,7 @@ export function Spellings({ keyword }: { keyword: Keyword }) {
       <RowGroup>
         <View className="py-2.5">
           <Text variant="caption" tone="muted">
-            {t('keywords.spellings.original', { language: t(`languages.${keyword.lang}`) })}
+            {t('keywords.spellings.original', { language: titleOf(keyword.lang) })}
           </Text>
           <Text weight="semibold" className="text-left">
             {keyword.text}
@@ -36,7 +38,7 @@ export function Spellings({ keyword }: { keyword: Keyword }) {
           <EntryRow
             key={spelling.lang}
             text={spelling.text}
-            caption={t(`languages.${spelling.lang}`)}
+            caption={titleOf(spelling.lang)}
             deleteQuestion={t('keywords.spellings.deleteQuestion')}
             disabled={disabled}
             onEdit={() => editor.open(spelling)}

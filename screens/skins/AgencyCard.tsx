@@ -68,7 +68,7 @@ export function AgencyCard({ skin, inert }: Props) {
               icon={ExternalLink}
               variant="accent"
               size="small"
-              className="max-w-full"
+              className="max-w-full grow"
               onPress={() => inert || void links.open(url)}
             />
           ))}

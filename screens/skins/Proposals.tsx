@@ -51,7 +51,7 @@ export function Proposals({ form: { values, field } }: { form: SkinForm }) {
 
 function ColorStrip({ colors }: { colors: SkinColors }) {
   return (
-    <View className="h-11 w-16 flex-row overflow-hidden rounded-field border border-rule">
+    <View className="h-11 w-12 flex-row overflow-hidden rounded-field border border-rule">
       {skinColorNames.map(name => (
         <View
           key={name}

@@ -21,15 +21,19 @@ export function SwatchRow<Value extends string>({
             aria-label={option.label}
             aria-checked={option.value === value}
             onPress={() => onChange(option.value)}
-            className={clsx(
-              'h-11 w-1/5 rounded-full border-2 p-[3px]',
-              option.value === value ? 'border-strong' : 'border-transparent',
-            )}
+            className="w-1/5 items-center"
           >
             <View
-              className="grow rounded-full border border-rule"
-              style={{ backgroundColor: colorOf(option.value) }}
-            />
+              className={clsx(
+                'h-11 w-11 rounded-full border-2 p-[3px]',
+                option.value === value ? 'border-strong' : 'border-transparent',
+              )}
+            >
+              <View
+                className="grow rounded-full border border-rule"
+                style={{ backgroundColor: colorOf(option.value) }}
+              />
+            </View>
           </Touchable>
         ))}
       </View>

@@ -7,6 +7,7 @@ import { Panel } from '../../../components/charts/Panel';
 import { RankedBars } from '../../../components/charts/RankedBars';
 import { useShop } from '../../../contexts/ShopsContext';
 import { useFormats } from '../../../hooks/useFormats';
+import { useLanguageNames } from '../../../hooks/useLanguageNames';
 import type { StackParams } from '../../../navigation/types';
 
 interface Props {
@@ -59,9 +60,10 @@ export function StarBreakdown({ reviews }: Props) {
 
 export function LanguageBreakdown({ reviews }: Props) {
   const { t } = useTranslation();
+  const { titleOf } = useLanguageNames();
   const groups = reviews.languages.map(group => ({
     ...group,
-    label: t(`languages.${group.lang}`),
+    label: titleOf(group.lang),
   }));
   if (groups.length === 0) return null;
   return (

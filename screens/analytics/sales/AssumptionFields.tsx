@@ -5,6 +5,7 @@ import { AmountField } from '../../../components/fields/AmountField';
 import { Notice } from '../../../components/Notice';
 import type { SalesForm } from '../../../hooks/analytics/useSalesForm';
 import { useFormats } from '../../../hooks/useFormats';
+import { MoneyField } from '../../common/MoneyField';
 import { SubmitButton } from '../../common/SubmitButton';
 
 export function AssumptionFields({ form }: { form: SalesForm }) {
@@ -20,11 +21,11 @@ export function AssumptionFields({ form }: { form: SalesForm }) {
     <>
       <View className="flex-row flex-wrap gap-2.5">
         <View className="grow basis-32">
-          <AmountField
+          <MoneyField
             {...form.field('averageSpend')}
             label={t('simulation.averageSpend')}
             hint={t('simulation.averageSpendHint')}
-            unit={currency}
+            currency={currency}
           />
         </View>
         <View className="grow basis-24">

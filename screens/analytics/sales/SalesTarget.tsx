@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { FactRow } from '../../../components/charts/FactRow';
 import { Panel } from '../../../components/charts/Panel';
-import { AmountField } from '../../../components/fields/AmountField';
 import { Notice } from '../../../components/Notice';
 import type { SalesForm } from '../../../hooks/analytics/useSalesForm';
 import { useSalesTarget } from '../../../hooks/analytics/useSalesTarget';
 import { useFormats } from '../../../hooks/useFormats';
+import { MoneyField } from '../../common/MoneyField';
 import { leadKinds } from './leadKinds';
 
 export function SalesTarget({ form }: { form: SalesForm }) {
@@ -14,7 +14,7 @@ export function SalesTarget({ form }: { form: SalesForm }) {
   const { field, needed } = useSalesTarget(form);
   return (
     <Panel title={t('simulation.target.title')} detail={t('simulation.target.detail')}>
-      <AmountField {...field} label={t('simulation.target.label')} unit={form.saved.currency} />
+      <MoneyField {...field} label={t('simulation.target.label')} currency={form.saved.currency} />
       {needed === null && <Notice message={t('simulation.target.unreachable')} />}
       {needed &&
         leadKinds.map(kind => (

@@ -4,6 +4,7 @@ import type { Period } from '@shopbell/shared/listing/hours';
 import { DateField } from '../../../components/fields/DateField';
 import type { useSpecialDayEditor } from '../../../hooks/listing/useSpecialDayEditor';
 import { useHoursWording } from '../../../hooks/listing/useHoursWording';
+import { capitalised } from '../../../utils/capitalised';
 import { FormSheet } from '../../common/FormSheet';
 import { PeriodsInput } from './PeriodsInput';
 
@@ -27,7 +28,7 @@ export function SpecialDaySheet({ listing, editor: { form, isOpen, isNew, close 
     <FormSheet
       open={isOpen}
       onClose={close}
-      title={isNew ? t('listing.special.add') : wording.date(form.values.date)}
+      title={isNew ? t('listing.special.add') : capitalised(wording.date(form.values.date))}
       // The hours can fill the sheet, so their problem stays in view beside the button.
       form={{ ...form, failure: periods.error ?? form.failure }}
     >

@@ -13,6 +13,7 @@ import { Sheet } from '../../../components/overlays/Sheet';
 import { RowGroup } from '../../../components/RowGroup';
 import { useHoursWording } from '../../../hooks/listing/useHoursWording';
 import { useFormats } from '../../../hooks/useFormats';
+import { capitalised } from '../../../utils/capitalised';
 import { PeriodsInput } from './PeriodsInput';
 
 interface Props {
@@ -27,6 +28,7 @@ export function WeekInput({ value: week, error, onChange }: Props) {
   const wording = useHoursWording();
   const [sheet, setSheet] = useState({ open: false, weekday: 1 });
   const close = () => setSheet({ ...sheet, open: false });
+  const titleOf = (weekday: number) => capitalised(formats.weekday(weekday, 'long'));
   const edited = periodsOn(week, sheet.weekday);
 
   const setDays = (days: number[], periods: Period[]) =>
@@ -50,7 +52,7 @@ export function WeekInput({ value: week, error, onChange }: Props) {
         {weekdays.map(weekday => (
           <ListRow
             key={weekday}
-            label={formats.weekday(weekday, 'long')}
+            label={titleOf(weekday)}
             detail={wording.periods(periodsOn(week, weekday))}
             onPress={() => setSheet({ open: true, weekday })}
           />
@@ -59,7 +61,7 @@ export function WeekInput({ value: week, error, onChange }: Props) {
       <Sheet
         open={sheet.open}
         onClose={close}
-        title={formats.weekday(sheet.weekday, 'long')}
+        title={titleOf(sheet.weekday)}
         footer={<CapsuleButton label={t('common.done')} onPress={close} />}
       >
         <PeriodsInput value={edited} onChange={periods => setDays([sheet.weekday], periods)} />

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { AmountField } from '../../../components/fields/AmountField';
 import { InputField } from '../../../components/fields/InputField';
 import { useShop } from '../../../contexts/ShopsContext';
 import type { useMenuEditor } from '../../../hooks/listing/useMenuEditor';
 import { DestructiveButton } from '../../common/DestructiveButton';
 import { FormSheet } from '../../common/FormSheet';
+import { MoneyField } from '../../common/MoneyField';
 
 export function MenuItemSheet({ editor }: { editor: ReturnType<typeof useMenuEditor> }) {
   const { t } = useTranslation();
@@ -13,11 +13,11 @@ export function MenuItemSheet({ editor }: { editor: ReturnType<typeof useMenuEdi
     <FormSheet
       open={isOpen}
       onClose={close}
-      title={t(edited ? 'menu.edit' : 'menu.add')}
+      title={t(edited ? 'menu.edit' : 'menu.new')}
       form={form}
     >
       <InputField {...form.field('name')} label={t('menu.name')} />
-      <AmountField {...form.field('price')} label={t('menu.price')} unit={useShop().currency} />
+      <MoneyField {...form.field('price')} label={t('menu.price')} currency={useShop().currency} />
       <InputField {...form.field('description')} label={t('menu.description')} multiline />
       {edited && (
         <DestructiveButton
