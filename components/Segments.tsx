@@ -4,7 +4,7 @@ import type { ChoiceProps } from './choices';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Two to four short options side by side. */
+/** A few short options side by side. */
 export function Segments<Value>({
   label,
   options,
@@ -27,8 +27,10 @@ export function Segments<Value>({
           >
             <View
               className={clsx(
-                'grow items-center justify-center rounded-[11px] px-2',
-                selected ? 'bg-surface' : 'bg-sunken',
+                'grow items-center justify-center rounded-[11px] border px-[5px]',
+                selected
+                  ? 'border-surface bg-surface dark:border-muted'
+                  : 'border-sunken bg-sunken',
               )}
             >
               <Text

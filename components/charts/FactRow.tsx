@@ -13,7 +13,7 @@ export function FactRow({ label, value, detail, tone }: Props) {
   return (
     <View accessible>
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <Text className="grow basis-28">{label}</Text>
+        <Text className="grow basis-20">{label}</Text>
         <Text weight="bold" tone={tone} className="ml-auto shrink">
           {value}
         </Text>

@@ -22,7 +22,7 @@ export function Dock({ tabs }: { tabs: DockTab[] }) {
   return (
     <View
       role="tablist"
-      className="absolute inset-x-3 flex-row rounded-full bg-surface p-1.5"
+      className="absolute inset-x-3 flex-row rounded-full border border-surface bg-surface p-[5px] dark:border-rule"
       style={[elevation.raised, { height: DOCK_HEIGHT, bottom: useBottomMargin() }]}
     >
       {tabs.map(({ label, icon, selected, onPress }) => (

@@ -46,7 +46,9 @@ export function Overlay({
       >
         <PaletteScope className={place.box}>{children}</PaletteScope>
       </KeyboardAvoidingView>
-      {open && <ToastOutlet />}
+      <PaletteScope pointerEvents="none" className="absolute inset-0">
+        {open && <ToastOutlet />}
+      </PaletteScope>
     </Modal>
   );
 }

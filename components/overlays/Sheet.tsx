@@ -24,7 +24,7 @@ export function Sheet({ open, onClose, title, header, footer, children }: Props)
   return (
     <Overlay open={open} onClose={onClose} title={title} placement="bottom">
       <View
-        className="shrink rounded-t-[28px] bg-canvas pt-3"
+        className="shrink rounded-t-[28px] border-t border-rule bg-canvas pt-3"
         style={{ paddingBottom: Math.max(bottom, 16) }}
       >
         <View className="flex-row items-center gap-2 pl-gutter pr-3">

@@ -16,15 +16,18 @@ const page = open => (
   </>
 );
 
-test('a toast shows once, over an open sheet, and outlasts it', () => {
+const animationEnds = () => act(() => jest.advanceTimersByTimeAsync(500));
+
+test('a toast shows once, over an open sheet, and outlasts it', async () => {
   render(page(false));
   screen.rerender(page(true));
+  await animationEnds();
   act(() => toast.failed('Not saved'));
   expect(within(screen.UNSAFE_getByType(Modal)).getByText('Not saved')).toBeOnTheScreen();
   expect(screen.getAllByText('Not saved')).toHaveLength(1);
 
   screen.rerender(page(false));
-  act(() => jest.advanceTimersByTime(1000));
+  await animationEnds();
   expect(screen.queryByText('The owner')).toBeNull();
   expect(screen.getAllByText('Not saved')).toHaveLength(1);
 });

@@ -8,7 +8,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore } from '../../services/store';
 import { shownToast } from '../../services/toast';
 import { elevation } from '../../theme/elevation';
-import { PaletteScope } from '../../theme/PaletteScope';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
@@ -54,7 +53,7 @@ export function ToastOutlet() {
   return (
     <View className="absolute inset-x-gutter" style={{ top: top + 10, pointerEvents: 'none' }}>
       <Animated.View entering={FadeIn.duration(150)}>
-        <PaletteScope
+        <View
           role="alert"
           className={clsx(
             'max-w-full flex-row items-center gap-2 self-center rounded-card px-4 py-3',
@@ -66,7 +65,7 @@ export function ToastOutlet() {
           <Text variant="small" weight="semibold" tone="inverse" className="shrink">
             {toast.message}
           </Text>
-        </PaletteScope>
+        </View>
       </Animated.View>
     </View>
   );

@@ -35,8 +35,8 @@ export const analytics = {
     pending: 'not reported yet',
     inPart: '{{dates}} (part)',
     partial: {
-      week: 'An outlined bar covers only part of its week',
-      month: 'An outlined bar covers only part of its month',
+      week: 'An outlined bar is only part of a week',
+      month: 'An outlined bar is only part of a month',
     },
     by: {
       day: 'by day',

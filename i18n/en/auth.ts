@@ -1,5 +1,5 @@
 export const auth = {
-  tagline: 'Answer every review in the customer’s own language, and see what it earns you.',
+  tagline: 'Answer every review in the customer’s language, and see what it earns you.',
   password: 'Password',
   passwordRule: 'At least {{min}} characters.',
   logIn: 'Log in',

@@ -35,11 +35,11 @@ export const home = {
     of: 'of {{goal}}',
     needed_one: '1 more five-star review reaches it',
     needed_other: '{{count, number}} more five-star reviews reach it',
-    notSet: 'Your goal is set once your first reviews are in.',
+    notSet: 'It is set once your first reviews arrive.',
     highest: 'This is the highest goal. Every five-star review brings you closer.',
     held: 'You are at your goal. Keep it up.',
     reached: 'You reached {{goal}} stars!',
-    next: 'Your customers noticed. Next stop: {{goal}}.',
+    next: 'Your customers noticed.\nNext stop: {{goal}}.',
   },
   comparison: {
     title: 'New reviews',

@@ -7,7 +7,7 @@ export const notifications = {
   empty: {
     title: 'All quiet',
     message:
-      'New reviews and anything that needs you appear here from 9:00 to 21:00. What happens at night waits for the morning.',
+      'New reviews and anything that needs you appear here from 9 AM to 9 PM. What happens at night waits for the morning.',
   },
   blocked: {
     message: 'Notifications are off on this phone, so you’ll see them only here.',

@@ -20,7 +20,7 @@ export const simulation = {
   assumed: 'These two are assumptions for your industry. Enter your own for a closer estimate.',
   currencyChanged:
     'The shop’s currency changed, so your {{spend}} was set aside for an assumption. Enter the average spend again.',
-  ours: 'Shopbell’s estimate, not a figure from Google.',
+  ours: 'Shopbell’s estimate, not Google’s.',
   caveat:
     'Google counts taps on Call and Directions, not visits or sales. One person can tap both, and some would have come anyway.',
   band: {

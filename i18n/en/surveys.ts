@@ -42,7 +42,7 @@ export const surveys = {
     remove: 'Delete this question?',
   },
   sign: {
-    title: 'Sign with a QR code',
+    title: 'QR code sign',
     detail:
       'Print it for your tables or counter. Everyone who answers is invited to write a Google review.',
     unlinked:

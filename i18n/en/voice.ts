@@ -1,7 +1,7 @@
 export const voice = {
   amount: {
     title: 'Keyword amount',
-    intro: 'The most keywords that one AI reply may hold.',
+    intro: 'The most keywords in one AI reply.',
     level: '{{name}}: at most {{cap}}',
     inUse_one: '{{count}} in use for replies',
     inUse_other: '{{count}} in use for replies',

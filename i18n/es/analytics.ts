@@ -35,8 +35,8 @@ export const analytics = {
     pending: 'aún sin datos',
     inPart: '{{dates}} (parcial)',
     partial: {
-      week: 'Una barra con contorno cubre solo parte de la semana',
-      month: 'Una barra con contorno cubre solo parte del mes',
+      week: 'Barra hueca: semana incompleta',
+      month: 'Barra hueca: mes incompleto',
     },
     by: {
       day: 'por día',

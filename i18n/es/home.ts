@@ -39,7 +39,7 @@ export const home = {
     highest: 'Es la meta más alta. Cada reseña de cinco estrellas te acerca más.',
     held: 'Estás en tu meta. Sigue así.',
     reached: '¡Has llegado a {{goal}} estrellas!',
-    next: 'Tus clientes lo han notado. Próxima meta: {{goal}}.',
+    next: 'Tus clientes lo han notado.\nPróxima meta: {{goal}}.',
   },
   comparison: {
     title: 'Reseñas nuevas',

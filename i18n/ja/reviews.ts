@@ -13,7 +13,7 @@ export const reviews = {
     close: '検索を閉じる',
     words: '言葉や名前で検索',
     stars: '星の数',
-    anyStars: '全評価',
+    anyStars: '全て',
   },
   google: {
     open: 'Googleで口コミを開く',

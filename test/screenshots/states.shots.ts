@@ -2,7 +2,7 @@ import { button, choice, field, ownDemo, shown, tab } from '../helpers/browser';
 import { addInbox, camille, holdRequests, row } from '../helpers/inbox';
 import { tour } from '../helpers/screenshots';
 
-const demo = ownDemo();
+const demo = ownDemo({ seeded: true });
 
 tour('loading, failed, not permitted, empty and offline', async ({ page, snap, t, language }) => {
   const tap = key => button(page, t(key)).click();
@@ -39,7 +39,7 @@ tour('loading, failed, not permitted, empty and offline', async ({ page, snap, t
   await row(page, camille).click();
   await field(page, t('reply.editor.label')).waitFor();
   await page.context().setOffline(true);
-  await field(page, t('reply.editor.label')).pressSequentially('Bonjour ! ');
+  await field(page, t('reply.editor.label')).pressSequentially(' Merci !');
   await snapAt('reply.editor.status.onDevice', 'offline-reply');
   await tap('common.back');
   await snap('offline-reviews');

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ChipBar } from '../../../components/ChipBar';
 import { SearchBox } from '../../../components/fields/SearchBox';
+import { Segments } from '../../../components/Segments';
 
 export interface ReviewSearch {
   words: string;
@@ -24,7 +24,7 @@ export function SearchPanel({ value, onChange }: Props) {
         value={value.words}
         onChange={words => onChange({ ...value, words })}
       />
-      <ChipBar<number | undefined>
+      <Segments<number | undefined>
         label={t('reviews.search.stars')}
         options={[{ value: undefined, label: t('reviews.search.anyStars') }, ...ratings]}
         value={value.stars}
