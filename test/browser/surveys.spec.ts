@@ -95,3 +95,13 @@ test('12,000 answers export as a header and 10,000 rows, newest first', async ({
   await button(page, 'Export CSV').click();
   await expect(shown(page, 'You are not permitted to do this.')).toBeVisible();
 });
+
+test('a sign that cannot print the shop’s name says which characters', async ({ page }) => {
+  await openSurveys(page, await demo.api.addShop({ language: 'en', name: 'Kimchi 김치' }));
+  await button(page, 'Create survey').click();
+  await button(page, 'Write the questions').click();
+  await expect(field(page, 'Title')).toHaveValue('About your visit');
+  await button(page, 'Save survey').click();
+  await button(page, 'Save or share the sign').click();
+  await expect(shown(page, 'The sign can’t print “김 치”')).toBeVisible();
+});
