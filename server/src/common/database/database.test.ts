@@ -33,3 +33,17 @@ test('a transaction keeps all its statements while others begin and end', async 
     { name: 'kept too' },
   ]);
 });
+
+test('a statement that fails leaves nothing behind for the next, however often', async () => {
+  for (let round = 0; round < 12; round++) {
+    await expect(database.execute('BEGIN; SELECT 1 / 0; COMMIT')).rejects.toThrow('by zero');
+    expect(await database.rows('SELECT 1 AS one')).toEqual([{ one: 1 }]);
+  }
+});
+
+test.skipIf(database.embedded)('a lost connection fails only its own query', async () => {
+  await expect(database.execute('SELECT pg_terminate_backend(pg_backend_pid())')).rejects.toThrow(
+    'terminating connection',
+  );
+  expect(await database.rows('SELECT 1 AS one')).toEqual([{ one: 1 }]);
+});

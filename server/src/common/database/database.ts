@@ -13,6 +13,7 @@ import {
 } from 'typeorm';
 import type { Settings } from '../config/settings';
 import type { EmbeddedConnection } from './embedded-connection';
+import { pooledQuery } from './pooled-query';
 
 // A calendar day has no zone, and every count and sum here is far below 2^53.
 pg.types.setTypeParser(pg.types.builtins.DATE, day => day);
@@ -90,10 +91,13 @@ export class Database implements OnApplicationShutdown {
   }
 
   async execute(query: string | PreparedQuery, values?: unknown[]): Promise<pg.QueryResult> {
+    const config =
+      typeof query === 'string'
+        ? { text: query, values }
+        : { name: query.name, text: query.text, values };
     const runner = this.manager().queryRunner;
-    const connection = runner ? ((await runner.connect()) as pg.PoolClient) : this.pool();
-    if (typeof query === 'string') return connection.query(query, values);
-    return connection.query({ name: query.name, text: query.text, values });
+    if (!runner) return pooledQuery(this.pool(), config);
+    return ((await runner.connect()) as pg.PoolClient).query(config);
   }
 
   async onApplicationShutdown(): Promise<void> {
