@@ -1,4 +1,3 @@
-import moment from 'moment';
 import { DAY } from '../durations';
 
 /** A calendar day as `YYYY-MM-DD`. It has no zone, and days compare as text. */
@@ -37,8 +36,11 @@ export const fromDateParts = ({ year, month, day }: DateParts): Day =>
 export const addDays = (day: Day, days: number): Day => dayAt(Date.parse(day) + days * DAY);
 
 /** A date that the other month lacks becomes that month's last. */
-export const addMonths = (day: Day, months: number): Day =>
-  dayAt(moment.utc(Date.parse(day)).add(months, 'months').valueOf());
+export function addMonths(date: Day, months: number): Day {
+  const { year, month, day } = dateParts(date);
+  const lastOfMonth = Date.UTC(year, month + months, 0);
+  return dayAt(Math.min(Date.UTC(year, month - 1 + months, day), lastOfMonth));
+}
 
 export const startOfMonth = (day: Day): Day => `${day.slice(0, 8)}01`;
 

@@ -52,7 +52,7 @@ export class ShopBasisService {
   async of(shopId: string): Promise<ShopBasis> {
     const [row] = await this.database.rows<BasisRow>(basisQuery, [shopId]);
     if (!row) throw new AppError(commonErrors.not_permitted);
-    const { syncedAt, refreshFailed, firstDay, lastActiveDay, ...settings } = row;
+    const { syncedAt, refreshFailed, firstDay, lastActiveDay } = row;
     const today = dayIn(row.timeZone, this.clock.now());
     const dataThrough =
       syncedAt && lastReportedDay(lastActiveDay, dayIn(row.timeZone, syncedAt), today);
@@ -60,7 +60,7 @@ export class ShopBasisService {
       today,
       freshness: { dataThrough, syncedAt: syncedAt?.toISOString() ?? null, refreshFailed },
       data: firstDay && dataThrough ? { from: firstDay, to: dataThrough } : null,
-      ...settings,
+      ...row,
     };
   }
 }

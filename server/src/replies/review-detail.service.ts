@@ -30,11 +30,12 @@ export class ReviewDetailService {
     const [row] = await this.database.rows<DetailRow>(detailQuery, [reviewId]);
     if (!row) throw new AppError(commonErrors.not_permitted);
     const { draft, complaintReason } = row;
+    // A new field goes before the spread: after it, Node 20 makes a hidden class for each object.
     return {
-      ...row,
       complaintReasonLang: complaintReason
         ? detectLanguage(complaintReason, row.translationLang ?? row.lang)
         : null,
+      ...row,
       draft: draft && presentDraft({ ...draft, updatedAt: new Date(draft.updatedAt) }),
     };
   }
