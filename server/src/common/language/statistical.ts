@@ -1,4 +1,5 @@
-import { eld } from 'eld/medium';
+// The medium model reads reviews no better, and takes 40 MB more.
+import { eld } from 'eld/small';
 import { matchTextLanguage, type TextLanguage } from '@shopbell/shared/languages';
 
 /** On the detector's scale, where ordinary prose scores about 0.8 in its own language. */
