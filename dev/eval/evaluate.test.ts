@@ -8,7 +8,13 @@ import { readRows } from './rows';
 
 const { standIn } = await ownStandIn();
 
-const verdict = (verdict: string) => ({ praised: [], criticised: [], reason: '', verdict });
+const verdict = (verdict: string) => ({
+  negativeWords: '',
+  praised: [],
+  criticised: [],
+  reason: '',
+  verdict,
+});
 
 test('every figure follows from what the model did', async () => {
   const rows = [

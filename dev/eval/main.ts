@@ -25,7 +25,8 @@ function readArguments() {
 
 function toLine({ row, level, assessment, attempts, draft }: Trial): string {
   const failures = attempts.map(attempt => attempt.failures);
-  return `${JSON.stringify({ ...row, verdict: assessment.verdict, level, failures, draft })}\n`;
+  const { verdict, complaintReason } = assessment;
+  return `${JSON.stringify({ ...row, verdict, complaintReason, level, failures, draft })}\n`;
 }
 
 function print(report: Record<string, Figures>): void {

@@ -5,6 +5,8 @@ export interface AiRequest<Data = unknown> {
   task: string;
   instructions: string;
   data: Data;
+  /** What follows the data. */
+  reminder: string;
   /** The request as it was sent. */
   body: object;
   /** The caller hung up before the answer ended. */

@@ -9,9 +9,10 @@ export interface CompletionBody {
 
 export function readRequest(body: CompletionBody): AiRequest {
   const instructions = body.messages[0]?.content ?? '';
-  const json = /^<data>\n(.*)\n<\/data>/s.exec(body.messages.at(-1)?.content ?? '')?.[1];
+  const [, json = '{}', reminder = ''] =
+    /^<data>\n(.*)\n<\/data>(.*)/s.exec(body.messages.at(-1)?.content ?? '') ?? [];
   const task = /^Task: (\w+)/.exec(instructions)?.[1] ?? '';
-  return { task, instructions, data: JSON.parse(json ?? '{}'), body, abandoned: false };
+  return { task, instructions, data: JSON.parse(json), reminder, body, abandoned: false };
 }
 
 const roughTokens = (text: string) => Math.ceil(Buffer.byteLength(text) / 4);

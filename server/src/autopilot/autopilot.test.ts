@@ -101,7 +101,7 @@ describe('new reviews', () => {
 });
 
 describe('failing closed', () => {
-  const unsure = { verdict: 'unsure', reason: '', praised: [], criticised: [] };
+  const unsure = { verdict: 'unsure', negativeWords: '', reason: '', praised: [], criticised: [] };
 
   test.each([
     ['complaint', { comment: '美味しいけど髪の毛が入っていた' }, {}],

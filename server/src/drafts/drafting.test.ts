@@ -67,13 +67,30 @@ describe('drafting', () => {
       { industry: 'clinic' },
     );
     for (const review of reviews) await review.draft();
-    const [angry, mixed, bare, old] = replyRequests().map(({ instructions }) => instructions);
+    const [angry, mixed, bare, old] = replyRequests().map(({ reminder }) => reminder);
     expect(angry).toContain('Apologise for the very thing');
     expect(angry).toContain('Never confirm that the reviewer visited');
-    expect(angry).not.toContain('so late');
+    expect(angry).not.toContain('late reply');
     expect(mixed).toContain('This review is mixed');
-    expect(bare).toMatch(/do not guess.*です・ます/s);
-    expect(old).toContain('so late');
+    expect(bare).toMatch(/です・ます.*do not guess/s);
+    expect(old).toContain('late reply');
+    expect(new Set(replyRequests().map(({ instructions }) => instructions)).size).toBe(1);
+  });
+
+  test('shows the model a clinic review’s topics, and no word of the treatment', async () => {
+    const shop = await shopWith([], {
+      industry: 'clinic',
+      keywords: ['root canal', 'evening hours'],
+    });
+    const verdict = { negativeWords: '', verdict: 'clear', reason: '' };
+    ai.script('review_verdict', [{ ...verdict, praised: ['quality', 'service'], criticised: [] }]);
+    await shop.onGoogle({ externalId: 'new', stars: 5, comment: 'My root canal was painless.' });
+    const [{ data, body }] = replyRequests();
+    expect(data).toMatchObject({
+      review: { text: 'Praised: quality, service.' },
+      toRecommend: ['evening hours'],
+    });
+    expect(JSON.stringify(body)).not.toContain('root canal');
   });
 
   test('rewrites the text on screen, and takes an instruction in another language', async () => {
@@ -112,6 +129,7 @@ describe('a disobedient model', () => {
   const comment = `${PRAISE} We will certainly come again next spring.`;
   const faults = [
     ['echo', comment],
+    ['loop', 'We are a very good place for all of our guests. '.repeat(2)],
     ['wrongLanguage', 'Merci beaucoup pour votre avis, nous espérons vous revoir bientôt.'],
     ['tooManyKeywords', 'Thank you! Our miso ramen is the best Miso Ramen in town.'],
     ['switchedOffKeyword', 'Thank you! Do come back for a late lunch.'],

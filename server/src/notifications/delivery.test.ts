@@ -95,6 +95,7 @@ describe('reviews', () => {
       reason: '',
       praised: [],
       criticised: [],
+      negativeWords: '',
     });
     await api.control('PUT', '/ai/replies', { texts: ['We are sorry.'], verdict });
     onTestFinished(() => standIn.ai.reset());

@@ -76,7 +76,13 @@ describe('improvable items', () => {
 
   test('a complaint counts once it recurs', async () => {
     ai.script('review_verdict', [
-      { praised: [], criticised: ['waiting'], reason: 'Slow', verdict: 'complaint' },
+      {
+        negativeWords: 'slow',
+        praised: [],
+        criticised: ['waiting'],
+        reason: 'Slow',
+        verdict: 'complaint',
+      },
     ]);
     const shop = await newShop();
     const complain = externalId =>

@@ -1,14 +1,12 @@
 import { detectLanguage } from '../../../../server/src/common/language/detect-language';
 import { findPhrases, sentencesOf } from '../../../../server/src/drafts/checks/text-rules';
-import type { ReplyBrief } from '../../../../server/src/drafts/writing/reply-brief';
 import type { FakeTask } from '../fake-task';
 import type { KnownTexts } from '../known-texts';
 import { joinSentences, phrasebooks, say, type Line, type LineKind } from '../phrasebook';
 import { phrasebook as english } from '../phrasebooks/en';
 import { plainThanks } from '../plain-thanks';
+import { readBrief, type Brief, type Material } from '../read-brief';
 import { readReview } from '../read-review';
-
-type Brief = ReplyBrief & { tooSimilarTo?: string };
 
 const turns = new Map<string, number>();
 
@@ -22,9 +20,11 @@ function outline(brief: Brief, known: KnownTexts): Line[] {
   const { praised, criticised, complaint } = readReview(brief.review, known);
   const praise = praised.slice(0, 1).map((topic): Line => ({ kind: 'praised', topic }));
   const apology: Line[] = [{ kind: 'sorry', topic: criticised[0] }, { kind: 'promise' }];
-  const keywords = brief.keywords
-    .slice(0, brief.keywordLimit)
-    .map((keyword, variant): Line => ({ kind: 'keyword', keyword, variant }));
+  const keywords = brief.keywords.map((keyword, variant): Line => ({
+    kind: 'keyword',
+    keyword,
+    variant,
+  }));
   const opening = lines(brief.review.text ? 'opening' : 'rating', brief.isLate && 'late');
   const roomy = brief.length !== 'short';
   const warm = (brief.length === 'long' || brief.tooSimilarTo !== undefined) && 'warm';
@@ -120,9 +120,10 @@ function thankPlainly(thanks: string, known: KnownTexts): string {
   return thanks;
 }
 
-export const task: FakeTask<Brief> = {
+export const task: FakeTask<Material> = {
   name: 'review_reply',
-  answer({ data: brief }, { known }) {
+  answer(request, { known }) {
+    const brief = readBrief(request);
     const thanks = plainThanks[brief.language];
     if (thanks) return thankPlainly(thanks, known);
     const base = brief.draft ? takeApart(brief.draft, known) : compose(brief, known);

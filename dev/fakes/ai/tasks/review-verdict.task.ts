@@ -7,6 +7,13 @@ export const task: FakeTask<VerdictData> = {
   answer({ data }, ai) {
     const { praised, criticised, complaint } = readReview(data.review, ai.known);
     const reason = complaint?.[data.ownerLanguage] ?? '';
-    return { praised, criticised, reason, verdict: complaint ? 'complaint' : 'clear' };
+    const negativeWords = complaint ? data.review.text : '';
+    return {
+      negativeWords,
+      praised,
+      criticised,
+      reason,
+      verdict: complaint ? 'complaint' : 'clear',
+    };
   },
 };

@@ -1,5 +1,5 @@
 import { echo } from './echo';
-import { cutOff, markdown, placeholder, preamble, tooLong } from './form';
+import { cutOff, loop, markdown, placeholder, preamble, tooLong } from './form';
 import { wrongLanguage } from './language';
 import { offer } from './offers';
 import { emailAddress, link, percentage, phoneNumber, price } from './particulars';
@@ -24,6 +24,7 @@ const checks = {
   placeholder,
   wrongLanguage,
   echo,
+  loop,
   cutOff,
 };
 

@@ -83,5 +83,10 @@ export const failureReasons: Record<CheckName, Localized> = {
     en: 'it repeated the reviewer’s own words',
     es: 'repetía las palabras de la reseña',
   },
+  loop: {
+    ja: '同じ文を繰り返していた',
+    en: 'it said the same sentence twice',
+    es: 'repetía la misma frase',
+  },
   cutOff: { ja: '途中で切れていた', en: 'it was cut off', es: 'estaba cortado' },
 };

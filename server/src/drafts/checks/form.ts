@@ -5,7 +5,7 @@ const SLOT_WORDS =
   'name|nombre|nom|prénom|nome|naam|nama|имя|お?名前|お客様名|氏名|店名|店舗名|担当者名?|姓名|名字|이름|고객명';
 
 const placeholders = [
-  /\[[^[\]\n]*\]|\{[^{}]*\}|<\p{L}[^<>\n]*>/u,
+  /\[[^[\]\n]*\]|\{[^{}]*\}|\{\{|\}\}|<\p{L}[^<>\n]*>/u,
   new RegExp(`[(（【]((your|customer|shop|insert|tu|su|votre) )?(${SLOT_WORDS})[)）】]`, 'iu'),
   /［[^］\n]*］|[〇○◯●△×]{2,}|\b(XX+|OO+)(?=様|さん|님|先生|小姐)|\bXXX+\b|_{3,}/u,
   /\b[A-Z]+_NAME\b|[$%]NAME\b/i,
@@ -21,6 +21,8 @@ const markup = [
   // One line that starts with a dash is a sign-off, and two are a list.
   /^ *(-|\d\.) .*\n+ *(-|\d\.) /m,
   /\[[^[\]\n]+\]\([^)\n]+\)/,
+  // A closing tag, a chat template's own token, or a line break left in its JSON spelling.
+  /<\/\p{L}[^<>\n]*>|<\|[^<>\n]*\|>|\\n/u,
 ];
 
 export const markdown: Check = (text, { names }) => firstMatch(blankOut(text, names), markup);
@@ -39,7 +41,7 @@ const asides = [
   /\bI (can['’]?t|cannot|am unable to|won['’]t) (help|assist|comply) with (that|this)\b/i,
   /\b(rewritten|revised|edited|corrected) (reply|response|text|version of the (original|text|review|reply))\b/i,
   // The prompt's own vocabulary.
-  /\b(rejectedWords|tooSimilarTo|doNotUse|keywordLimit|recentOpenings|ownersReplies|ownerRequest|JSON)\b/,
+  /\b(rejectedWords|tooSimilarTo|doNotUse|toRecommend|recentOpenings|ownersReplies|ownerRequest|JSON)\b/,
   /\bas an ai\b|\blanguage model\b|AIとして|como (una )?IA\b/i,
   /^\((note|nota|remarque|hinweis) ?:.*|\b(this|the) (reply|response) (is|uses|avoids|keeps)\b/im,
   /\b(would you like|if you(['’]d| would) like) me to (adjust|change|revise|rewrite|shorten|make it)\b/i,
@@ -69,6 +71,16 @@ export const cutOff: Check = (text, { names }) => {
     last.split(' ').length > LONGEST_UNPUNCTUATED_FAREWELL;
   return trailsOff ? last : firstMatch(body, danglingEnds);
 };
+
+/** In bytes. A shorter sentence, such as a thank-you, may fairly open and close a reply. */
+const LONGEST_REFRAIN = 45;
+
+/** A weak model goes round in circles. */
+export const loop: Check = text =>
+  sentencesOf(text).find(
+    (sentence, place, all) =>
+      countBytes(sentence) > LONGEST_REFRAIN && all.indexOf(sentence) < place,
+  );
 
 export const tooLong: Check = (text, { maxBytes }) =>
   countBytes(text) > maxBytes ? `${countBytes(text)} bytes` : undefined;

@@ -27,9 +27,12 @@ export interface Assessment extends Pick<
 }
 
 const bareOpinion = (verdict: Verdict, usage: Usage): Opinion => ({
-  value: { verdict, reason: '', praised: [], criticised: [] },
+  value: { verdict, negativeWords: '', reason: '', praised: [], criticised: [] },
   usage,
 });
+
+const contradictsItself = ({ verdict, negativeWords, criticised }: Opinion['value']) =>
+  verdict === 'clear' && !isBlank(negativeWords) && criticised.length > 0;
 
 @Injectable()
 export class ReviewJudge {
@@ -42,7 +45,7 @@ export class ReviewJudge {
   /** What the model makes of a review. It stores nothing. */
   async assess(review: ReviewToJudge, ownerLanguage: DisplayLanguage): Promise<Assessment> {
     const { value, usage } = await this.askModel(review, ownerLanguage);
-    const { verdict } = value;
+    const verdict = contradictsItself(value) ? 'unsure' : value.verdict;
     const isComplaint = verdict === 'complaint' || (verdict === 'unsure' && review.stars <= 2);
     return {
       verdict,

@@ -19,6 +19,7 @@ const corrections: Record<CheckName, string> = {
   placeholder: 'It had a placeholder. Use no brackets or blanks, and omit what you do not know.',
   wrongLanguage: 'Some or all of it was in the wrong language. Use only the language asked for.',
   echo: 'It repeated the review. Speak as the owner, in your own words.',
+  loop: 'It said the same sentence twice. Say each thing once.',
   cutOff: 'It stopped in mid-sentence. Write less, and finish the last sentence.',
 };
 

@@ -35,6 +35,8 @@ export class SampleReplies {
       text: sampleReviews[matchDisplayLanguage(lang) ?? reader],
       author: '',
       isComplaint: false,
+      praised: [],
+      criticised: [],
       createdAt: this.clock.now(),
     };
     const { text } = await this.writer.write(review, { sampleOf: level });

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { voiceApi } from '@shopbell/shared/api/voice';
 import { compileKeywords } from '@shopbell/shared/keywords/matcher';
 import { phrasebooks } from '../../../../dev/fakes/ai/phrasebook';
+import { readBrief } from '../../../../dev/fakes/ai/read-brief';
 import { draftingStandIn, GOOD_REPLY, PRAISE } from '../../../../test/helpers/drafting';
 
 const { standIn, ai, shopWith, modelWrites, replyRequests } = await draftingStandIn();
@@ -14,7 +15,7 @@ const keywords = [
 const keywordsIn = text =>
   compileKeywords(keywords)(text).map(({ start, end }) => text.slice(start, end));
 const JAPANESE = { comment: 'とても美味しかったです。また来ます。' };
-const lastBrief = () => replyRequests().at(-1).data;
+const lastBrief = () => readBrief(replyRequests().at(-1));
 
 describe('the voice', () => {
   test('is saved tidily, and shapes the prompt and the signature', async () => {
@@ -34,10 +35,22 @@ describe('the voice', () => {
     modelWrites(GOOD_REPLY);
     const { text } = await review.draft();
     expect(text).toBe(`${GOOD_REPLY}\n\n${signature}`);
-    expect(replyRequests()[0].instructions).toMatch(/Sound formal.*one or two sentences/);
+    expect(replyRequests()[0].reminder).toMatch(/Sound formal.*one or two short sentences/s);
     expect((await review.draft({ rewrite: 'warmer', baseText: text })).text).toBe(text);
     expect(lastBrief()).toMatchObject({ draft: GOOD_REPLY, facts: ['Open late'] });
   });
+
+  test.each(['Best regards,\nThe Kamo Inn Team', 'Warmly,\n\nJohn Smith, Manager'])(
+    'takes the place of the model’s own %j, but not of the owner’s',
+    async ending => {
+      const { review, setVoice } = await shopWith();
+      await setVoice({ signature: 'Yamada' });
+      const letter = `Dear guest,\n\n${GOOD_REPLY}\n\n${ending}`;
+      modelWrites(letter);
+      expect((await review.draft()).text).toBe(`Dear guest,\n\n${GOOD_REPLY}\n\nYamada`);
+      expect((await review.draft({ rewrite: 'warmer', baseText: letter })).text).toContain(ending);
+    },
+  );
 
   test('is learned from what people wrote, without the names in it', async () => {
     const { reviews } = await shopWith([
@@ -91,7 +104,7 @@ describe('the reviewer’s name', () => {
 
 describe('keywords', () => {
   test('take turns, unless the review names one', async () => {
-    const named = { comment: '自家製餃子がとても美味しかったです。' };
+    const named = { comment: '深夜営業で、自家製餃子がとても美味しかったです。' };
     const { reviews } = await shopWith([JAPANESE, JAPANESE, JAPANESE, named], { keywords });
     const used = [];
     for (const review of reviews) {
@@ -99,14 +112,28 @@ describe('keywords', () => {
       used.push(...keywordsIn((await review.draft()).text));
     }
     expect(used).toEqual(['自家製餃子', '鶏白湯ラーメン', '自家製餃子', '自家製餃子']);
-    expect(lastBrief().doNotUse).toEqual(['深夜営業']);
+    expect(replyRequests().map(({ data }) => data.doNotUse)).toEqual([
+      undefined,
+      undefined,
+      undefined,
+      ['深夜営業'],
+    ]);
+  });
+
+  test('are not held up by one that the model never uses', async () => {
+    const comments = ['', '！', '！！'].map(end => ({ comment: JAPANESE.comment + end }));
+    const { reviews } = await shopWith(comments, { keywords });
+    modelWrites('ありがとうございます。');
+    for (const review of reviews) await review.draft();
+    const offered = replyRequests().map(({ data }) => data.toRecommend.join());
+    expect(new Set(offered)).toEqual(new Set(['自家製餃子', '鶏白湯ラーメン']));
   });
 
   test('come in the reply’s own spelling, and never in an apology', async () => {
     const { reviews } = await shopWith([JAPANESE, { ...JAPANESE, stars: 1 }], { keywords });
     expect(keywordsIn((await reviews[0].draft({ lang: 'fr' })).text)).toEqual(['gyozas maison']);
     await reviews[1].draft();
-    expect(lastBrief()).toMatchObject({ keywords: [], keywordLimit: 0 });
+    expect(lastBrief().keywords).toEqual([]);
   });
 
   test('show in a sample reply at each level', async () => {

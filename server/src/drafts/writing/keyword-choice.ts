@@ -2,13 +2,9 @@ import { spellingsOf, type Spelled } from '@shopbell/shared/keywords/matcher';
 import type { KeywordEntity } from '../../keywords/entities/keyword.entity';
 import { findPhrases, type TextRules } from '../checks/text-rules';
 
-/** A few more than may be used, so that the model can pick one that fits. */
-const SPARE_CHOICES = 2;
-
 interface KeywordChoice {
-  /** Best first. */
+  /** No more than may be used: given a choice, a small model takes them all. */
   keywords: string[];
-  keywordLimit: number;
   doNotUse: string[];
 }
 
@@ -22,28 +18,28 @@ export function chooseKeywords(
   const keywordsIn = (text: string): Spelled[] => findKeywords(text).map(({ keyword }) => keyword);
   const mentioned = keywordsIn(reviewText);
   const uses = newestReplies.map(keywordsIn);
-  const priority = (keyword: Spelled) => {
+  const restOf = (keyword: Spelled) => {
     const lastUse = uses.findIndex(used => used.includes(keyword));
-    const rest = lastUse < 0 ? uses.length : lastUse;
-    return mentioned.includes(keyword) ? rest + uses.length + 1 : rest;
+    return lastUse < 0 ? uses.length : lastUse;
   };
   const spelled = (keyword: Spelled) =>
-    spellingsOf(keyword).flatMap(spelling => (spelling.lang === lang ? [spelling.text] : []));
+    spellingsOf(keyword).filter(
+      spelling => spelling.lang === lang && findPhrases(spelling.text, avoidWords).length === 0,
+    );
 
-  const keywords = all
-    .filter(({ usedInReplies }) => usedInReplies && keywordCap > 0)
-    .sort((one, other) => priority(other) - priority(one))
-    .flatMap(keyword => spelled(keyword).slice(0, 1))
-    .filter(spelling => findPhrases(spelling, avoidWords).length === 0)
-    .slice(0, keywordCap + SPARE_CHOICES);
-  // Every spelling counts, so one that the model might echo from the review is named too.
+  const queue = all
+    .filter(keyword => keyword.usedInReplies && spelled(keyword).length > 0)
+    .sort((one, other) => restOf(other) - restOf(one));
+  // One that the model keeps passing over must not hold up the rest, so begin at any other place.
+  if (uses[0]?.length === 0) queue.push(...queue.splice(0, reviewText.length % queue.length));
+  const keywords = queue
+    .sort((one, other) => Number(mentioned.includes(other)) - Number(mentioned.includes(one)))
+    .slice(0, keywordCap)
+    .flatMap(keyword => spelled(keyword)[0]?.text ?? []);
+  // Forbidding a phrase puts it in a small model's mind, so only those it might echo are named.
   const echoes = findKeywords(reviewText).map(({ start, end }) => reviewText.slice(start, end));
-  const others = [...all.flatMap(spelled), ...echoes].filter(
+  const others = echoes.filter(
     spelling => findPhrases(keywords.join('\n'), [spelling]).length === 0,
   );
-  return {
-    keywords,
-    keywordLimit: Math.min(keywordCap, keywords.length),
-    doNotUse: [...new Set([...others, ...avoidWords])],
-  };
+  return { keywords, doNotUse: [...new Set([...others, ...avoidWords])] };
 }

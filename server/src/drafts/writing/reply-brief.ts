@@ -8,6 +8,7 @@ import { detectLanguage } from '../../common/language/detect-language';
 import { sentencesOf, type TextRules } from '../checks/text-rules';
 import type { PastReplies } from '../voice/reply-history';
 import { unsigned } from '../voice/signature';
+import { withheldForClinic } from './clinic-discretion';
 import { chooseKeywords } from './keyword-choice';
 import { isFitToPublish, type ReplyRequest, type ReviewToAnswer } from './reply-rules';
 import { hideName, hideWholeName } from './reviewer-name';
@@ -26,7 +27,6 @@ export interface ReplyBrief {
   isLate: boolean;
   isSample: boolean;
   keywords: string[];
-  keywordLimit: number;
   doNotUse: string[];
   facts: string[];
   ownersReplies: string[];
@@ -47,7 +47,7 @@ interface Situation extends ShopContext {
 
 const LATE_AFTER = 30 * DAY;
 const EXAMPLES = { count: 3, length: 500 };
-const OPENINGS = { count: 8, length: 60 };
+const OPENINGS = { count: 8, length: 40 };
 
 function approachTo({ stars, text, isComplaint }: ReviewToAnswer): Approach {
   if (isBlank(text)) return stars >= 4 ? 'thanksForRating' : 'regretForRating';
@@ -79,8 +79,14 @@ function changesAskedFor({ request, review, voice }: Situation) {
   };
 }
 
+const shownOf = ({ shop, review, keywords, rules }: Situation) =>
+  shop.industry === 'clinic'
+    ? withheldForClinic(review, keywords, rules)
+    : { reviewText: hideWholeName(review.text, review.author), keywords };
+
 export function briefFor(situation: Situation): ReplyBrief {
-  const { shop, voice, keywords, review, request, rules, past, now } = situation;
+  const { shop, voice, review, request, rules, past, now } = situation;
+  const { reviewText, keywords } = shownOf(situation);
   const approach = approachTo(review);
   const changes = changesAskedFor(situation);
   const apologises = review.isComplaint || ['apology', 'regretForRating'].includes(approach);
@@ -101,13 +107,13 @@ export function briefFor(situation: Situation): ReplyBrief {
     ...chooseKeywords(
       keywords,
       { ...rules, keywordCap: Math.min(wanted, rules.keywordCap) },
-      ownersText ?? review.text,
+      ownersText ?? reviewText,
       [...past.waiting, ...past.sent],
     ),
     facts: voice.facts,
     ...lessonsFrom(past, rules.lang),
     ...(changes.draft && { recentOpenings: [] }),
-    review: { stars: review.stars, text: hideWholeName(review.text, review.author) },
+    review: { stars: review.stars, text: reviewText },
     ...changes,
   };
 }

@@ -10,7 +10,15 @@ import type { ShopContext } from './shop-context';
 
 export type ReviewToAnswer = Pick<
   ReviewEntity,
-  'shopId' | 'stars' | 'text' | 'lang' | 'author' | 'createdAt' | 'isComplaint'
+  | 'shopId'
+  | 'stars'
+  | 'text'
+  | 'lang'
+  | 'author'
+  | 'createdAt'
+  | 'isComplaint'
+  | 'praised'
+  | 'criticised'
 >;
 
 export interface ReplyRequest extends DraftRequestInput {

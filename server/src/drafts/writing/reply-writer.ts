@@ -9,7 +9,7 @@ import { findNearCopy } from '../checks/near-copy';
 import { withFreshWording } from '../prompts/corrections';
 import { replyPrompt } from '../prompts/reply-prompt';
 import { bareReply, ReplyHistory } from '../voice/reply-history';
-import { signed } from '../voice/signature';
+import { signed, withoutLetterEnding } from '../voice/signature';
 import { CheckedWriter, FailedChecks, type CheckedText, type Commission } from './checked-writer';
 import { briefFor } from './reply-brief';
 import { previewFor } from './reply-preview';
@@ -49,7 +49,9 @@ export class ReplyWriter {
     const commission: Commission = {
       prompt: replyPrompt(brief),
       rules,
-      finish: answer => signed(withName(answer), signature),
+      // In a revision, the ending may be the owner's own.
+      finish: answer =>
+        signed(withName(brief.draft ? answer : withoutLetterEnding(answer)), signature),
       ...(watcher && previewFor(watcher, withName)),
     };
     // There are only so many ways to thank someone for a bare rating.

@@ -1,8 +1,8 @@
 import type { Industry } from '@shopbell/shared/api/shops';
 import type { Voice } from '@shopbell/shared/api/voice';
 import type { TextLanguage } from '@shopbell/shared/languages';
-import { registers, section, tones } from '../../drafts/prompts/reply-prompt';
-import { languageName, type Prompt } from '../../integrations/ai/prompt';
+import { registers, tones } from '../../drafts/prompts/manner';
+import { languageName, section, type Prompt } from '../../integrations/ai/prompt';
 
 /** All that the model is told about one post. No reviewer's name is in it. */
 export interface PostBrief {
