@@ -97,6 +97,7 @@ export function SwitchRow({
       {...wording}
       trailing={
         <Switch
+          testID="switch"
           aria-label={wording.label}
           value={value}
           onValueChange={onChange}

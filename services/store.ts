@@ -1,3 +1,8 @@
+export interface Watchable<Value> {
+  get: () => Value;
+  subscribe: (listener: () => void) => () => void;
+}
+
 /** A value that lives outside React. Read it there with `useSyncExternalStore`. */
 export function createStore<Value>(initial: Value) {
   let value = initial;

@@ -1,4 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { keywordCaps } from '@shopbell/shared/api/keywords';
@@ -18,7 +19,8 @@ interface Props {
 export const isOverCap = (count: number, level?: KeywordLevel) =>
   level !== undefined && count > keywordCaps[level];
 
-export function KeywordCounter({ count, level, onPress }: Props) {
+// Memoised, because the editor around it renders on every keystroke.
+export const KeywordCounter = memo(function KeywordCounter({ count, level, onPress }: Props) {
   const { t } = useTranslation();
   const tone = isOverCap(count, level) ? 'caution' : 'muted';
   const reading = (
@@ -46,4 +48,4 @@ export function KeywordCounter({ count, level, onPress }: Props) {
       <Icon glyph={ChevronRight} tone={tone} size={14} />
     </Touchable>
   );
-}
+});

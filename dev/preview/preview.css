@@ -23,6 +23,11 @@
   text-rendering: geometricPrecision;
 }
 
+/* The faces that iOS and Android fall back to. Unnamed, one is searched for at every keystroke. */
+body .font-text {
+  font-family: 'Plus Jakarta Sans', 'Hiragino Sans', 'Noto Sans CJK JP', sans-serif !important;
+}
+
 body {
   margin: 0;
   overflow: hidden;
@@ -50,25 +55,25 @@ textarea:focus {
 }
 
 /* A phone's switch in place of react-native-web's: a track, then a thumb, then the input. */
-div:has(> input[role='switch']) {
+[data-testid='switch'] {
   width: 48px !important;
   height: 28px !important;
 }
-div:has(+ div + input[role='switch']) {
+[data-testid='switch'] > :first-child {
   height: 100% !important;
   border-radius: 14px !important;
 }
-div:has(+ input[role='switch']) {
+[data-testid='switch'] > :nth-child(2) {
   width: 22px !important;
   height: 22px !important;
   margin: 3px !important;
   left: 0 !important;
   background-color: #fff !important;
 }
-div:has(+ input[role='switch']:checked) {
+[data-testid='switch']:has(> :checked) > :nth-child(2) {
   left: 20px !important;
 }
-div:has(+ input[role='switch']:not(:focus-visible)) {
+[data-testid='switch']:not(:has(> :focus-visible)) > :nth-child(2) {
   box-shadow: none !important;
 }
 

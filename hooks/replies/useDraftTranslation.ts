@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import type { ReviewDetail } from '@shopbell/shared/api/replies';
 import type { TextLanguage } from '@shopbell/shared/languages';
+import type { Watchable } from '../../services/store';
 import { useTranslated } from '../reviews/useTranslated';
 import { useDisplayLanguage } from '../useDisplayLanguage';
+import { useWatched } from '../useWatched';
 
 interface Source {
   text: string;
@@ -11,7 +13,10 @@ interface Source {
 }
 
 /** A draft's translation, for checking. It stays with the text that it was made from. */
-export function useDraftTranslation({ id: reviewId, draft }: ReviewDetail, shownText: string) {
+export function useDraftTranslation(
+  { id: reviewId, draft }: ReviewDetail,
+  shownText: Watchable<string>,
+) {
   const displayLanguage = useDisplayLanguage();
   const readable = draft?.translationLang === displayLanguage ? draft : undefined;
   const [{ kept, ...source }, setSource] = useState<Source>({
@@ -21,10 +26,10 @@ export function useDraftTranslation({ id: reviewId, draft }: ReviewDetail, shown
   });
   const wanted = source.text !== '';
   const translated = useTranslated({ ...source, reviewId }, { wanted, kept });
-  const outdated = source.text !== shownText;
+  const outdated = useWatched(shownText, text => text !== source.text);
 
   function translateInto(to: TextLanguage) {
-    if (outdated || to !== source.to) setSource({ text: shownText, to, kept: null });
+    if (outdated || to !== source.to) setSource({ text: shownText.get(), to, kept: null });
     else if (translated.failure) translated.retry();
   }
 

@@ -1,16 +1,18 @@
 import { useEffect, useRef, useState } from 'react';
 import { MAX_REPLY_BYTES } from '@shopbell/shared/api/replies';
 import { countBytes } from '@shopbell/shared/text';
+import { useWatched } from '../useWatched';
 import type { ReplyWork } from './replyWork';
 
 /** A tap this soon after a text appeared was meant for whatever was there before. */
 const GLANCE = 700;
 
-function obstacleTo({ review, read, draft, writes }: ReplyWork) {
+function useObstacle({ review, read, draft, writes }: ReplyWork) {
+  const tooLong = useWatched(draft.text, text => countBytes(text) > MAX_REPLY_BYTES);
   if (review.deleted) return 'deleted';
   if (review.sending && !writes.busy) return 'unconfirmed';
   if (read.outdated) return 'changed';
-  if (countBytes(draft.text) > MAX_REPLY_BYTES) return 'tooLong';
+  if (tooLong) return 'tooLong';
   return undefined;
 }
 
@@ -31,17 +33,18 @@ export function useSendGuard(work: ReplyWork) {
   const [busy, setBusy] = useState(false);
   const [doubtedText, setDoubtedText] = useState<string>();
   const seen = useGlancedAt(draft.arrivals) && draft.restored;
-  const obstacle = obstacleTo(work);
+  const obstacle = useObstacle(work);
   const ready = seen && !obstacle && !draft.blank && !draft.writing && !draft.rival;
 
   async function send({ inAnyLanguage }: { inAnyLanguage: boolean }) {
     if (underWay.current || !ready) return;
     underWay.current = true;
     setBusy(true);
+    const text = draft.text.get();
     const { rival, stored } = await draft.save();
-    const inDoubt = !inAnyLanguage && stored?.text === draft.text && stored.writtenIn !== null;
-    if (inDoubt) setDoubtedText(draft.text);
-    else if (!rival) await writes.publish(draft.text);
+    const inDoubt = !inAnyLanguage && stored?.text === text && stored.writtenIn !== null;
+    if (inDoubt) setDoubtedText(text);
+    else if (!rival) await writes.publish(text);
     underWay.current = false;
     setBusy(false);
   }
@@ -50,7 +53,7 @@ export function useSendGuard(work: ReplyWork) {
     ready,
     busy,
     obstacle,
-    doubtingLanguage: doubtedText === draft.text,
+    doubtingLanguage: useWatched(draft.text, text => text === doubtedText),
     send: () => void send({ inAnyLanguage: false }),
     sendAnyway: () => void send({ inAnyLanguage: true }),
     dropDoubt: () => setDoubtedText(undefined),

@@ -12,7 +12,6 @@ export const agency = {
     actingAs: 'Acting as',
     end: 'End proxy',
     ended: 'The proxy login has ended',
-    notSaved: 'Not saved yet',
     endedWithDrafts:
       'The proxy login has ended. Your unsaved edits stay on this phone until you return to the shop.',
   },

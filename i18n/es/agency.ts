@@ -12,7 +12,6 @@ export const agency = {
     actingAs: 'En nombre de',
     end: 'Terminar',
     ended: 'El acceso delegado ha terminado',
-    notSaved: 'Sin guardar',
     endedWithDrafts:
       'El acceso delegado ha terminado. Tus cambios sin guardar quedan en este teléfono hasta que vuelvas al negocio.',
   },

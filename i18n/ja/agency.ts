@@ -12,7 +12,6 @@ export const agency = {
     actingAs: '代理ログイン中',
     end: '代理を終了',
     ended: '代理ログインが終了しました',
-    notSaved: '未保存',
     endedWithDrafts:
       '代理ログインが終了しました。未保存の編集は、次にこのお店を開くまで端末に残ります。',
   },

@@ -15,9 +15,12 @@ type Redrafting =
   | { stage: 'writing'; wish: DraftWish; preview: string }
   | { stage: 'failed'; wish: DraftWish; reason: string };
 
+// One object, so that stopping what is not running tells the screen of no change.
+const IDLE: Redrafting = { stage: 'idle' };
+
 /** Has the AI write one review's draft. Only a finished, checked text reaches the keeper. */
 export class Redrafter {
-  readonly state = createStore<Redrafting>({ stage: 'idle' });
+  readonly state = createStore<Redrafting>(IDLE);
   private running?: AbortController;
 
   constructor(
@@ -34,7 +37,7 @@ export class Redrafter {
       const draft = await this.write(wish, baseText, signal);
       if (signal.aborted) return;
       if (draft) this.keeper.adopt(draft);
-      this.state.set({ stage: 'idle' });
+      this.state.set(IDLE);
     } catch (error) {
       if (signal.aborted) return;
       this.state.set({ stage: 'failed', wish, reason: (error as CallFailure).reason });
@@ -44,7 +47,7 @@ export class Redrafter {
   /** Whatever the model still sends is dropped. */
   stop(): void {
     this.running?.abort();
-    this.state.set({ stage: 'idle' });
+    this.state.set(IDLE);
   }
 
   /** Saves first, so that a conflict is put to the person and not written over. */

@@ -60,10 +60,10 @@ export function Composer(work: ReplyWork) {
           <DraftChoice draft={draft} theirs={draft.rival.text} />
         ) : (
           <>
-            <DraftToolbar draft={draft.tools} locked={locked} />
+            <DraftToolbar draft={draft} locked={locked} />
             <DraftEditor draft={draft} locked={locked} />
             <DraftHints draft={draft} locked={locked} />
-            <RewriteChips draft={draft.tools} locked={locked} />
+            <RewriteChips draft={draft} locked={locked} />
             {translation.wanted && !draft.blank && !draft.writing && (
               <View onLayout={showTranslation}>
                 <TranslationCheck translation={translation} />

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice';
-import type { Draft } from '../../../hooks/replies/useDraft';
+import { useDraftText, type Draft } from '../../../hooks/replies/useDraft';
 import { DraftCard } from './DraftCard';
 
 /** Two people, or two devices, have edited one draft. */
 export function DraftChoice({ draft, theirs }: { draft: Draft; theirs: string }) {
   const { t } = useTranslation();
+  const mine = useDraftText(draft);
   return (
     <>
       <Notice
@@ -15,7 +16,7 @@ export function DraftChoice({ draft, theirs }: { draft: Draft; theirs: string })
       />
       <DraftCard
         title={t('reply.conflict.mine')}
-        text={draft.text}
+        text={mine}
         actionLabel={t('reply.conflict.keepMine')}
         onAction={draft.keepMine}
       />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_REPLY_BYTES } from '@shopbell/shared/api/replies';
 import { countBytes } from '@shopbell/shared/text';
@@ -6,6 +7,7 @@ import { KeywordEditor } from '../../../components/editor/KeywordEditor';
 import { Text } from '../../../components/Text';
 import { useShop } from '../../../contexts/ShopsContext';
 import { useReplyKeywords } from '../../../hooks/keywords/useReplyKeywords';
+import { useDraftText } from '../../../hooks/replies/useDraft';
 import { useFormats } from '../../../hooks/useFormats';
 import type { DraftControlProps } from './draftControl';
 import { SaveStatus } from './SaveStatus';
@@ -18,15 +20,19 @@ export function DraftEditor({ draft, locked }: DraftControlProps) {
   const navigation = useNavigation();
   const { canManage } = useShop();
   const keywords = useReplyKeywords();
-  const bytes = countBytes(draft.text);
-  const openSettings = () => navigation.navigate('Settings', { tab: 'reply' });
+  const text = useDraftText(draft);
+  const bytes = countBytes(text);
+  const openSettings = useCallback(
+    () => navigation.navigate('Settings', { tab: 'reply' }),
+    [navigation],
+  );
   return (
     <>
       <KeywordEditor
         {...keywords}
         label={t('reply.editor.label')}
         placeholder={t(draft.writing ? 'reply.ai.reading' : 'reply.editor.placeholder')}
-        value={draft.ai.stage === 'writing' ? draft.ai.preview : draft.text}
+        value={draft.ai.stage === 'writing' ? draft.ai.preview : text}
         readOnly={locked || draft.writing || !draft.restored}
         onChangeText={draft.type}
         onPressCounter={canManage ? openSettings : undefined}

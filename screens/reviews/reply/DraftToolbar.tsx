@@ -2,7 +2,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import Languages from 'lucide-react-native/icons/languages';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CapsuleButton } from '../../../components/CapsuleButton';
@@ -10,10 +9,10 @@ import { Chip } from '../../../components/Chip';
 import { useOverlay } from '../../../components/overlays/useOverlay';
 import { useLanguageNames } from '../../../hooks/useLanguageNames';
 import { OnlineButton } from '../../common/OnlineButton';
-import type { DraftToolProps } from './draftControl';
+import type { DraftControlProps } from './draftControl';
 import { LanguageSheet } from './LanguageSheet';
 
-export const DraftToolbar = memo(function DraftToolbar({ draft, locked }: DraftToolProps) {
+export function DraftToolbar({ draft, locked }: DraftControlProps) {
   const { t } = useTranslation();
   const { titleOf } = useLanguageNames();
   const [sheet, openSheet] = useOverlay();
@@ -54,4 +53,4 @@ export const DraftToolbar = memo(function DraftToolbar({ draft, locked }: DraftT
       />
     </View>
   );
-});
+}

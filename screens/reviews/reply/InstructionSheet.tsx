@@ -7,9 +7,10 @@ import { Sheet } from '../../../components/overlays/Sheet';
 import { useForm } from '../../../hooks/api/useForm';
 import type { Draft } from '../../../hooks/replies/useDraft';
 import { useLanguageNames } from '../../../hooks/useLanguageNames';
+import { useUnsavedForm } from '../../../hooks/useUnsavedForm';
 import { SubmitButton } from '../../common/SubmitButton';
 
-export function InstructionSheet({ draft, ...overlay }: OverlayProps & { draft: Draft['tools'] }) {
+export function InstructionSheet({ draft, ...overlay }: OverlayProps & { draft: Draft }) {
   const { t } = useTranslation();
   const { nameOf } = useLanguageNames();
   const form = useForm({
@@ -22,6 +23,7 @@ export function InstructionSheet({ draft, ...overlay }: OverlayProps & { draft: 
       return Promise.resolve();
     },
   });
+  useUnsavedForm(overlay.open && form.changed);
 
   return (
     <Sheet

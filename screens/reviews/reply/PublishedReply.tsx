@@ -6,6 +6,7 @@ import { Page } from '../../../components/layout/Page';
 import { Scroll } from '../../../components/layout/Scroll';
 import { Notice } from '../../../components/Notice';
 import type { ReplyWork } from '../../../hooks/replies/replyWork';
+import { useDraftText } from '../../../hooks/replies/useDraft';
 import { OnlineButton } from '../../common/OnlineButton';
 import { DeleteReplyButton } from './DeleteReplyButton';
 import { DraftCard } from './DraftCard';
@@ -20,7 +21,8 @@ export function PublishedReply({
 }: ReplyWork & { onNext?: () => void }) {
   const { t } = useTranslation();
   const reply = review.replyText ?? '';
-  const differs = draft.text.trim() !== reply.trim();
+  const draftText = useDraftText(draft);
+  const differs = draftText.trim() !== reply.trim();
   const locked = writes.busy || review.sending;
 
   function edit() {
@@ -61,7 +63,7 @@ export function PublishedReply({
         {differs && !draft.blank && (
           <DraftCard
             title={t('reply.published.unsent')}
-            text={draft.text}
+            text={draftText}
             actionLabel={t('reply.published.resume')}
             onAction={writes.startEditing}
           />

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isBlank } from '@shopbell/shared/text';
@@ -11,8 +10,7 @@ import { Byline } from '../Byline';
 import { CardTranslation } from './CardTranslation';
 import { FlagNotice } from './FlagNotice';
 
-// Memoised, because the page around it renders on every keystroke.
-export const ReviewCard = memo(function ReviewCard({ review }: { review: KnownReview }) {
+export function ReviewCard({ review }: { review: KnownReview }) {
   const { t } = useTranslation();
   return (
     <Card className="gap-2.5">
@@ -30,7 +28,7 @@ export const ReviewCard = memo(function ReviewCard({ review }: { review: KnownRe
       <FlagNotice review={review} />
     </Card>
   );
-});
+}
 
 /** French puts a space before these marks, where a line must not break. */
 const bindPunctuation = (text: string) => text.replace(/ (?=[!?:;»])/g, '\u00a0');

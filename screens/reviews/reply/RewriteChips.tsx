@@ -1,16 +1,15 @@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { rewrites } from '@shopbell/shared/api/drafts';
 import { Chip } from '../../../components/Chip';
 import { useOverlay } from '../../../components/overlays/useOverlay';
 import { useOnline } from '../../../hooks/api/useOnline';
-import type { DraftToolProps } from './draftControl';
+import type { DraftControlProps } from './draftControl';
 import { InstructionSheet } from './InstructionSheet';
 
-export const RewriteChips = memo(function RewriteChips({ draft, locked }: DraftToolProps) {
+export function RewriteChips({ draft, locked }: DraftControlProps) {
   const { t } = useTranslation();
   const [sheet, openSheet] = useOverlay();
   const busy = locked || draft.writing;
@@ -37,4 +36,4 @@ export const RewriteChips = memo(function RewriteChips({ draft, locked }: DraftT
       <InstructionSheet {...sheet} draft={draft} />
     </View>
   );
-});
+}

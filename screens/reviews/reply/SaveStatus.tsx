@@ -2,11 +2,11 @@ import Check from 'lucide-react-native/icons/check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { useAccount } from '../../../contexts/AccountContext';
 import type { Draft } from '../../../hooks/replies/useDraft';
 
 const looks = {
@@ -22,18 +22,17 @@ function statusOf({ writing, unsaved, saveFailed, blank }: Draft) {
   return blank ? undefined : 'saved';
 }
 
-export function SaveStatus({ draft }: { draft: Draft }) {
+// Memoised, because the editor around it renders on every keystroke.
+export const SaveStatus = memo(function SaveStatus({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
   const status = statusOf(draft);
-  // A proxy keeps nothing on the phone.
-  const onlyInMemory = useAccount().proxy && status === 'onDevice';
   if (!status) return null;
   return (
     <View className="max-w-[50%] flex-row items-center gap-1">
       <Icon {...looks[status]} size={14} />
       <Text variant="caption" tone={looks[status].tone} className="shrink">
-        {t(onlyInMemory ? 'agency.proxy.notSaved' : `reply.editor.status.${status}`)}
+        {t(`reply.editor.status.${status}`)}
       </Text>
     </View>
   );
-}
+});

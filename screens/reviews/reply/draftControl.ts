@@ -6,5 +6,3 @@ export interface DraftControlProps {
   /** The text is on its way to Google, or has nowhere left to go. */
   locked: boolean;
 }
-
-export type DraftToolProps = Omit<DraftControlProps, 'draft'> & { draft: Draft['tools'] };
