@@ -8,6 +8,7 @@ const shares = {
   moderation: 0.1,
   fullImports: 0.01,
   postLists: 0.1,
+  listings: 0.05,
 };
 
 export const turnsPerMinute = (settings: Settings, work: keyof typeof shares): number =>

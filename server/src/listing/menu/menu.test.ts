@@ -134,7 +134,10 @@ test('a salon’s menu becomes its services, beside those that Google defines', 
     haircut,
     {
       price: { currencyCode: 'EUR', units: '12', nanos: 500_000_000 },
-      freeFormServiceItem: { category: 'categories/gcid:hair', label: { displayName: 'Tinte' } },
+      freeFormServiceItem: {
+        category: 'categories/gcid:service_establishment',
+        label: { displayName: 'Tinte' },
+      },
     },
   ]);
 });

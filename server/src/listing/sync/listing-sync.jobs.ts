@@ -1,6 +1,7 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { HOUR } from '@shopbell/shared/durations';
 import { Clock } from '../../common/clock';
+import { Settings } from '../../common/config/settings';
 import { Database } from '../../common/database/database';
 import { OnEvent, Sweep, type JobKind } from '../../common/jobs/declarations';
 import { Jobs } from '../../common/jobs/jobs';
@@ -8,6 +9,7 @@ import type { LocationAccess } from '../../integrations/google/google-access';
 import { GoogleError } from '../../integrations/google/google-error';
 import { GoogleListings } from '../../integrations/google/google-listings';
 import { GoogleMenus } from '../../integrations/google/google-menus';
+import { turnsPerMinute } from '../../link/google-budget';
 import { LinkAccessService } from '../../link/link-access.service';
 import { hasLink, LINK_WORKS } from '../../link/link-state';
 import { shopLinked } from '../../link/link.events';
@@ -22,13 +24,12 @@ export const syncListingJob: JobKind<AboutShop> = {
   uniqueBy: ({ shopId }) => shopId,
 };
 
-const SHOPS_PER_SWEEP = 15;
-
 @Injectable()
 export class ListingSyncJobs {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly settings: Settings,
     private readonly jobs: Jobs,
     private readonly links: LinkAccessService,
     private readonly googleListings: GoogleListings,
@@ -62,7 +63,7 @@ export class ListingSyncJobs {
       `SELECT id AS "shopId" FROM shops LEFT JOIN listing_syncs ON "shopId" = id
        WHERE ${LINK_WORKS} AND ("dueAt" IS NULL OR "dueAt" <= $1)
        ORDER BY "dueAt" NULLS FIRST LIMIT $2`,
-      [this.clock.now(), SHOPS_PER_SWEEP],
+      [this.clock.now(), turnsPerMinute(this.settings, 'listings')],
     );
     await this.jobs.enqueue(syncListingJob, ...due);
   }
