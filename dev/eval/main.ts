@@ -7,7 +7,8 @@ import type { Figures } from './measures';
 import { readRows } from './rows';
 import type { Trial } from './trial';
 
-const USAGE = 'Usage: npm run eval -- REVIEWS.jsonl [--limit ROWS] [--out DRAFTS.jsonl]';
+const USAGE =
+  'Usage: npm run eval -- REVIEWS.jsonl [--limit ROWS] [--out DRAFTS.jsonl] [--ungraded]';
 const FAKE_MODEL =
   'the FAKE one, since AI_BASE_URL is not set. Its texts are canned: its figures for complaints, drafts and openings do not count.';
 
@@ -17,10 +18,10 @@ function readArguments() {
     positionals: [file],
   } = parseArgs({
     allowPositionals: true,
-    options: { limit: { type: 'string' }, out: { type: 'string' } },
+    options: { limit: { type: 'string' }, out: { type: 'string' }, ungraded: { type: 'boolean' } },
   });
   if (!file || !/^[1-9]\d*$/.test(values.limit ?? '1')) throw new Error(USAGE);
-  return { rows: readRows(file), limit: Number(values.limit ?? Infinity), out: values.out };
+  return { ...values, rows: readRows(file), limit: Number(values.limit ?? Infinity) };
 }
 
 function toLine({ row, level, assessment, attempts, draft }: Trial): string {
@@ -38,7 +39,7 @@ function print(report: Record<string, Figures>): void {
 }
 
 async function main(): Promise<void> {
-  const { rows, limit, out } = readArguments();
+  const { rows, limit, out, ungraded } = readArguments();
   if (out) writeFileSync(out, '', { flag: 'wx' });
   const model = settingsFromEnvironment(/^AI_/);
   const isReal = 'AI_BASE_URL' in model;
@@ -51,7 +52,9 @@ async function main(): Promise<void> {
   };
   const standIn = await startStandIn(model);
   print(
-    await evaluate(standIn, rows, { limit, graded: isReal, onTrial }).finally(() => standIn.stop()),
+    await evaluate(standIn, rows, { limit, graded: isReal && !ungraded, onTrial }).finally(() =>
+      standIn.stop(),
+    ),
   );
 }
 
