@@ -61,7 +61,12 @@ describe('a new review', () => {
     [2, says('unsure'), 'unsure', 'complaint'],
     [2, 'Looks fine to me', 'unsure', 'complaint'],
     [5, '{"verdict": "clear"', 'unsure', null],
-    [5, { ...says('clear'), negativeWords: 'slow', criticised: ['waiting'] }, 'unsure', null],
+    [
+      5,
+      { ...says('clear'), negativeWords: 'slow', criticised: ['waiting'] },
+      'complaint',
+      'complaint',
+    ],
     [1, says('clear'), 'clear', 'one_star'],
   ])('with %i stars and the answer %j is %s', async (stars, verdict, stored, flagReason) => {
     await api.control('PUT', '/ai/replies', { texts: [GOOD_REPLY], verdict });

@@ -31,8 +31,9 @@ const bareOpinion = (verdict: Verdict, usage: Usage): Opinion => ({
   usage,
 });
 
-const contradictsItself = ({ verdict, negativeWords, criticised }: Opinion['value']) =>
-  verdict === 'clear' && !isBlank(negativeWords) && criticised.length > 0;
+/** A model that quotes a grievance and names its topic has found one, whatever it then concludes. */
+const verdictOf = ({ verdict, negativeWords, criticised }: Opinion['value']): Verdict =>
+  !isBlank(negativeWords) && criticised.length > 0 ? 'complaint' : verdict;
 
 @Injectable()
 export class ReviewJudge {
@@ -45,7 +46,7 @@ export class ReviewJudge {
   /** What the model makes of a review. It stores nothing. */
   async assess(review: ReviewToJudge, ownerLanguage: DisplayLanguage): Promise<Assessment> {
     const { value, usage } = await this.askModel(review, ownerLanguage);
-    const verdict = contradictsItself(value) ? 'unsure' : value.verdict;
+    const verdict = verdictOf(value);
     const isComplaint = verdict === 'complaint' || (verdict === 'unsure' && review.stars <= 2);
     return {
       verdict,

@@ -8,7 +8,7 @@ export const tones: Record<Voice['tone'], string> = {
 };
 
 export const registers: Partial<Record<TextLanguage, string>> = {
-  ja: 'Whatever the tone, use polite です・ます Japanese, without stacked honorifics and without あなた.',
+  ja: 'Whatever the tone, use the polite です・ます Japanese of a shop speaking to お客様.',
   ko: 'Whatever the tone, use polite Korean (합니다 or 해요 endings).',
   'zh-Hans': 'Use Simplified characters only.',
   'zh-Hant': 'Use Traditional characters only.',

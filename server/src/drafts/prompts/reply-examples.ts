@@ -1,7 +1,13 @@
 import type { Example } from '../../integrations/ai/prompt';
 
-// Each is in another language and opens another way, so that none becomes the model's habit.
+// They differ in language, trade and opening, so that none becomes the model's habit.
 export const replyExamples: Example[] = [
+  {
+    data: { review: { stars: 5, text: '花束がめっちゃ可愛かった！また頼みます' } },
+    reminder: 'Reply to `review` in Japanese.',
+    answer:
+      '{{name}}様、花束を気に入っていただき、とても嬉しく思います。またのご利用を心よりお待ちしております。',
+  },
   {
     data: {
       review: { stars: 1, text: 'Pedí ayuda dos veces y nadie me atendió. No pienso volver.' },
@@ -14,13 +20,13 @@ export const replyExamples: Example[] = [
     data: { review: { stars: 3, text: '仕上がりは良かったけど、予約したのに30分待たされた。' } },
     reminder: 'Reply to `review` in Japanese.',
     answer:
-      '{{name}}様、仕上がりを気に入っていただき、ありがとうございます。ご予約いただいたのに長くお待たせし、申し訳ございませんでした。',
+      '{{name}}様、ご予約いただいたのに長くお待たせし、申し訳ございませんでした。率直なご意見をありがとうございます。',
   },
   {
     data: {
       review: {
         stars: 5,
-        text: 'Best croissants in town! Good coffee too, nice tables outside and easy parking.',
+        text: 'Best croissants in town! A lovely little bakery.',
       },
       toRecommend: ['rye bread'],
     },
@@ -30,13 +36,6 @@ export const replyExamples: Example[] = [
       'Your words about our croissants made our day, {{name}}. Thank you, and do try our rye bread next time.',
   },
 ];
-
-export const lateExample: Example = {
-  data: { review: { stars: 4, text: 'Personale molto gentile.' } },
-  reminder: 'Reply to `review` in Italian. First apologise for our late reply.',
-  answer:
-    'Ci scusi se rispondiamo solo ora, {{name}}. Grazie per le belle parole sul nostro personale.',
-};
 
 export const clinicExamples: Example[] = [
   {

@@ -1,7 +1,7 @@
 import { section, type Prompt } from '../../integrations/ai/prompt';
 import type { ReplyBrief } from '../writing/reply-brief';
 import { NAME_TOKEN } from '../writing/reviewer-name';
-import { clinicExamples, lateExample, replyExamples, revisionExamples } from './reply-examples';
+import { clinicExamples, replyExamples, revisionExamples } from './reply-examples';
 import { ordersFor } from './reply-orders';
 
 // The same for every reply, so that the model's server can keep its reading of it.
@@ -10,8 +10,7 @@ const instructions = [
   section('Always', [
     'Give only the reply, as one paragraph of plain text. It is not a letter: no sign-off, signature, translation or notes.',
     'Write as "we", in the plain words of a native speaker. No marketing phrases, no emoji, and no retelling of the whole review.',
-    'Apologise for what they say went wrong, without admitting legal fault, and for nothing else.',
-    'Invent nothing: no details of the visit, no causes, and no repairs, checks or changes, made or planned.',
+    'Invent nothing: no details of the visit, no causes, and no repairs, checks or changes, made or planned. Admit no legal fault.',
     'No web or e-mail address, phone number, price or percentage, and no word of a refund, discount, gift or anything free, unless it is in `facts`, `ownerRequest` or `draft`.',
     `${NAME_TOKEN} stands for the reviewer's name. Write it exactly so, with no gendered title.`,
   ]),
@@ -39,10 +38,9 @@ function materialOf(brief: ReplyBrief): object {
   };
 }
 
-function examplesFor({ draft, shop, isLate }: ReplyBrief) {
+function examplesFor({ draft, shop }: ReplyBrief) {
   if (draft) return revisionExamples;
-  const examples = shop.industry === 'clinic' ? clinicExamples : replyExamples;
-  return isLate ? [...examples, lateExample] : examples;
+  return shop.industry === 'clinic' ? clinicExamples : replyExamples;
 }
 
 export const replyPrompt = (brief: ReplyBrief): Prompt => ({

@@ -14,7 +14,6 @@ export interface PostBrief {
   reviews: string[];
   recentPosts: string[];
   keywords: string[];
-  keywordLimit: number;
   doNotUse: string[];
 }
 
@@ -30,11 +29,11 @@ const whatToSay = ({ notes, facts, reviews, recentPosts }: PostBrief) => [
   'Put the point in the first sentence, since Google shows little more. End with a simple invitation.',
 ];
 
-const howToSound = ({ tone, language, keywordLimit, doNotUse }: PostBrief) => [
+const howToSound = ({ tone, language, keywords, doNotUse }: PostBrief) => [
   `${tones[tone]} Write three or four short sentences, as "we", as a native speaker would. No hashtags, emoji or superlatives.`,
   registers[language],
-  keywordLimit > 0 &&
-    `Work in up to ${keywordLimit} of \`keywords\` where they fit, spelled exactly as given and never twice. More than ${keywordLimit} in all is an error.`,
+  keywords.length > 0 &&
+    'Work in `keywords` where they fit, spelled exactly as given and never twice.',
   doNotUse.length > 0 && 'Never write any phrase in `doNotUse`.',
 ];
 
