@@ -35,7 +35,7 @@ export const reviews = {
     complaint: 'Posible queja',
     below_threshold: 'Requiere tu respuesta',
   },
-  criticised: 'Quejas: {{topics}}',
+  criticised: 'Motivos: {{topics}}',
   flagAdvice: 'Lee la respuesta con especial cuidado antes de enviarla.',
   empty: {
     all: {

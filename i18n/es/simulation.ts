@@ -32,7 +32,7 @@ export const simulation = {
   impact: {
     title: 'Evolución e impacto',
     previous_one: 'Frente al día anterior',
-    previous_other: 'Frente a {{count}} días previos',
+    previous_other: 'Frente a los {{count}} días previos',
     lastYear: 'Frente al año pasado',
     then: 'Estimación anterior: {{amount}}',
     sinceLinked: 'Desde la conexión',

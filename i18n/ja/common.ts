@@ -23,7 +23,7 @@ export const common = {
   searchForMore: 'ほかの候補は検索で探せます。',
   couldNotLoad: '読み込めませんでした',
   notPermitted: '権限がありません',
-  askTheOwner: 'お店のオーナーに権限を依頼してください。',
+  askTheOwner: 'オーナーに権限を依頼してください。',
   stars_other: '星{{count}}つ',
   unsaved: {
     title: '変更を破棄しますか？',
@@ -45,7 +45,7 @@ export const common = {
     days: '{{count}}日前',
   },
   offline: {
-    banner: 'オフラインです。保存済みの内容を表示しています。',
+    banner: 'オフラインです。閲覧のみできます。',
     title: 'オフラインです',
     nothingSaved: '接続が戻ると自動で読み込みます。',
   },

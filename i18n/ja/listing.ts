@@ -9,7 +9,7 @@ export const listing = {
   address: {
     addressLines: '番地・建物名',
     sublocality: '地区',
-    locality: '市区町村（上の欄に含まない場合）',
+    locality: '市区町村（下の欄に含まない場合）',
     administrativeArea: '都道府県・州',
     postalCode: '郵便番号',
   },
@@ -31,7 +31,7 @@ export const listing = {
   },
   advice: {
     address:
-      'お客様が訪れる場所の住所を入力してください。変更すると、Googleから再度オーナー確認を求められることがあります。',
+      'お店の所在地を入力してください。変更すると、Googleから再度オーナー確認を求められることがあります。',
     category:
       'お店の業態にいちばん近いものを選んでください。変更すると、Googleから再度オーナー確認を求められることがあります。',
     description:

@@ -33,7 +33,7 @@ export const reply = {
       writing: '作成中…',
       saving: '保存中…',
       saved: '保存済み',
-      onDevice: 'この端末に保存済み',
+      onDevice: '端末にのみ保存',
     },
   },
   ai: {

@@ -52,7 +52,7 @@ export const reviews = {
     },
     search: {
       title: '該当する口コミはありません',
-      message: '言葉や星の数を変えてお試しください。',
+      message: '言葉や星の数を変えてみてください。',
     },
     importing: {
       title: '口コミを取り込んでいます',

@@ -6,9 +6,16 @@ import { useShop } from '../../../contexts/ShopsContext';
 import { useEndpoint } from '../../../hooks/api/useEndpoint';
 import { useForm } from '../../../hooks/api/useForm';
 import { useApproval } from '../../../hooks/listing/useApproval';
+import { useDisplayLanguage } from '../../../hooks/useDisplayLanguage';
 import { FieldPage, UnloadedFieldPage } from './FieldPage';
 
-const parts = ['sublocality', 'locality', 'administrativeArea', 'postalCode'] as const;
+const parts = [
+  'addressLines',
+  'sublocality',
+  'locality',
+  'administrativeArea',
+  'postalCode',
+] as const;
 
 export function AddressPage() {
   const query = useEndpoint(
@@ -32,12 +39,18 @@ function AddressForm({ current }: { current: PostalAddress }) {
   });
   // Few countries have districts in their addresses.
   const offered = parts.filter(part => part !== 'sublocality' || current.sublocality);
+  // A Japanese address runs from the postal code down to the building.
+  if (useDisplayLanguage() === 'ja') offered.reverse();
   return (
     <FieldPage field="address" form={form}>
-      <LinesField {...form.field('addressLines')} label={t('listing.address.addressLines')} />
-      {offered.map(part => (
-        <InputField key={part} {...form.field(part)} label={t(`listing.address.${part}`)} />
-      ))}
+      {offered.map(part => {
+        const label = t(`listing.address.${part}`);
+        return part === 'addressLines' ? (
+          <LinesField key={part} {...form.field(part)} label={label} />
+        ) : (
+          <InputField key={part} {...form.field(part)} label={label} />
+        );
+      })}
     </FieldPage>
   );
 }
