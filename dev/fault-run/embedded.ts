@@ -31,17 +31,19 @@ export async function killEmbedded(kills: number): Promise<Report> {
 
   await killFirstStart(DATA_DIR, report);
   let server = await startBuiltServer('serve', env);
-  const shopId = await openShop(server, smtp);
+  const { shopId, accessToken } = await openShop(server, smtp);
+  const owner = () => new ApiClient(server.url, accessToken);
   const saved: Post[] = [];
   for (let kill = 1; kill < kills; kill++) {
-    saved.push(...(await writeUntilKilled(server, shopId)));
+    saved.push(...(await writeUntilKilled(server, owner(), shopId)));
     report.count('kills while writing');
     server = await startBuiltServer('serve', env);
   }
 
-  const owner = await logIn(server);
   for (const { id: postId, text } of saved) {
-    const found = await owner.call(postsApi.read, { postId }).catch(() => null);
+    const found = await owner()
+      .call(postsApi.read, { postId })
+      .catch(() => null);
     report.forbid(`The draft ${postId}`, { lost: found?.text !== text });
   }
   report.count('acknowledged writes', saved.length);
@@ -63,22 +65,23 @@ async function killFirstStart(DATA_DIR: string, report: Report): Promise<void> {
   report.forbid('The first kill', { 'came too late': existsSync(join(DATA_DIR, 'database')) });
 }
 
-async function openShop(server: BuiltServer, smtp: FakeSmtp): Promise<string> {
+async function openShop(server: BuiltServer, smtp: FakeSmtp) {
   const api = new ApiClient(server.url);
   await api.call(accountsApi.signUp, login);
   const code = smtp.inbox[0]?.text.match(/\d{6}/)?.[0] ?? '';
   const { accessToken } = await api.call(accountsApi.confirm, { ...login, code });
-  return (await api.as(accessToken).call(shopsApi.create, { name: 'Suzuya', industry: 'cafe' })).id;
-}
-
-async function logIn({ url }: BuiltServer): Promise<ApiClient> {
-  const api = new ApiClient(url);
-  return api.as((await api.call(accountsApi.logIn, login)).accessToken);
+  const shop = await api
+    .as(accessToken)
+    .call(shopsApi.create, { name: 'Suzuya', industry: 'cafe' });
+  return { shopId: shop.id, accessToken };
 }
 
 /** Gives the drafts that the server said it had saved. */
-async function writeUntilKilled(server: BuiltServer, shopId: string): Promise<Post[]> {
-  const owner = await logIn(server);
+async function writeUntilKilled(
+  server: BuiltServer,
+  owner: ApiClient,
+  shopId: string,
+): Promise<Post[]> {
   const saved: Post[] = [];
   const writers = Array.from({ length: WRITERS }, async () => {
     for (;;) saved.push(await owner.call(postsApi.create, { shopId, text: randomUUID() }));
