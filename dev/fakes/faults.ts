@@ -42,7 +42,7 @@ export class Faults {
   applyTo(
     server: FastifyInstance,
     target: Fault['target'],
-    errorBody: (status: number) => object,
+    errorBody: (status: number, request: FastifyRequest) => object,
   ): void {
     const afterwards = new WeakMap<FastifyRequest, Fault>();
 
@@ -52,7 +52,7 @@ export class Faults {
         : this.take(target, request.method, request.url);
       if (fault?.afterEffect) return void afterwards.set(request, fault);
       const status = fault && (await suffer(fault));
-      if (status) return reply.status(status).send(errorBody(status));
+      if (status) return reply.status(status).send(errorBody(status, request));
     });
 
     server.addHook('onSend', (request, reply, payload, done) => {
@@ -60,7 +60,7 @@ export class Faults {
       if (!fault) return done(null, payload);
       void suffer(fault).then(status => {
         if (status) void reply.status(status).type('application/json');
-        done(null, status ? JSON.stringify(errorBody(status)) : payload);
+        done(null, status ? JSON.stringify(errorBody(status, request)) : payload);
       });
     });
   }

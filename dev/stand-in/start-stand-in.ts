@@ -1,5 +1,7 @@
 import 'reflect-metadata';
+import type { FastifyRequest } from 'fastify';
 import { commonErrors } from '@shopbell/shared/api/errors';
+import { matchDisplayLanguage } from '@shopbell/shared/languages';
 import { AppError } from '../../server/src/common/app-error';
 import { loadSettings } from '../../server/src/common/config/load-settings';
 import { Database } from '../../server/src/common/database/database';
@@ -80,7 +82,9 @@ export async function startStandIn(
   return { ...standIn, url, stop };
 }
 
-function apiErrorBody(status: number): object {
+function apiErrorBody(status: number, { headers }: FastifyRequest): object {
   const kind = Object.values(commonErrors).find(candidate => candidate.status === status);
-  return new AppError(kind ?? commonErrors.internal).toBody('en');
+  return new AppError(kind ?? commonErrors.internal).toBody(
+    matchDisplayLanguage(headers['accept-language'] ?? '') ?? 'en',
+  );
 }

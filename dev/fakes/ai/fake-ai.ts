@@ -48,7 +48,7 @@ export class FakeAi {
     faults: Faults,
     private readonly clock: Clock,
   ) {
-    faults.applyTo(this.server, 'ai', errorBody);
+    faults.applyTo(this.server, 'ai', status => errorBody(status));
     this.server.post<{ Body: CompletionBody }>('/v1/chat/completions', ({ body }, reply) =>
       this.complete(body, reply),
     );
