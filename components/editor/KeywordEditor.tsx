@@ -55,7 +55,7 @@ export function KeywordEditor({
         onBlur={() => setFocused(false)}
         {...input}
       />
-      <View className="flex-row items-center justify-between gap-3 px-4">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-4">
         <KeywordCounter count={matches.length} level={level} onPress={onPressCounter} />
         {footer}
       </View>

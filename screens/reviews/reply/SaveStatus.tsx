@@ -28,7 +28,7 @@ export const SaveStatus = memo(function SaveStatus({ draft }: { draft: Draft }) 
   const status = statusOf(draft);
   if (!status) return null;
   return (
-    <View className="max-w-[50%] flex-row items-center gap-1">
+    <View className="shrink flex-row items-center gap-1 py-2">
       <Icon {...looks[status]} size={14} />
       <Text variant="caption" tone={looks[status].tone} className="shrink">
         {t(`reply.editor.status.${status}`)}
