@@ -87,7 +87,7 @@ export const shopsApi = {
   completeSetup: post('/shops/:shopId/setup/complete').returns<Shop>(),
   /** For the pickers: a phone's JavaScript engine cannot list these itself. */
   localeChoices: get('/locale-choices').returns<{
-    timeZones: string[];
+    timeZones: { code: string; name: string }[];
     currencies: { code: string; name: string }[];
   }>(),
 };

@@ -82,3 +82,11 @@ test('too large a body and too many calls are refused, in the caller’s languag
     { status: 429, body: { message: expect.stringContaining('多すぎます') } },
   ]);
 });
+
+test('time zones and currencies are offered in the reader’s language', async () => {
+  const { timeZones, currencies } = await (
+    await newUser({ language: 'ja' })
+  ).call(shopsApi.localeChoices, {});
+  expect(timeZones).toContainEqual({ code: 'Asia/Tokyo', name: '日本標準時' });
+  expect(currencies).toContainEqual({ code: 'EUR', name: 'ユーロ' });
+});
