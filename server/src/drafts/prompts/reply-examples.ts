@@ -6,7 +6,7 @@ export const replyExamples: Example[] = [
     data: { review: { stars: 5, text: '花束がめっちゃ可愛かった！また頼みます' } },
     reminder: 'Reply to `review` in Japanese.',
     answer:
-      '{{name}}様、花束を気に入っていただき、とても嬉しく思います。またのご利用を心よりお待ちしております。',
+      '花束を気に入っていただき、とても嬉しく思います。{{name}}様のまたのご利用を心よりお待ちしております。',
   },
   {
     data: {
@@ -20,7 +20,7 @@ export const replyExamples: Example[] = [
     data: { review: { stars: 3, text: '仕上がりは良かったけど、予約したのに30分待たされた。' } },
     reminder: 'Reply to `review` in Japanese.',
     answer:
-      '{{name}}様、ご予約いただいたのに長くお待たせし、申し訳ございませんでした。率直なご意見をありがとうございます。',
+      'ご予約いただいたのに長くお待たせし、申し訳ございませんでした。{{name}}様、率直なご意見をありがとうございます。',
   },
   {
     data: {

@@ -5,7 +5,8 @@ import { DAY } from '@shopbell/shared/durations';
 import type { TextLanguage } from '@shopbell/shared/languages';
 import { firstCharacters, isBlank } from '@shopbell/shared/text';
 import { detectLanguage } from '../../common/language/detect-language';
-import { sentencesOf, type TextRules } from '../checks/text-rules';
+import type { TextRules } from '../checks/text-rules';
+import { openingOf } from '../voice/opening';
 import type { PastReplies } from '../voice/reply-history';
 import { unsigned } from '../voice/signature';
 import { withheldForClinic } from './clinic-discretion';
@@ -57,10 +58,6 @@ function approachTo({ stars, text, isComplaint }: ReviewToAnswer): Approach {
 
 export const excerpts = (texts: string[], { count, length }: typeof EXAMPLES) =>
   [...new Set(texts.map(text => firstCharacters(text, length)))].slice(0, count);
-
-/** The first sentence, past a greeting such as "Hello," on a line of its own. */
-const openingOf = (reply: string) =>
-  sentencesOf(reply).find(sentence => !/[,、，:]$/.test(sentence)) ?? reply;
 
 function lessonsFrom({ sent, waiting, ownersOwn }: PastReplies, lang: TextLanguage) {
   const inLanguage = (text: string) => detectLanguage(text, lang) === lang;

@@ -14,7 +14,7 @@ import { CheckedWriter, FailedChecks, type CheckedText, type Commission } from '
 import { briefFor } from './reply-brief';
 import { previewFor } from './reply-preview';
 import { replyRules, type ReplyRequest, type ReviewToAnswer } from './reply-rules';
-import { putInName } from './reviewer-name';
+import { putInName, withoutGuessedTitle } from './reviewer-name';
 import { ShopContexts } from './shop-context';
 
 interface WrittenReply extends CheckedText {
@@ -22,6 +22,8 @@ interface WrittenReply extends CheckedText {
   /** Still a near copy of a recent reply, after one more try. */
   repetitive: boolean;
 }
+
+const withoutGuesses = (answer: string) => withoutGuessedTitle(withoutLetterEnding(answer));
 
 /** Writes a checked reply in the shop's voice. It stores nothing. */
 @Injectable()
@@ -49,9 +51,8 @@ export class ReplyWriter {
     const commission: Commission = {
       prompt: replyPrompt(brief),
       rules,
-      // In a revision, the ending may be the owner's own.
-      finish: answer =>
-        signed(withName(brief.draft ? answer : withoutLetterEnding(answer)), signature),
+      // In a revision, the title and the ending may be the owner's own.
+      finish: answer => signed(withName(brief.draft ? answer : withoutGuesses(answer)), signature),
       ...(watcher && previewFor(watcher, withName)),
     };
     // There are only so many ways to thank someone for a bare rating.

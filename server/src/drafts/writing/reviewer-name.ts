@@ -4,8 +4,10 @@ import type { TextLanguage } from '@shopbell/shared/languages';
 export const NAME_TOKEN = '{{name}}';
 
 const TOKENS = /\{\{ ?name(\d*) ?\}\}/gi;
-const HONORIFIC = '(?:様|さま|さん|고객님|님|씨|先生|小姐|女士)';
-const TITLE = String.raw`(?:Mrs?|Ms|Dr|Sra?|Mme|M|Herr|Frau|Madame|Monsieur|Señora?)\.? `;
+const CHINESE_TITLE = '(?:先生|小姐|女士)';
+const HONORIFIC = `(?:様|さま|さん|고객님|님|씨|${CHINESE_TITLE})`;
+const TITLE_WORD = String.raw`(?:Mrs?|Ms|Dr|Sra?|Mme|M|Herr|Frau|Madame|Mademoiselle|Monsieur|Señora?)\.?`;
+const TITLE = `${TITLE_WORD} `;
 const CASED_LETTER = String.raw`[\p{Lu}\p{Ll}]`;
 
 /** A bare name is rude in these languages. */
@@ -51,6 +53,15 @@ function dropName(text: string): string {
     .replace(OPENING_ADDRESS, (_address, _position, next: string) => next.toUpperCase())
     .replace(INNER_ADDRESS, '');
 }
+
+const eitherOf = (title: string) => `${title}(?: ?/ ?${title})*`;
+const TITLED_NAME = new RegExp(
+  `(?:(?<!\\p{L})${eitherOf(TITLE_WORD)} )?(?<token>${TOKENS.source})(?: ?${eitherOf(CHINESE_TITLE)})?`,
+  'gu',
+);
+
+/** The model never sees the name, so its "Mr" or "Madame" is a guess. */
+export const withoutGuessedTitle = (answer: string) => answer.replace(TITLED_NAME, '$<token>');
 
 /** Fills in the model's token, or takes it out if there is no name to use. */
 export function putInName(text: string, name: string, lang: TextLanguage): string {
