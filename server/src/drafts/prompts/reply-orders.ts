@@ -1,7 +1,8 @@
 import type { Rewrite } from '@shopbell/shared/api/drafts';
 import type { Voice } from '@shopbell/shared/api/voice';
 import { languageName, section, type Rule } from '../../integrations/ai/prompt';
-import type { Approach, ReplyBrief } from '../writing/reply-brief';
+import type { Approach } from '../writing/approach';
+import type { ReplyBrief } from '../writing/reply-brief';
 import { NAME_TOKEN } from '../writing/reviewer-name';
 import { registers, tones } from './manner';
 

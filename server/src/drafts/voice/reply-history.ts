@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../../common/database/database';
 import { ReviewEntity } from '../../reviews/entities/review.entity';
 import { ReplyDraftEntity } from '../entities/reply-draft.entity';
+import { callsForApology, type Mood } from '../writing/approach';
 import { anonymise } from '../writing/reviewer-name';
 import { unsigned } from './signature';
 
@@ -12,12 +13,16 @@ export interface PastReplies {
   waiting: string[];
   /** Published replies that a person wrote or edited, here or on Google. */
   ownersOwn: string[];
+  /** Which of all these answer an unhappy reviewer. */
+  apologies: Set<string>;
 }
 
 interface AddressedText {
   text: string;
   author: string;
 }
+
+type PastReply = AddressedText & Mood;
 
 const REMEMBERED = { sent: 20, waiting: 5, ownersOwn: 20 };
 
@@ -38,12 +43,15 @@ export class ReplyHistory {
       this.drafted(shopId).limit(REMEMBERED.waiting),
       this.published(shopId).andWhere(`(${BY_A_PERSON})`).limit(REMEMBERED.ownersOwn),
     ];
-    const [sent = [], waiting = [], ownersOwn = []] = await Promise.all(
-      queries.map(async query =>
-        (await query.getRawMany<AddressedText>()).map(reply => bareReply(reply, signature)),
-      ),
-    );
-    return { sent, waiting, ownersOwn };
+    const found = await Promise.all(queries.map(query => query.getRawMany<PastReply>()));
+    const bare = (replies: PastReply[]) => replies.map(reply => bareReply(reply, signature));
+    const [sent = [], waiting = [], ownersOwn = []] = found.map(bare);
+    return {
+      sent,
+      waiting,
+      ownersOwn,
+      apologies: new Set(bare(found.flat().filter(callsForApology))),
+    };
   }
 
   private published(shopId: string) {
@@ -68,6 +76,8 @@ export class ReplyHistory {
       .createQueryBuilder('review')
       .leftJoin(ReplyDraftEntity, 'draft', 'draft.reviewId = review.id')
       .select('review.author', 'author')
+      .addSelect('review.stars', 'stars')
+      .addSelect('review.isComplaint', 'isComplaint')
       .where('review.shopId = :shopId AND review.deletedAt IS NULL', { shopId });
   }
 }

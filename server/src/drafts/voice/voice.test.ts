@@ -52,11 +52,15 @@ describe('the voice', () => {
     },
   );
 
-  test('shows how another reply began, and not what it was about', async () => {
-    const { reviews } = await shopWith([{}, {}]);
+  test('shows how a like reply began, and not what it was about', async () => {
+    const { reviews } = await shopWith([{ stars: 1 }, { stars: 5 }, { stars: 3 }]);
     modelWrites('我们非常抱歉听到您提到的卫生问题。', '谢谢您！');
     for (const review of reviews) await review.draft({ lang: 'zh-Hans' });
-    expect(lastBrief().recentOpenings).toEqual(['我们非常抱歉听到']);
+    expect(replyRequests().map(({ data }) => data.recentOpenings)).toEqual([
+      undefined,
+      undefined,
+      ['我们非常抱歉听到'],
+    ]);
   });
 
   test('is learned from what people wrote, without the names in it', async () => {

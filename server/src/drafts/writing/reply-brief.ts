@@ -9,13 +9,12 @@ import type { TextRules } from '../checks/text-rules';
 import { openingOf } from '../voice/opening';
 import type { PastReplies } from '../voice/reply-history';
 import { unsigned } from '../voice/signature';
+import { approachTo, callsForApology, type Approach } from './approach';
 import { withheldForClinic } from './clinic-discretion';
 import { chooseKeywords } from './keyword-choice';
 import { isFitToPublish, type ReplyRequest, type ReviewToAnswer } from './reply-rules';
 import { hideName, hideWholeName } from './reviewer-name';
 import type { ShopContext } from './shop-context';
-
-export type Approach = 'thanks' | 'mixed' | 'apology' | 'thanksForRating' | 'regretForRating';
 
 /** All that the model is told about one reply. No reviewer's name is in it. */
 export interface ReplyBrief {
@@ -50,20 +49,20 @@ const LATE_AFTER = 30 * DAY;
 const EXAMPLES = { count: 3, length: 500 };
 const OPENINGS = { count: 8, length: 40 };
 
-function approachTo({ stars, text, isComplaint }: ReviewToAnswer): Approach {
-  if (isBlank(text)) return stars >= 4 ? 'thanksForRating' : 'regretForRating';
-  if (stars <= 2) return 'apology';
-  return stars === 3 || isComplaint ? 'mixed' : 'thanks';
-}
-
 export const excerpts = (texts: string[], { count, length }: typeof EXAMPLES) =>
   [...new Set(texts.map(text => firstCharacters(text, length)))].slice(0, count);
 
-function lessonsFrom({ sent, waiting, ownersOwn }: PastReplies, lang: TextLanguage) {
+function lessonsFrom(
+  { sent, waiting, ownersOwn, apologies }: PastReplies,
+  lang: TextLanguage,
+  apologises: boolean,
+) {
   const inLanguage = (text: string) => detectLanguage(text, lang) === lang;
+  // A small model copies what it is told to avoid, and would open its thanks with regret.
+  const alike = [...waiting, ...sent].filter(text => apologies.has(text) === apologises);
   return {
     ownersReplies: excerpts([...ownersOwn.filter(inLanguage), ...ownersOwn], EXAMPLES),
-    recentOpenings: excerpts([...waiting, ...sent].filter(inLanguage).map(openingOf), OPENINGS),
+    recentOpenings: excerpts(alike.filter(inLanguage).map(openingOf), OPENINGS),
   };
 }
 
@@ -84,16 +83,15 @@ const shownOf = ({ shop, review, keywords, rules }: Situation) =>
 export function briefFor(situation: Situation): ReplyBrief {
   const { shop, voice, review, request, rules, past, now } = situation;
   const { reviewText, keywords } = shownOf(situation);
-  const approach = approachTo(review);
   const changes = changesAskedFor(situation);
-  const apologises = review.isComplaint || ['apology', 'regretForRating'].includes(approach);
+  const apologises = callsForApology(review);
   // A revision keeps the keywords that the owner has seen or asked for, and adds none.
   const ownersText = changes.draft && `${changes.draft}\n${changes.ownerRequest ?? ''}`;
   const wanted = ownersText ? rules.findKeywords(ownersText).length : apologises ? 0 : Infinity;
   return {
     shop: { name: shop.name, industry: shop.industry },
     language: rules.lang,
-    approach,
+    approach: approachTo(review),
     tone: voice.tone,
     length: voice.length,
     mayUseName: changes.draft
@@ -108,7 +106,7 @@ export function briefFor(situation: Situation): ReplyBrief {
       [...past.waiting, ...past.sent],
     ),
     facts: voice.facts,
-    ...lessonsFrom(past, rules.lang),
+    ...lessonsFrom(past, rules.lang, apologises),
     ...(changes.draft && { recentOpenings: [] }),
     review: { stars: review.stars, text: reviewText },
     ...changes,
