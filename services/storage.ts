@@ -17,10 +17,26 @@ export interface UserStorage {
   unsynced: KeyedStorage;
 }
 
+/** Once cleared it takes nothing more, so that a save that is still due cannot undo a logout. */
+function untilCleared(name: string): KeyedStorage {
+  const device = createAsyncStorage(name);
+  let cleared = false;
+  return {
+    getItem: key => device.getItem(key),
+    setItem: (key, value) => (cleared ? Promise.resolve() : device.setItem(key, value)),
+    removeItem: key => device.removeItem(key),
+    getAllKeys: () => device.getAllKeys(),
+    clear: () => {
+      cleared = true;
+      return device.clear();
+    },
+  };
+}
+
 export const openUserStorage = (userId: string): UserStorage => ({
-  cache: createAsyncStorage(`${userId}-cache`),
-  preferences: createAsyncStorage(`${userId}-preferences`),
-  unsynced: createAsyncStorage(`${userId}-unsynced`),
+  cache: untilCleared(`${userId}-cache`),
+  preferences: untilCleared(`${userId}-preferences`),
+  unsynced: untilCleared(`${userId}-unsynced`),
 });
 
 /** Of a client's shop, only the agency user's own unsynced edits are ever on the phone. */
