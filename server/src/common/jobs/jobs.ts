@@ -5,6 +5,8 @@ import { throughDatabase } from './boss';
 import type { EventKind, JobKind } from './declarations';
 import { JobHandlers } from './job-handlers';
 
+const LARGE_BATCH = 1000;
+
 /** Queues background work. Inside a transaction, the jobs commit or vanish with it. */
 @Injectable()
 export class Jobs implements OnModuleInit, BeforeApplicationShutdown {
@@ -18,6 +20,9 @@ export class Jobs implements OnModuleInit, BeforeApplicationShutdown {
     if (batch.length === 0) return;
     const jobs = batch.map(data => ({ data, singletonKey: job.uniqueBy?.(data) }));
     await this.boss.insert(job.name, jobs, { db: throughDatabase(this.database) });
+    // A planner that still takes the queue for empty reads all of it to fetch each job.
+    if (batch.length >= LARGE_BATCH)
+      await this.database.execute('ANALYZE (SKIP_LOCKED) pgboss.job (id, name, state)');
   }
 
   async publish<Data extends object>({ event }: EventKind<Data>, ...batch: Data[]): Promise<void> {
