@@ -97,6 +97,7 @@ describe('the reviewer’s name', () => {
   test.each([
     ['en', 'Thank you, Mr. {{name}}!', 'Thank you, Alex!'],
     ['fr', 'Monsieur/Madame {{name}}, merci !', 'Alex, merci !'],
+    ['es', 'Gracias, Señorita {{name}}.', 'Gracias, Alex.'],
     ['zh-Hans', '{{name}}先生/女士，谢谢您！', 'Alex，谢谢您！'],
   ])('gets no guessed title in %s', async (lang, answer, published) => {
     const { review } = await shopWith([{ author: 'Alex' }]);

@@ -6,7 +6,7 @@ export const NAME_TOKEN = '{{name}}';
 const TOKENS = /\{\{ ?name(\d*) ?\}\}/gi;
 const CHINESE_TITLE = '(?:先生|小姐|女士)';
 const HONORIFIC = `(?:様|さま|さん|고객님|님|씨|${CHINESE_TITLE})`;
-const TITLE_WORD = String.raw`(?:Mrs?|Ms|Dr|Sra?|Mme|M|Herr|Frau|Madame|Mademoiselle|Monsieur|Señora?)\.?`;
+const TITLE_WORD = String.raw`(?:Mrs?|Ms|Miss|Dr|Sra?|Mme|M|Herr|Frau|Madame|Mademoiselle|Monsieur|Señor(?:a|ita)?|Signora?)\.?`;
 const TITLE = `${TITLE_WORD} `;
 const CASED_LETTER = String.raw`[\p{Lu}\p{Ll}]`;
 
