@@ -7,6 +7,8 @@
   font-family: 'Plus Jakarta Sans';
   font-weight: 400;
   src: url('../../assets/fonts/PlusJakartaSans-Regular.ttf');
+  /* Otherwise Japanese is shaped in this face first, for nothing. */
+  unicode-range: U+0-2FFF, U+FB00-FB06;
 }
 @font-face {
   font-family: 'Plus Jakarta Sans';
