@@ -47,7 +47,7 @@ export function Overlay({
         <PaletteScope className={place.box}>{children}</PaletteScope>
       </KeyboardAvoidingView>
       <PaletteScope pointerEvents="none" className="absolute inset-0">
-        {open && <ToastOutlet />}
+        {open && <ToastOutlet inModal />}
       </PaletteScope>
     </Modal>
   );

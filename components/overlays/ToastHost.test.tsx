@@ -31,3 +31,12 @@ test('a toast shows once, over an open sheet, and outlasts it', async () => {
   expect(screen.queryByText('The owner')).toBeNull();
   expect(screen.getAllByText('Not saved')).toHaveLength(1);
 });
+
+test('an earlier toast does not follow into a sheet', async () => {
+  render(page(false));
+  act(() => toast.failed('Old news'));
+  expect(screen.getByText('Old news')).toBeOnTheScreen();
+  screen.rerender(page(true));
+  await animationEnds();
+  expect(screen.queryByText('Old news')).toBeNull();
+});

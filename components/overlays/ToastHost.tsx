@@ -1,7 +1,7 @@
 import { clsx } from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, useId, useSyncExternalStore } from 'react';
+import { useEffect, useId, useState, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -37,9 +37,11 @@ export function ToastHost() {
 const outlets = createStore<string[]>([]);
 
 /** Nothing can be drawn over a modal, so each has its own outlet, and the newest shows the toast. */
-export function ToastOutlet() {
+export function ToastOutlet({ inModal = false }: { inModal?: boolean }) {
   const { top } = useSafeAreaInsets();
   const toast = useToast();
+  // One from before a sheet opened would seem to be about the sheet.
+  const [earlier] = useState(inModal && toast);
   const id = useId();
   const inFront = useSyncExternalStore(outlets.subscribe, () => outlets.get()[0] === id);
 
@@ -48,7 +50,7 @@ export function ToastOutlet() {
     return () => outlets.set(outlets.get().filter(other => other !== id));
   }, [id]);
 
-  if (!toast || !inFront) return null;
+  if (!toast || toast === earlier || !inFront) return null;
   const { ground, icon } = kinds[toast.kind];
   return (
     <View className="absolute inset-x-gutter" style={{ top: top + 10, pointerEvents: 'none' }}>
