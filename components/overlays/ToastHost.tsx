@@ -1,15 +1,15 @@
 import { clsx } from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { useEffect, useId, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStore } from '../../services/store';
 import { shownToast } from '../../services/toast';
 import { elevation } from '../../theme/elevation';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { createLayers, useInFront } from './useInFront';
 
 const MS_PER_CHARACTER = 70;
 
@@ -34,7 +34,7 @@ export function ToastHost() {
   return <ToastOutlet />;
 }
 
-const outlets = createStore<string[]>([]);
+const outlets = createLayers();
 
 /** Nothing can be drawn over a modal, so each has its own outlet, and the newest shows the toast. */
 export function ToastOutlet({ inModal = false }: { inModal?: boolean }) {
@@ -42,13 +42,7 @@ export function ToastOutlet({ inModal = false }: { inModal?: boolean }) {
   const toast = useToast();
   // One from before a sheet opened would seem to be about the sheet.
   const [earlier] = useState(inModal && toast);
-  const id = useId();
-  const inFront = useSyncExternalStore(outlets.subscribe, () => outlets.get()[0] === id);
-
-  useEffect(() => {
-    outlets.set([id, ...outlets.get()]);
-    return () => outlets.set(outlets.get().filter(other => other !== id));
-  }, [id]);
+  const inFront = useInFront(outlets);
 
   if (!toast || toast === earlier || !inFront) return null;
   const { ground, icon } = kinds[toast.kind];
