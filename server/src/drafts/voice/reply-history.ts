@@ -24,6 +24,8 @@ interface AddressedText {
 
 type PastReply = AddressedText & Mood;
 
+const textsOf = (replies: PastReply[]) => replies.map(({ text }) => text);
+
 const REMEMBERED = { sent: 20, waiting: 5, ownersOwn: 20 };
 
 const BY_A_PERSON = `review.repliedBy IS NULL
@@ -44,14 +46,12 @@ export class ReplyHistory {
       this.published(shopId).andWhere(`(${BY_A_PERSON})`).limit(REMEMBERED.ownersOwn),
     ];
     const found = await Promise.all(queries.map(query => query.getRawMany<PastReply>()));
-    const bare = (replies: PastReply[]) => replies.map(reply => bareReply(reply, signature));
-    const [sent = [], waiting = [], ownersOwn = []] = found.map(bare);
-    return {
-      sent,
-      waiting,
-      ownersOwn,
-      apologies: new Set(bare(found.flat().filter(callsForApology))),
-    };
+    const lists = found.map(replies =>
+      replies.map(reply => ({ ...reply, text: bareReply(reply, signature) })),
+    );
+    const [sent = [], waiting = [], ownersOwn = []] = lists.map(textsOf);
+    const apologies = new Set(textsOf(lists.flat().filter(callsForApology)));
+    return { sent, waiting, ownersOwn, apologies };
   }
 
   private published(shopId: string) {
